@@ -1,0 +1,41 @@
+import { authEndpoints } from './auth';
+import { conversationEndpoints } from './conversations';
+import type { Input } from './endpoint';
+import { itemEndpoints } from './items';
+import { likeEndpoints } from './likes';
+import { profileEndpoints } from './profile';
+import { requestEndpoints } from './requests';
+import { searchEndpoints } from './search';
+import { mediaEndpoints, serviceEndpoints } from './service';
+import { supportEndpoints } from './support';
+
+export const endpointGroups = {
+  auth: authEndpoints,
+  profile: profileEndpoints,
+  items: itemEndpoints,
+  search: searchEndpoints,
+  likes: likeEndpoints,
+  requests: requestEndpoints,
+  conversations: conversationEndpoints,
+  support: supportEndpoints,
+  media: mediaEndpoints,
+  service: serviceEndpoints,
+};
+
+export type EndpointGroups = typeof endpointGroups;
+
+type Intersection<U> = (U extends unknown ? (part: U) => void : never) extends (
+  whole: infer I,
+) => void
+  ? I
+  : never;
+
+export type Endpoints = Intersection<EndpointGroups[keyof EndpointGroups]>;
+export type EndpointName = keyof Endpoints;
+
+/** The whole API: the one source of validation, access rules, the client and OpenAPI. */
+export const endpoints = Object.assign({}, ...Object.values(endpointGroups)) as Endpoints;
+
+/** The JSON that a call takes. */
+export type Body<Name extends EndpointName> =
+  Input<Endpoints[Name]> extends { body: infer B } ? B : never;

@@ -1,0 +1,33 @@
+import { roles } from '../rules/hand-over';
+import { messageKinds } from '../rules/messages';
+import * as s from '../schema';
+import { itemBrief } from './item';
+import { parent } from './profile';
+import { itemRequest } from './request';
+
+export const message = s.object({
+  id: s.uuid(),
+  conversation_id: s.uuid(),
+  /** Counts from 1 in each conversation, without gaps. */
+  seq: s.integer(1),
+  kind: s.oneOf(messageKinds),
+  /** Null when the sender has deleted their account, or a moderator caused the change. */
+  sender_id: s.nullable(s.uuid()),
+  body: s.string(),
+  created_at: s.timestamp(),
+  read_at: s.nullable(s.timestamp()),
+});
+export type Message = s.Infer<typeof message>;
+
+export const conversation = s.object({
+  id: s.uuid(),
+  /** The caller's part in it. */
+  role: s.oneOf(roles),
+  item: itemBrief,
+  other: parent,
+  request: itemRequest,
+  last_message: message,
+  unread_count: s.integer(),
+  read_only: s.boolean(),
+});
+export type Conversation = s.Infer<typeof conversation>;

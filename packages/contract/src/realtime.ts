@@ -1,0 +1,34 @@
+import type { Message } from './models/conversation';
+import type { MessageKind } from './rules/messages';
+
+export const realtime = {
+  path: '/realtime',
+  /** React Native's WebSocket cannot see ping frames, so the app sends its own this often. */
+  heartbeatMs: 25_000,
+  /** How often the app fetches while the socket is down. */
+  pollMs: 15_000,
+  /** The close code for a token that is wrong or whose session has ended. */
+  sessionEndedCode: 4401,
+} as const;
+
+export interface AppNotification {
+  /** The id of the message that caused it. */
+  id: string;
+  kind: MessageKind;
+  conversation_id: string;
+  item_id: string;
+  title: string;
+  /** Never a message's own text, which a locked screen would show. */
+  body: string;
+}
+
+export type ClientFrame = { type: 'auth'; token: string } | { type: 'ping' };
+
+/** Frames are hints and HTTP is the truth: fetch after every `ready`. */
+export type ServerFrame =
+  | { type: 'ready' }
+  | { type: 'pong' }
+  | { type: 'message'; message: Message }
+  /** Something about this chat changed: its last message, read marks, request or item. */
+  | { type: 'conversation'; conversation_id: string; item_id: string }
+  | ({ type: 'notification' } & AppNotification);

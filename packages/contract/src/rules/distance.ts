@@ -1,0 +1,29 @@
+import { distance } from '@turf/distance';
+import { districts, getDistrict } from './districts';
+
+export const radiusChoices = [1, 5, 10, 25, 50] as const;
+
+/** Exact great-circle miles between two districts' centroids. */
+export function milesBetween(fromCode: string, toCode: string): number {
+  const from = getDistrict(fromCode);
+  const to = getDistrict(toCode);
+  return distance([from.lng, from.lat], [to.lng, to.lat], { units: 'miles' });
+}
+
+/** The figure that parents see. Null where either place is unknown. */
+export function roundedMiles(fromCode: string | null, toCode: string | null): number | null {
+  return fromCode && toCode ? Math.round(milesBetween(fromCode, toCode)) : null;
+}
+
+export function distanceLabel(miles: number): string {
+  const rounded = Math.round(miles);
+  return rounded === 0 ? '<1 mi' : `${rounded} mi`;
+}
+
+/** Browse starts wider in the countryside, where ten miles would find little. */
+export function startingRadius(code: string): 10 | 25 {
+  const neighbours = districts.filter(
+    (other) => other.code !== code && milesBetween(code, other.code) <= 10,
+  );
+  return neighbours.length < 5 ? 25 : 10;
+}
