@@ -1,0 +1,21 @@
+export { api, failureMessage, mediaUrl } from './api';
+export { backoffMs } from './backoff';
+export { isOnline, onOnlineChanged, useIsOnline } from './connectivity';
+export { onLiveEvent } from './live-updates';
+export { queryClient } from './query-client';
+export { queryKeys } from './query-keys';
+export {
+  currentSession,
+  onAuthStateChanged,
+  setProfile,
+  startSession,
+  useProfile,
+  useSession,
+  whileSignedIn,
+  type Session,
+} from './session';
+export { onSignOut, signOut, unsentWork } from './sign-out';
+export { startCore } from './start';
+export { useForm, type Form } from './use-form';
+export { usePagedList, type PagedList } from './use-paged-list';
+export { createUserStore } from './user-store';

@@ -1,0 +1,75 @@
+import { realtime, type ServerFrame } from '@hand-me-down/contract';
+import type { QueryKey } from '@tanstack/react-query';
+import { watchForeground } from '@/platform/foreground';
+import { serverAddress } from '@/platform/server-address';
+import { refreshProfile } from './api';
+import { isOnline, onOnlineChanged, probeServer } from './connectivity';
+import { queryClient } from './query-client';
+import { queryKeys } from './query-keys';
+import { expireSession, type Session } from './session';
+import { RealtimeSocket } from './socket';
+
+/** A frame from the server, or `stale`: frames may have been missed, so fetch. */
+export type LiveEvent = ServerFrame | { type: 'stale' };
+
+const listeners = new Set<(event: LiveEvent) => void>();
+
+export function onLiveEvent(listener: (event: LiveEvent) => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function outdatedBy(event: LiveEvent): QueryKey[] {
+  switch (event.type) {
+    case 'stale':
+      return [queryKeys.chats, queryKeys.itemDetails, queryKeys.myItems, queryKeys.likedItems];
+    case 'conversation':
+      return [
+        queryKeys.conversations,
+        queryKeys.unreadCount,
+        queryKeys.conversation(event.conversation_id),
+        queryKeys.itemRequests(event.item_id),
+      ];
+    case 'message':
+      return event.message.kind === 'text' ? [] : [queryKeys.items];
+    default:
+      return [];
+  }
+}
+
+/** Invalidating alone would not restart a first fetch, whose answer may predate the event. */
+async function refetch(queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+function publish(event: LiveEvent): void {
+  outdatedBy(event).forEach((queryKey) => void refetch(queryKey));
+  listeners.forEach((listener) => listener(event));
+}
+
+/** Keeps the cache in step with the server until the session ends. */
+export function followServer(session: Session): () => void {
+  const catchUp = (): void => {
+    if (!isOnline()) return;
+    publish({ type: 'stale' });
+    void refreshProfile();
+  };
+  const socket = new RealtimeSocket({
+    token: session.token,
+    open: () => new WebSocket(serverAddress.replace(/^http/, 'ws') + realtime.path),
+    onFrame: publish,
+    onStale: catchUp,
+    onDropped: () => void probeServer(),
+    onSessionEnded: () => expireSession(session),
+  });
+  const resume = (back: boolean): void => {
+    if (!back) return;
+    socket.wake();
+    catchUp();
+  };
+
+  socket.wake();
+  const stops = [onOnlineChanged(resume), watchForeground(resume), () => socket.stop()];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,18 @@
+import { Unreachable } from '@hand-me-down/contract';
+import { QueryClient } from '@tanstack/react-query';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 30_000,
+      // Answers are kept for reading offline. `query-persistence.ts` bounds what reaches the disk.
+      gcTime: 24 * 60 * 60 * 1000,
+      // An unreachable server takes the app offline, so this retry waits until it is back.
+      retry: (failures, failure) => failure instanceof Unreachable && failures < 3,
+      retryDelay: 0,
+      refetchOnReconnect: 'always',
+    },
+    // A write fails at once when offline. Only the chat's outbox queues.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});

@@ -1,0 +1,55 @@
+import type { Page } from '@hand-me-down/contract';
+import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { failureMessage } from './api';
+import { isOnline, probeServer } from './connectivity';
+
+export interface PagedList<P extends Page<{ id: string }>> {
+  items: P['items'];
+  pages: P[];
+  /** Anything but `ready` means that there is nothing to show. */
+  status: 'loading' | 'offline' | 'error' | 'ready';
+  error: string | null;
+  hasMore: boolean;
+  loadingMore: boolean;
+  loadMore: () => void;
+  /** For pull to refresh and for retry. It never rejects, and settles when offline too. */
+  refresh: () => Promise<void>;
+}
+
+/** A list that the server gives a page at a time. */
+export function usePagedList<P extends Page<{ id: string }>>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<P>,
+): PagedList<P> {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.next_cursor,
+  });
+  const pages = query.data?.pages;
+
+  // A row that moves between two fetches can come in both pages.
+  const items = useMemo(() => {
+    const rows = pages?.flatMap((page) => page.items) ?? [];
+    return [...new Map(rows.map((row) => [row.id, row])).values()];
+  }, [pages]);
+
+  const waiting = query.isPaused ? 'offline' : query.isError ? 'error' : 'loading';
+  return {
+    items,
+    pages: pages ?? [],
+    status: pages ? 'ready' : waiting,
+    error: query.error && failureMessage(query.error),
+    hasMore: query.hasNextPage,
+    loadingMore: query.isFetchingNextPage && !query.isPaused,
+    loadMore: () => {
+      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    },
+    refresh: async () => {
+      await probeServer();
+      if (isOnline()) await query.refetch();
+    },
+  };
+}
