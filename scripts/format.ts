@@ -1,0 +1,3 @@
+import { run } from './support/run';
+
+if (!(await run('prettier', ['--write', '--list-different', '.']))) process.exitCode = 1;
