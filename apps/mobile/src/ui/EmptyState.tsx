@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { Illustration, type IllustrationName } from './Illustration';
+import { Text } from './Text';
+import { space } from './tokens';
+
+interface Props {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function EmptyState({ illustration, title, message, action }: Props): ReactElement {
+  return (
+    <View style={styles.state}>
+      <Illustration name={illustration} />
+      <View style={styles.words}>
+        <Text variant="heading" centred>
+          {title}
+        </Text>
+        {message && (
+          <Text colour="muted" centred>
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && <Button {...action} variant="soft" style={styles.action} />}
+    </View>
+  );
+}
+
+interface ErrorProps {
+  /** Null where the call is still waiting for a connection. */
+  error: Error | null;
+  onRetry: () => void;
+}
+
+export function ErrorState({ error, onRetry }: ErrorProps): ReactElement {
+  return (
+    <EmptyState
+      illustration="cloud"
+      title="That didn’t load"
+      message={error?.message ?? 'It will appear when you’re back online.'}
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xxl,
+  },
+  words: { maxWidth: 320, gap: space.xs },
+  action: { paddingHorizontal: space.xl },
+});

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { space } from './tokens';
+
+/** A screen opened from a link has nothing behind it, so Browse stands in. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface Props {
+  title: string;
+  /** `none` gives the large title of a tab. */
+  leading?: 'back' | 'close' | 'none';
+  onLeave?: () => void;
+  /** Sits before the title, such as an avatar. */
+  picture?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function Header(props: Props): ReactElement {
+  const { title, leading = 'back', onLeave = goBack, picture, trailing } = props;
+  const large = leading === 'none';
+  return (
+    <View style={[styles.header, large && styles.large]}>
+      {leading === 'back' && <IconButton icon="chevron-back" label="Back" onPress={onLeave} />}
+      {leading === 'close' && <IconButton icon="close" label="Close" onPress={onLeave} />}
+      {picture}
+      <Text
+        role="heading"
+        variant={large ? 'title' : 'heading'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+  },
+  large: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  title: { flex: 1 },
+});

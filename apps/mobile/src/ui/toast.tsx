@@ -1,0 +1,99 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Animated, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { radius, size, space } from './tokens';
+import { Touchable } from './Touchable';
+import { useEntrance } from './useEntrance';
+
+interface Toast {
+  message: string;
+  title?: string;
+  icon?: IconName;
+  /** Makes the whole toast a button. Without it, taps pass through to the screen. */
+  onPress?: () => void;
+}
+
+const SHOWN_MS = 5000;
+
+const useToast = create<{ shown: Toast | null }>(() => ({ shown: null }));
+const hide = (): void => useToast.setState({ shown: null });
+
+export function toast(message: string, options: Omit<Toast, 'message'> = {}): void {
+  useToast.setState({ shown: { message, ...options } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** For a failed action that has no form to show its error in. */
+export function toastError(error: Error): void {
+  toast(error.message, { icon: 'alert-circle' });
+}
+
+export function ToastHost(): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { shown } = useToast();
+  useEffect(() => {
+    if (!shown) return;
+    const timer = setTimeout(hide, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
+  return (
+    <View
+      role="status"
+      pointerEvents={shown?.onPress ? 'box-none' : 'none'}
+      style={[styles.host, { top: top + space.sm }]}
+    >
+      {shown && <ToastCard key={shown.message} {...shown} />}
+    </View>
+  );
+}
+
+function ToastCard({ message, title, icon = 'checkmark-circle', onPress }: Toast): ReactElement {
+  const styles = useStyles();
+  const entrance = useEntrance(-space.xl);
+  const content = (
+    <View style={styles.card}>
+      <Icon name={icon} colour="background" />
+      <View style={styles.words}>
+        {title && (
+          <Text variant="strong" colour="background" numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+        <Text variant={title ? 'small' : 'strong'} colour="background" numberOfLines={4}>
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+  const open = (): void => {
+    hide();
+    onPress?.();
+  };
+  return (
+    <Animated.View style={[styles.frame, entrance]}>
+      {onPress ? <Touchable onPress={open}>{content}</Touchable> : content}
+    </Animated.View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  host: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center' },
+  frame: { width: '100%', maxWidth: 480 },
+  card: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colours.text,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)',
+  },
+  words: { flex: 1 },
+}));
