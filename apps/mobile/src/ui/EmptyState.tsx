@@ -33,16 +33,16 @@ export function EmptyState({ illustration, title, message, action }: Props): Rea
 
 interface ErrorProps {
   /** Null where the call is still waiting for a connection. */
-  error: Error | null;
+  message: string | null;
   onRetry: () => void;
 }
 
-export function ErrorState({ error, onRetry }: ErrorProps): ReactElement {
+export function ErrorState({ message, onRetry }: ErrorProps): ReactElement {
   return (
     <EmptyState
       illustration="cloud"
       title="That didn’t load"
-      message={error?.message ?? 'It will appear when you’re back online.'}
+      message={message ?? 'It will appear when you’re back online.'}
       action={{ label: 'Try again', onPress: onRetry }}
     />
   );

@@ -51,6 +51,11 @@ export function Notice({ message, tone = 'notice', icon, action }: Props): React
   );
 }
 
+/** One a screen. `detail` says what being offline means there. */
+export function OfflineNotice({ detail }: { detail: string }): ReactElement {
+  return <Notice icon="cloud-offline-outline" message={`Offline – ${detail}`} />;
+}
+
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',

@@ -1,6 +1,5 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { ErrorState } from './EmptyState';
@@ -10,7 +9,16 @@ import { useColours } from './theme';
 import { space } from './tokens';
 
 interface Props<Row> {
-  query: UseInfiniteQueryResult<InfiniteData<{ items: Row[] }>>;
+  /** What `usePagedList` returns. */
+  list: {
+    items: Row[];
+    status: 'loading' | 'offline' | 'error' | 'ready';
+    error: string | null;
+    hasMore: boolean;
+    loadingMore: boolean;
+    loadMore: () => void;
+    refresh: () => Promise<void>;
+  };
   /** `previous` lets a row start a new group with a heading. */
   renderRow: (row: Row, previous: Row | undefined) => ReactElement;
   empty: ReactElement | null;
@@ -28,7 +36,7 @@ const SKELETON_ROWS = 4;
 
 /** Every paged list, with its skeleton, empty and error states, pull to refresh and load-more. */
 export function PagedList<Row extends { id: string }>(props: Props<Row>): ReactElement {
-  const { query, renderRow, empty, header, footer, ref } = props;
+  const { list, renderRow, empty, header, footer, ref } = props;
   const {
     skeleton = <RowSkeleton />,
     columns = 1,
@@ -38,25 +46,15 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>): ReactE
   const colours = useColours();
   const [refreshing, setRefreshing] = useState(false);
 
-  // A row that moves between two fetches can arrive on two pages.
-  const rows = useMemo(() => {
-    const all = query.data?.pages.flatMap((page) => page.items) ?? [];
-    return [...new Map(all.map((row) => [row.id, row])).values()];
-  }, [query.data]);
-
   function refresh(): void {
     setRefreshing(true);
-    void query.refetch().finally(() => setRefreshing(false));
-  }
-
-  function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    void list.refresh().finally(() => setRefreshing(false));
   }
 
   function withoutRows(): ReactElement | null {
-    if (query.data) return empty;
-    if (query.isError || query.isPaused) {
-      return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    if (list.status === 'ready') return empty;
+    if (list.status !== 'loading') {
+      return <ErrorState message={list.status === 'error' ? list.error : null} onRetry={refresh} />;
     }
     return (
       <View role="progressbar" aria-label="Loading" style={{ gap }}>
@@ -77,24 +75,24 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>): ReactE
     <LegendList
       key={columns}
       ref={ref}
-      data={rows}
+      data={list.items}
       extraData={renderRow}
       keyExtractor={(row) => row.id}
       renderItem={({ item, index }) => (
         <View style={{ paddingHorizontal: gap / 2, paddingBottom: gap }}>
-          {renderRow(item, rows[index - 1])}
+          {renderRow(item, list.items[index - 1])}
         </View>
       )}
       recycleItems={false}
       numColumns={columns}
       estimatedItemSize={estimatedRowHeight}
-      onEndReached={loadMore}
+      onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={
         <RefreshControl
-          refreshing={refreshing && !query.isPaused}
+          refreshing={refreshing}
           onRefresh={refresh}
           tintColor={colours.primary}
           colors={[colours.primary]}
@@ -103,10 +101,10 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>): ReactE
       ListHeaderComponent={<View style={{ paddingHorizontal: gap / 2 }}>{header}</View>}
       ListFooterComponent={
         <View style={[styles.footer, { paddingHorizontal: gap / 2 }]}>
-          {rows.length === 0 && withoutRows()}
-          {query.isFetchingNextPage && <Spinner label="Loading more" />}
-          {query.hasNextPage && !query.isFetchingNextPage && (
-            <Button label="Show more" variant="plain" onPress={loadMore} />
+          {list.items.length === 0 && withoutRows()}
+          {list.loadingMore && <Spinner label="Loading more" />}
+          {list.hasMore && !list.loadingMore && (
+            <Button label="Show more" variant="plain" onPress={list.loadMore} />
           )}
           {footer}
         </View>

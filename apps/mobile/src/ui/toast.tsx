@@ -28,8 +28,8 @@ export function toast(message: string, options: Omit<Toast, 'message'> = {}): vo
 }
 
 /** For a failed action that has no form to show its error in. */
-export function toastError(error: Error): void {
-  toast(error.message, { icon: 'alert-circle' });
+export function toastError(message: string): void {
+  toast(message, { icon: 'alert-circle' });
 }
 
 export function ToastHost(): ReactElement {
