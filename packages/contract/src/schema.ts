@@ -120,8 +120,13 @@ export function string(): Schema<string> {
   return required(Joi.string().min(0));
 }
 
+/** ISO 8601, in years that Postgres can store. */
 export function timestamp(): Schema<string> {
-  return required(Joi.string().isoDate());
+  return required(
+    Joi.string()
+      .isoDate()
+      .pattern(/^[12]\d{3}-/),
+  );
 }
 
 export function boolean(): Schema<boolean> {
@@ -137,7 +142,7 @@ export function integer(min = 0, max = 2 ** 31 - 1): Schema<number> {
   return required(Joi.number().integer().min(min).max(max));
 }
 
-export function oneOf<T extends string>(values: readonly T[]): Schema<T> {
+export function oneOf<const T extends string>(values: readonly T[]): Schema<T> {
   return required(Joi.string().valid(...values), `{#label} must be one of: ${values.join(', ')}`);
 }
 

@@ -58,6 +58,17 @@ export const itemEndpoints = {
     body: s.object({ ...s.partial(essentials), ...details }),
     response: item,
   },
+  markGiven: {
+    method: 'POST',
+    path: '/items/:id/given',
+    summary:
+      'Mark an item given and decline the other requests. ' +
+      '`request_id` defaults to the chosen request; null means someone who did not ask',
+    access: 'good-standing',
+    params: byId,
+    body: s.object({ request_id: s.optional(s.nullable(s.uuid())) }),
+    response: item,
+  },
   deleteItem: {
     method: 'DELETE',
     path: '/items/:id',

@@ -1,5 +1,4 @@
 import { byId, pageOf, pageQuery } from '../models/fields';
-import { item } from '../models/item';
 import { itemRequest, receivedRequest } from '../models/request';
 import { limits } from '../rules/limits';
 import * as s from '../schema';
@@ -59,16 +58,5 @@ export const requestEndpoints = {
     ...transition,
     path: '/requests/:id/reopen',
     summary: 'Ask again after withdrawing',
-  },
-  markGiven: {
-    method: 'POST',
-    path: '/items/:id/given',
-    summary:
-      'Mark an item given and decline the other requests. ' +
-      '`request_id` defaults to the chosen request; null means someone who did not ask',
-    access: 'good-standing',
-    params: byId,
-    body: s.object({ request_id: s.optional(s.nullable(s.uuid())) }),
-    response: item,
   },
 } satisfies Record<string, Endpoint>;

@@ -1,0 +1,33 @@
+import type { Profile } from '@hand-me-down/contract';
+import type { Logger } from 'pino';
+import type { Clock } from './adapters/clock';
+import type { Mailer } from './adapters/mailer';
+import type { MediaStore } from './adapters/media-store';
+import type { PushNotifier } from './adapters/push-notifier';
+import type { Db } from './db/tables';
+import type { JobQueue } from './jobs/queue';
+import type { EventBus } from './realtime/bus';
+import type { SocketHub } from './realtime/hub';
+import type { Settings } from './settings';
+
+/** Everything that a feature may reach. It is built once, in `server.ts`. */
+export interface Context {
+  settings: Settings;
+  /** The address used in links, without a closing slash. */
+  publicUrl: () => string;
+  log: Logger;
+  clock: Clock;
+  db: Db;
+  bus: EventBus;
+  jobs: JobQueue;
+  sockets: SocketHub;
+  media: MediaStore;
+  /** Null in production without `SMTP_URL`. */
+  mailer: Mailer | null;
+  notifier: PushNotifier;
+}
+
+/** The signed-in parent behind a call. */
+export interface Caller extends Profile {
+  sessionId: string;
+}

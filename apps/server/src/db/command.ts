@@ -1,0 +1,82 @@
+import { Refusal } from '@hand-me-down/contract';
+import pg from 'pg';
+import type { MediaStore } from '../adapters/media-store';
+import type { Caller, Context } from '../context';
+import type { JobName, JobPayloads } from '../jobs/payloads';
+import type { Event } from '../realtime/bus';
+import type { Db } from './tables';
+
+/** What a command may use. The pool is left out: on the embedded database it would deadlock. */
+export interface Tx {
+  db: Db;
+  media: MediaStore;
+  now: Date;
+  /** Tells open apps, once the transaction has committed. */
+  record: (event: Event) => void;
+  /** Queues work that must not be lost, in this same transaction. */
+  enqueue: <Name extends JobName>(name: Name, payload: JobPayloads[Name]) => Promise<void>;
+}
+
+const DEADLOCK = '40P01';
+const DEADLOCK_RETRIES = 2;
+
+async function attempt<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
+  const events: Event[] = [];
+  const queued = new Set<JobName>();
+  const result = await ctx.db.transaction().execute((db) =>
+    work({
+      db,
+      media: ctx.media,
+      now: ctx.clock.now(),
+      record: (event) => events.push(event),
+      enqueue: (name, payload) => {
+        queued.add(name);
+        return ctx.jobs.enqueue(db, name, payload);
+      },
+    }),
+  );
+  ctx.bus.publish(events);
+  queued.forEach(ctx.jobs.wake);
+  return result;
+}
+
+/** Runs work as one transaction. Lock in the order profile, item, conversation. */
+export async function transact<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
+  for (let retries = 0; ; retries++) {
+    try {
+      return await attempt(ctx, work);
+    } catch (failure) {
+      // Two account deletions that share chats can still cross; Postgres then aborts one.
+      const deadlocked = failure instanceof pg.DatabaseError && failure.code === DEADLOCK;
+      if (!deadlocked || retries === DEADLOCK_RETRIES) throw failure;
+    }
+  }
+}
+
+export const signInAgain = (): Refusal => new Refusal('unauthenticated', 'Please sign in again');
+
+/** False when the account has gone. */
+export async function lockProfile(tx: Tx, userId: string): Promise<boolean> {
+  const profile = await tx.db
+    .selectFrom('profiles')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return profile !== undefined;
+}
+
+/**
+ * A parent's write. It first locks their profile, so that their calls take turns: limits hold under
+ * parallel calls, a retry waits for the call that it repeats, and nothing races their deletion.
+ */
+export function command<T>(ctx: Context, caller: Caller, work: (tx: Tx) => Promise<T>): Promise<T> {
+  return transact(ctx, async (tx) => {
+    if (!(await lockProfile(tx, caller.id))) throw signInAgain();
+    return work(tx);
+  });
+}
+
+export function isUniqueViolation(failure: unknown, constraint: string): boolean {
+  return failure instanceof pg.DatabaseError && failure.constraint === constraint;
+}

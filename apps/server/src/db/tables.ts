@@ -1,0 +1,130 @@
+import type { CategoryId, ItemStatus, MessageKind, RequestStatus } from '@hand-me-down/contract';
+import type { ColumnType, Generated, Kysely, Selectable } from 'kysely';
+
+/** Read as an ISO 8601 string, ready for the API. */
+type Time = ColumnType<string, Date | string, Date | string>;
+type OptionalTime = ColumnType<string | null, Date | string | null, Date | string | null>;
+
+export interface Tables {
+  districts: { code: string; lat: number; lng: number; place: string };
+  categories: { id: CategoryId; label: string };
+  profiles: {
+    id: Generated<string>;
+    display_name: string;
+    avatar_path: string | null;
+    district_code: string | null;
+    suspended: Generated<boolean>;
+    terms_version: string | null;
+    notify_requests: Generated<boolean>;
+    notify_messages: Generated<boolean>;
+    notify_outcomes: Generated<boolean>;
+    created_at: Time;
+  };
+  credentials: {
+    user_id: string;
+    email: string | null;
+    email_confirmed_at: OptionalTime;
+    password_hash: string | null;
+    facebook_id: string | null;
+  };
+  sessions: {
+    id: Generated<string>;
+    user_id: string;
+    token_hash: Buffer;
+    created_at: Time;
+    expires_at: Time;
+  };
+  email_codes: {
+    user_id: string;
+    purpose: 'confirm' | 'reset';
+    code_hash: Buffer;
+    wrong_tries: Generated<number>;
+    expires_at: Time;
+  };
+  push_tokens: { token: string; user_id: string; session_id: string; platform: string };
+  barred_identities: { identity_hash: Buffer; expires_at: Time };
+  server_keys: { name: string; key: string };
+  item_claims: { item_id: string; owner_id: string | null };
+  photos: {
+    path: string;
+    owner_id: string | null;
+    item_id: string | null;
+    digest: Buffer;
+    state: 'unattached' | 'attached' | 'removed';
+    uploaded_at: Time;
+  };
+  items: {
+    id: string;
+    owner_id: string | null;
+    title: string;
+    description: Generated<string>;
+    category_id: Generated<CategoryId>;
+    photo_paths: string[];
+    district_code: string | null;
+    lat: number | null;
+    lng: number | null;
+    status: Generated<ItemStatus>;
+    reserved_for: string | null;
+    given_at: OptionalTime;
+    created_at: Time;
+    updated_at: Time;
+  };
+  likes: { user_id: string; item_id: string; created_at: Time };
+  requests: {
+    id: Generated<string>;
+    item_id: string;
+    requester_id: string | null;
+    status: Generated<RequestStatus>;
+    note_seq: number | null;
+    created_at: Time;
+  };
+  conversations: {
+    id: Generated<string>;
+    request_id: string;
+    owner_id: string | null;
+    requester_id: string | null;
+    last_seq: Generated<number>;
+    last_message_at: Time;
+  };
+  inbox: {
+    conversation_id: string;
+    user_id: string;
+    read_seq: Generated<number>;
+    unread_count: Generated<number>;
+    last_message_at: Time;
+  };
+  messages: {
+    id: Generated<string>;
+    conversation_id: string;
+    seq: number;
+    kind: MessageKind;
+    sender_id: string | null;
+    body: string;
+    created_at: Time;
+    read_at: OptionalTime;
+  };
+  reports: {
+    id: string;
+    reporter_id: string | null;
+    subject_kind: string;
+    subject_id: string;
+    item_id: string | null;
+    user_id: string | null;
+    reason: string;
+    snapshot: object;
+    photo_paths: string[];
+    created_at: Time;
+    resolved_at: OptionalTime;
+  };
+  feedback: { id: string; user_id: string; text: string; created_at: Time };
+  moderation_follow_ups: {
+    id: Generated<number>;
+    action: 'item_hidden' | 'user_suspended';
+    subject_id: string;
+  };
+}
+
+/** The pool, or a transaction on it. */
+export type Db = Kysely<Tables>;
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

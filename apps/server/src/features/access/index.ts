@@ -1,0 +1,5 @@
+export * from './conversations';
+export * from './items';
+export * from './requests';
+export * from './views';
+export * from './visibility';

@@ -1,0 +1,72 @@
+import { Refusal } from '@hand-me-down/contract';
+import type { Tx } from '../../db/command';
+import type { Db, Row } from '../../db/tables';
+import { viewable } from './visibility';
+
+export const itemNotFound = (): Refusal => new Refusal('not_found', 'This item can’t be found');
+
+export const itemColumns = [
+  'items.id',
+  'items.owner_id',
+  'items.title',
+  'items.description',
+  'items.category_id',
+  'items.photo_paths',
+  'items.district_code',
+  'items.lat',
+  'items.lng',
+  'items.status',
+  'items.reserved_for',
+  'items.given_at',
+  'items.created_at',
+] as const;
+
+export type ItemRow = Pick<
+  Row<'items'>,
+  (typeof itemColumns)[number] extends `items.${infer Column}` ? Column : never
+>;
+
+/** With `lock`, the row stays as read until the transaction ends. */
+export async function viewableItem(
+  db: Db,
+  viewerId: string,
+  itemId: string,
+  { lock = false } = {},
+): Promise<ItemRow> {
+  return db
+    .selectFrom('items')
+    .select(itemColumns)
+    .where('items.id', '=', itemId)
+    .where(viewable(viewerId))
+    .$if(lock, (query) => query.forNoKeyUpdate())
+    .executeTakeFirstOrThrow(itemNotFound);
+}
+
+export async function ownItem(
+  db: Db,
+  ownerId: string,
+  itemId: string,
+  options?: { lock: boolean },
+): Promise<ItemRow> {
+  const item = await viewableItem(db, ownerId, itemId, options);
+  if (item.owner_id !== ownerId) throw itemNotFound();
+  return item;
+}
+
+/** Locks every item that a parent owns or has asked for. Id order keeps two such calls apart. */
+export function lockItemsInvolving(tx: Tx, userId: string): Promise<ItemRow[]> {
+  const involved = tx.db
+    .selectFrom('items')
+    .select('id')
+    .where('owner_id', '=', userId)
+    .unionAll(
+      tx.db.selectFrom('requests').select('item_id as id').where('requester_id', '=', userId),
+    );
+  return tx.db
+    .selectFrom('items')
+    .select(itemColumns)
+    .where('items.id', 'in', involved)
+    .orderBy('items.id')
+    .forNoKeyUpdate()
+    .execute();
+}

@@ -1,0 +1,131 @@
+import {
+  limits,
+  Refusal,
+  systemMessageBody,
+  type Body,
+  type Message,
+  type SystemMessageKind,
+} from '@hand-me-down/contract';
+import { sql } from 'kysely';
+import type { Caller, Context } from '../../context';
+import { command, type Tx } from '../../db/command';
+import type { Db } from '../../db/tables';
+import { myConversation } from '../access';
+
+type NewMessage = { conversationId: string; senderId: string | null; notify?: boolean } & (
+  { kind: 'text'; body: string; id?: string } | { kind: SystemMessageKind }
+);
+
+/**
+ * The one way into a chat. The conversation's row hands out `seq` and stays locked until commit, so
+ * a reader who has seen one message can never be missing an earlier one.
+ */
+export async function appendMessage(tx: Tx, draft: NewMessage): Promise<Message> {
+  const { conversationId, senderId, notify = true } = draft;
+  const { last_seq } = await tx.db
+    .updateTable('conversations')
+    .set((eb) => ({ last_seq: eb('last_seq', '+', 1), last_message_at: tx.now }))
+    .where('id', '=', conversationId)
+    .returning('last_seq')
+    .executeTakeFirstOrThrow();
+  const message = await tx.db
+    .with('counted', (db) =>
+      db
+        .updateTable('inbox')
+        .set({
+          last_message_at: tx.now,
+          unread_count: sql`unread_count + (user_id IS DISTINCT FROM ${senderId})::int`,
+        })
+        .where('conversation_id', '=', conversationId),
+    )
+    .insertInto('messages')
+    .values({
+      conversation_id: conversationId,
+      seq: last_seq,
+      kind: draft.kind,
+      sender_id: senderId,
+      created_at: tx.now,
+      ...(draft.kind === 'text'
+        ? { id: draft.id, body: draft.body }
+        : { body: systemMessageBody(draft.kind) }),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  tx.record({ type: 'message', messageId: message.id, notify });
+  return message;
+}
+
+export function sendMessage(
+  ctx: Context,
+  caller: Caller,
+  conversationId: string,
+  { id, body }: Body<'sendMessage'>,
+): Promise<Message> {
+  return command(ctx, caller, async (tx) => {
+    const chat = await myConversation(tx.db, caller.id, conversationId, { lock: true });
+    const earlier = await tx.db
+      .selectFrom('messages')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (earlier?.sender_id === caller.id && earlier.conversation_id === chat.id) return earlier;
+    if (earlier) throw new Refusal('id_taken', 'Another message already has that id');
+    if (!chat.owner_id || !chat.requester_id) {
+      throw new Refusal('wrong_state', 'You can’t send messages in this chat any more');
+    }
+    return appendMessage(tx, { conversationId, senderId: caller.id, kind: 'text', id, body });
+  });
+}
+
+export interface MessageRange {
+  after_seq?: number;
+  before_seq?: number;
+}
+
+/** `has_more` looks onwards from `after_seq`, and otherwise backwards. */
+export async function readMessages(
+  db: Db,
+  conversationId: string,
+  { after_seq, before_seq }: MessageRange,
+  count: number = limits.messagePage,
+): Promise<{ items: Message[]; has_more: boolean }> {
+  let query = db.selectFrom('messages').selectAll().where('conversation_id', '=', conversationId);
+  if (after_seq !== undefined) query = query.where('seq', '>', after_seq);
+  if (before_seq !== undefined) query = query.where('seq', '<', before_seq);
+  const rows = await query
+    .orderBy('seq', after_seq === undefined ? 'desc' : 'asc')
+    .limit(count + 1)
+    .execute();
+  return {
+    items: rows.slice(0, count).sort((a, b) => a.seq - b.seq),
+    has_more: rows.length > count,
+  };
+}
+
+export function markRead(
+  ctx: Context,
+  caller: Caller,
+  conversationId: string,
+  seq: number,
+): Promise<void> {
+  return command(ctx, caller, async (tx) => {
+    const chat = await myConversation(tx.db, caller.id, conversationId, { lock: true });
+    const upTo = Math.min(seq, chat.last_seq);
+    const { rows } = await sql`
+      WITH newly_read AS (
+        UPDATE messages SET read_at = coalesce(read_at, ${tx.now})
+        WHERE conversation_id = ${chat.id} AND sender_id IS DISTINCT FROM ${caller.id}
+          AND seq <= ${upTo}
+          AND seq > (
+            SELECT read_seq FROM inbox WHERE conversation_id = ${chat.id} AND user_id = ${caller.id}
+          )
+        RETURNING seq
+      )
+      UPDATE inbox
+      SET read_seq = ${upTo}, unread_count = unread_count - (SELECT count(*) FROM newly_read)
+      WHERE conversation_id = ${chat.id} AND user_id = ${caller.id} AND read_seq < ${upTo}
+      RETURNING read_seq
+    `.execute(tx.db);
+    if (rows.length > 0) tx.record({ type: 'conversation', conversationId });
+  });
+}

@@ -1,0 +1,43 @@
+import type { Context } from '../context';
+import type { AllRoutes } from '../http/handlers';
+import type { Workers } from '../jobs/queue';
+import { authRoutes, authWorkers } from './auth';
+import { conversationRoutes, relayToSockets } from './conversations';
+import { itemRoutes } from './items';
+import { likeRoutes } from './likes';
+import { watchModeration } from './moderation';
+import { notifyOfMessage } from './notifications';
+import { mediaRoutes, photoWorkers } from './photos';
+import { profileRoutes } from './profile';
+import { requestRoutes } from './requests';
+import { searchRoutes } from './search';
+import { serviceRoutes } from './service';
+import { supportRoutes } from './support';
+
+/** An endpoint without a handler, like a job without a worker, fails the type check. */
+export const routes: AllRoutes = {
+  auth: authRoutes,
+  profile: profileRoutes,
+  items: itemRoutes,
+  search: searchRoutes,
+  likes: likeRoutes,
+  requests: requestRoutes,
+  conversations: conversationRoutes,
+  support: supportRoutes,
+  media: mediaRoutes,
+  service: serviceRoutes,
+};
+
+export function workers(ctx: Context): Workers {
+  return {
+    ...authWorkers(ctx),
+    ...photoWorkers(ctx),
+  };
+}
+
+/** Starts what runs outside calls and jobs, and returns how to stop it. */
+export function startFeatures(ctx: Context): () => Promise<void> {
+  ctx.bus.subscribe((event) => relayToSockets(ctx, event));
+  ctx.bus.subscribe((event) => notifyOfMessage(ctx, event));
+  return watchModeration(ctx);
+}

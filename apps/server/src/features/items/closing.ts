@@ -1,0 +1,98 @@
+import {
+  isLiveItem,
+  liveRequestStatuses,
+  Refusal,
+  type Item,
+  type ItemRequest,
+} from '@hand-me-down/contract';
+import type { Caller, Context } from '../../context';
+import { command, type Tx } from '../../db/command';
+import { lockItemsInvolving, ownItem, stubFields, viewableItem, type ItemRow } from '../access';
+import { discardPhotos } from '../photos';
+import { findRequests, requestNotFound, settleRequests } from '../requests';
+import type { UserContent } from '../user-content';
+import { getItem } from './items.queries';
+import { noLongerListed } from './listing';
+
+// The two ways that a listing ends: given, or deleted.
+
+/** Undefined asks for the chosen request, and null for someone who never asked. */
+async function findRecipient(
+  tx: Tx,
+  item: ItemRow,
+  requestId: string | null | undefined,
+): Promise<ItemRequest | undefined> {
+  if (requestId === null) return undefined;
+  const requests = await findRequests(tx.db, { item_id: item.id });
+  if (requestId === undefined) return requests.find(({ status }) => status === 'chosen');
+
+  const named = requests.find(({ id }) => id === requestId);
+  if (!named) throw requestNotFound();
+  if (!liveRequestStatuses.includes(named.status)) {
+    throw new Refusal('wrong_state', `That request has been ${named.status}`);
+  }
+  return named;
+}
+
+export function markGiven(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  requestId?: string | null,
+): Promise<Item> {
+  return command(ctx, caller, async (tx) => {
+    const item = await ownItem(tx.db, caller.id, id, { lock: true });
+    const recipient = await findRecipient(tx, item, requestId);
+    const reserved_for = recipient?.requester_id ?? null;
+
+    const isRepeat = item.status === 'given' && item.reserved_for === reserved_for;
+    if (!isRepeat) {
+      if (!isLiveItem(item.status)) throw noLongerListed(item.status);
+      await settleRequests(tx, item, 'given_elsewhere', recipient);
+      await tx.db
+        .updateTable('items')
+        .set({ status: 'given', reserved_for, given_at: tx.now, updated_at: tx.now })
+        .where('id', '=', id)
+        .execute();
+    }
+    return getItem(tx.db, caller, id);
+  });
+}
+
+/** Leaves a stub, so that likes and chats can still say what has gone. */
+async function removeItem(tx: Tx, item: ItemRow): Promise<void> {
+  if (item.status === 'deleted') return;
+  await settleRequests(tx, item, 'removed');
+  await tx.db
+    .updateTable('items')
+    .set({ ...stubFields, updated_at: tx.now })
+    .where('id', '=', item.id)
+    .execute();
+  await discardPhotos(tx, { itemId: item.id });
+}
+
+export function deleteItem(ctx: Context, caller: Caller, id: string): Promise<void> {
+  return command(ctx, caller, async (tx) =>
+    removeItem(tx, await ownItem(tx.db, caller.id, id, { lock: true })),
+  );
+}
+
+export const itemContent = {
+  async snapshot(tx, reporterId, id) {
+    const item = await viewableItem(tx.db, reporterId, id, { lock: true });
+    const { title, description, category_id, district_code, status } = item;
+    return {
+      userId: item.owner_id,
+      itemId: id,
+      content: { title, description, category_id, district_code, status },
+      photoPaths: item.photo_paths,
+    };
+  },
+
+  async erase(tx, userId) {
+    for (const item of await lockItemsInvolving(tx, userId)) {
+      if (item.owner_id === userId) await removeItem(tx, item);
+    }
+    await tx.db.updateTable('items').set({ title: '' }).where('owner_id', '=', userId).execute();
+  },
+} satisfies UserContent;

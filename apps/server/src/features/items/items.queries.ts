@@ -1,0 +1,130 @@
+import {
+  deletedParent,
+  liveRequestStatuses,
+  roundedMiles,
+  s,
+  type Item,
+  type ItemCard,
+  type ItemRequest,
+  type ItemStatus,
+  type Page,
+  type PageQuery,
+  type Parent,
+} from '@hand-me-down/contract';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Caller } from '../../context';
+import { pager, timeKey } from '../../db/paging';
+import type { Db, Tables } from '../../db/tables';
+import {
+  itemColumns,
+  itemNotFound,
+  maskUnviewable,
+  parentJson,
+  requestJson,
+  toItemBrief,
+  viewable,
+  type ItemRow,
+} from '../access';
+
+type Viewer = Pick<Caller, 'id' | 'district_code'>;
+
+export type CardRow = Omit<ItemRow, 'description' | 'given_at'> & { liked: boolean };
+
+interface DetailRow extends ItemRow {
+  liked: boolean;
+  viewable: SqlBool;
+  owner: Parent;
+  my_request: ItemRequest | null;
+  request_count: number | null;
+}
+
+export function likedBy(viewerId: string): RawBuilder<boolean> {
+  return sql`EXISTS (SELECT FROM likes AS mine WHERE mine.user_id = ${viewerId} AND mine.item_id = items.id)`;
+}
+
+/** The distance is from `viewer.district_code`. */
+export function toItemCard(row: CardRow, viewer: Viewer): ItemCard {
+  return {
+    ...toItemBrief(row),
+    category_id: row.category_id,
+    created_at: row.created_at,
+    district_code: row.district_code,
+    lat: row.lat,
+    lng: row.lng,
+    distance_miles: roundedMiles(viewer.district_code, row.district_code),
+    is_mine: row.owner_id === viewer.id,
+    liked: row.liked,
+    reserved_for_me: row.reserved_for === viewer.id,
+  };
+}
+
+export function toItem(unmasked: DetailRow, viewer: Viewer): Item {
+  const row = maskUnviewable(unmasked);
+  const card = toItemCard(row, viewer);
+  return {
+    ...card,
+    description: row.description,
+    photo_paths: row.photo_paths,
+    owner: row.viewable ? row.owner : deletedParent,
+    reserved_for: card.is_mine || card.reserved_for_me ? row.reserved_for : null,
+    my_request: row.my_request,
+    request_count: row.request_count,
+  };
+}
+
+/** Items with all that `toItem` needs. */
+export function selectItems(
+  db: Db,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'items', DetailRow> {
+  return db
+    .selectFrom('items')
+    .select(itemColumns)
+    .select([
+      likedBy(viewerId).as('liked'),
+      viewable(viewerId).as('viewable'),
+      parentJson('items.owner_id').as('owner'),
+      sql<ItemRequest | null>`(
+        SELECT ${requestJson} FROM requests JOIN conversations ON request_id = requests.id
+        WHERE requests.item_id = items.id AND requests.requester_id = ${viewerId}
+      )`.as('my_request'),
+      sql<number | null>`CASE WHEN items.owner_id = ${viewerId} THEN (
+        SELECT count(*) FROM requests
+        WHERE requests.item_id = items.id AND requests.status = ANY(${liveRequestStatuses})
+      ) END`.as('request_count'),
+    ]);
+}
+
+export async function getItem(db: Db, viewer: Viewer, id: string): Promise<Item> {
+  const row = await selectItems(db, viewer.id).where('items.id', '=', id).executeTakeFirst();
+  if (!row?.viewable) throw itemNotFound();
+  return toItem(row, viewer);
+}
+
+/** What needs attention comes first, so a long history never pushes it off the first page. */
+const myItemsOrder: ItemStatus[] = ['reserved', 'available', 'hidden', 'given'];
+const myItemsKey = s.object({ group: s.integer(), ...timeKey.shape });
+
+export async function listMyItems(db: Db, owner: Viewer, query: PageQuery): Promise<Page<Item>> {
+  const { after, rowsToFetch, toPage } = pager(myItemsKey, query);
+  const group = sql<number>`array_position(${myItemsOrder.toReversed()}::item_status[], items.status)`;
+  const rows = await selectItems(db, owner.id)
+    .select(group.as('group'))
+    .where('items.owner_id', '=', owner.id)
+    .where('items.status', '<>', 'deleted')
+    .$if(!!after, (rest) =>
+      rest.where(
+        sql<SqlBool>`(${group}, items.created_at, items.id) < (${after?.group}, ${after?.at}, ${after?.id})`,
+      ),
+    )
+    .orderBy('group', 'desc')
+    .orderBy('items.created_at', 'desc')
+    .orderBy('items.id', 'desc')
+    .limit(rowsToFetch)
+    .execute();
+  return toPage(
+    rows,
+    (row) => ({ group: row.group, at: row.created_at, id: row.id }),
+    (row) => toItem(row, owner),
+  );
+}

@@ -1,0 +1,151 @@
+import {
+  getDistrict,
+  isLiveItem,
+  itemPhotoPath,
+  limits,
+  liveItemStatuses,
+  Refusal,
+  type Body,
+  type Item,
+  type ItemStatus,
+  type Picture,
+} from '@hand-me-down/contract';
+import { sql } from 'kysely';
+import type { Caller, Context } from '../../context';
+import { command, type Tx } from '../../db/command';
+import { itemNotFound, ownItem } from '../access';
+import { attachPhotos, discardPhotos, processPicture, storePhoto } from '../photos';
+import { getItem } from './items.queries';
+
+/** An item is at its district's centroid. No address is ever stored. */
+function placeOf(code: string): { district_code: string; lat: number; lng: number } {
+  const { lat, lng } = getDistrict(code);
+  return { district_code: code, lat, lng };
+}
+
+export function noLongerListed(status: ItemStatus): Refusal {
+  return new Refusal('wrong_state', `This item has been ${status}, so it can’t be changed`);
+}
+
+/** The first parent to use an id keeps it for good. Returns its item's status, if it is published. */
+async function claimItemId(tx: Tx, ownerId: string, itemId: string): Promise<ItemStatus | null> {
+  await tx.db
+    .insertInto('item_claims')
+    .values({ item_id: itemId, owner_id: ownerId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const { status } = await tx.db
+    .selectFrom('item_claims')
+    .leftJoin('items', 'items.id', 'item_claims.item_id')
+    .select('items.status')
+    .where('item_id', '=', itemId)
+    .where('item_claims.owner_id', '=', ownerId)
+    .executeTakeFirstOrThrow(itemNotFound);
+  if (status === 'deleted') throw noLongerListed(status);
+  return status;
+}
+
+export async function uploadItemPhoto(
+  ctx: Context,
+  caller: Caller,
+  { id, n }: { id: string; n: number },
+  { bytes }: Picture,
+): Promise<{ path: string }> {
+  const path = itemPhotoPath(id, n);
+  const picture = await processPicture(bytes);
+  await command(ctx, caller, async (tx) => {
+    const status = await claimItemId(tx, caller.id, id);
+    if (status && !isLiveItem(status)) throw noLongerListed(status);
+    await storePhoto(tx, { path, ownerId: caller.id, itemId: id, picture });
+  });
+  return { path };
+}
+
+async function attachOwnPhotos(
+  tx: Tx,
+  ownerId: string,
+  itemId: string,
+  paths: string[],
+): Promise<void> {
+  if (paths.some((path) => !path.startsWith(`items/${itemId}/`))) {
+    throw Refusal.ofField('invalid_input', 'photo_paths', 'Use only photos uploaded for this item');
+  }
+  await attachPhotos(tx, ownerId, paths);
+}
+
+async function checkItemLimit(tx: Tx, ownerId: string): Promise<void> {
+  const { count } = await tx.db
+    .selectFrom('items')
+    .select(sql<number>`count(*)`.as('count'))
+    .where('owner_id', '=', ownerId)
+    .where('status', 'in', liveItemStatuses)
+    .executeTakeFirstOrThrow();
+  if (count >= limits.liveItems) {
+    throw new Refusal(
+      'item_limit',
+      `You can list up to ${limits.liveItems} items at a time. Mark one given or delete one first.`,
+    );
+  }
+}
+
+export function publishItem(
+  ctx: Context,
+  caller: Caller,
+  form: Body<'publishItem'>,
+): Promise<Item> {
+  const district = form.district_code ?? caller.district_code;
+  if (!district) {
+    throw Refusal.ofField('invalid_input', 'district_code', 'Set your postcode district first');
+  }
+  return command(ctx, caller, async (tx) => {
+    const isRepeat = (await claimItemId(tx, caller.id, form.id)) !== null;
+    if (!isRepeat) {
+      await checkItemLimit(tx, caller.id);
+      await attachOwnPhotos(tx, caller.id, form.id, form.photo_paths);
+      await tx.db
+        .insertInto('items')
+        .values({
+          ...form,
+          ...placeOf(district),
+          owner_id: caller.id,
+          created_at: tx.now,
+          updated_at: tx.now,
+        })
+        .execute();
+    }
+    return getItem(tx.db, caller, form.id);
+  });
+}
+
+export function editItem(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  changes: Body<'editItem'>,
+): Promise<Item> {
+  return command(ctx, caller, async (tx) => {
+    const item = await ownItem(tx.db, caller.id, id, { lock: true });
+    if (!isLiveItem(item.status)) throw noLongerListed(item.status);
+
+    const { photo_paths: kept, district_code } = changes;
+    if (kept) {
+      await attachOwnPhotos(tx, caller.id, id, kept);
+      await discardPhotos(tx, { paths: item.photo_paths.filter((path) => !kept.includes(path)) });
+    }
+    await tx.db
+      .updateTable('items')
+      .set({ ...changes, ...(district_code && placeOf(district_code)), updated_at: tx.now })
+      .where('id', '=', id)
+      .execute();
+    return getItem(tx.db, caller, id);
+  });
+}
+
+export async function moveLiveItems(tx: Tx, ownerId: string, districtCode: string): Promise<void> {
+  await tx.db
+    .updateTable('items')
+    .set({ ...placeOf(districtCode), updated_at: tx.now })
+    .where('owner_id', '=', ownerId)
+    .where('status', 'in', liveItemStatuses)
+    .execute();
+}

@@ -1,0 +1,49 @@
+import type { Context } from '../../context';
+import { transact, type Tx } from '../../db/command';
+import type { Row } from '../../db/tables';
+import { itemColumns, lockItemsInvolving } from '../access';
+import { releaseReservation } from '../requests';
+
+/** With no calls coming in, this is how soon parents hear of a moderator's change. */
+const CHECK_EVERY_MS = 2000;
+
+type FollowUp = (tx: Tx, subjectId: string) => Promise<void>;
+
+const followUps: Record<Row<'moderation_follow_ups'>['action'], FollowUp> = {
+  async item_hidden(tx, itemId) {
+    const item = await tx.db
+      .selectFrom('items')
+      .select(itemColumns)
+      .where('id', '=', itemId)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (item) await releaseReservation(tx, item);
+  },
+  async user_suspended(tx, userId) {
+    for (const item of await lockItemsInvolving(tx, userId)) {
+      if ([item.owner_id, item.reserved_for].includes(userId)) await releaseReservation(tx, item);
+    }
+  },
+};
+
+/** Does what must follow a moderator's UPDATE. A second caller waits for the first. */
+export function followUpModeration(ctx: Context): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const pending = await tx.db.deleteFrom('moderation_follow_ups').returningAll().execute();
+    for (const { action, subject_id } of pending) await followUps[action](tx, subject_id);
+  });
+}
+
+/** Returns how to stop watching. */
+export function watchModeration(ctx: Context): () => Promise<void> {
+  let running = Promise.resolve();
+  const timer = setInterval(() => {
+    running = running
+      .then(() => followUpModeration(ctx))
+      .catch((err: unknown) => ctx.log.error({ err }, 'Moderation could not be followed up'));
+  }, CHECK_EVERY_MS);
+  return () => {
+    clearInterval(timer);
+    return running;
+  };
+}

@@ -1,0 +1,71 @@
+import { hash } from 'node:crypto';
+import { availableParallelism } from 'node:os';
+import { limits, Refusal } from '@hand-me-down/contract';
+import pLimit from 'p-limit';
+import sharp, { type Sharp } from 'sharp';
+
+export interface ProcessedPicture {
+  /** Of the bytes as uploaded, to recognise a repeat. */
+  digest: Buffer;
+  full: Buffer;
+  thumbnail: Buffer;
+}
+
+const FORMATS = ['jpeg', 'png', 'webp'];
+const THUMBNAIL_QUALITY = 70;
+
+/** Decoding leaves a core and some of Node's four worker threads free for other calls. */
+const decoding = pLimit(availableParallelism() > 2 ? 2 : 1);
+
+// Every upload is different, so libvips' cache would only hold memory.
+sharp.cache(false);
+
+/** Keeps uploads away from every other parser in libvips, for the whole process. */
+export function allowOnlyPhotoDecoders(): void {
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({
+    operation: ['Jpeg', 'Png', 'Webp'].map((name) => `VipsForeignLoad${name}Buffer`),
+  });
+}
+
+const unusable = (message: string): Refusal => new Refusal('unusable_picture', message);
+
+/** Reads only the header, so a small file that claims to be vast costs no memory. */
+async function checkHeader(bytes: Uint8Array): Promise<void> {
+  const header =
+    bytes.length > 0 &&
+    (await sharp(bytes, { limitInputPixels: false })
+      .metadata()
+      .catch(() => undefined));
+  if (!header || !FORMATS.includes(header.format)) {
+    throw unusable('That file isn’t a JPEG, PNG or WebP picture');
+  }
+  if (header.width * header.height > limits.photoPixels) {
+    throw new Refusal(
+      'too_large',
+      `A photo can have at most ${limits.photoPixels / 1e6} megapixels`,
+    );
+  }
+}
+
+function within(image: Sharp, edge: number): Sharp {
+  return image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
+}
+
+/** Upright, limited in size, and re-encoded without metadata, where phones leave a GPS position. */
+export async function processPicture(bytes: Uint8Array): Promise<ProcessedPicture> {
+  await checkHeader(bytes);
+  return decoding(async () => {
+    const full = await within(sharp(bytes, { failOn: 'error', autoOrient: true }), limits.photoEdge)
+      .flatten({ background: '#fff' })
+      .jpeg({ quality: limits.photoQuality * 100 })
+      .toBuffer()
+      .catch(() => {
+        throw unusable('That picture is damaged or incomplete');
+      });
+    const thumbnail = await within(sharp(full), limits.thumbnailEdge)
+      .jpeg({ quality: THUMBNAIL_QUALITY })
+      .toBuffer();
+    return { digest: hash('sha256', bytes, 'buffer'), full, thumbnail };
+  });
+}

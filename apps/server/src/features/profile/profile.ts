@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal, type Body, type Picture, type Profile } from '@hand-me-down/contract';
+import type { Caller, Context } from '../../context';
+import { command, type Tx } from '../../db/command';
+import { moveLiveItems } from '../items';
+import { attachPhotos, discardPhotos, processPicture, storePhoto } from '../photos';
+import { loadProfile } from '../sessions';
+import type { UserContent } from '../user-content';
+
+export function updateProfile(
+  ctx: Context,
+  caller: Caller,
+  form: Body<'updateMe'>,
+): Promise<Profile> {
+  return command(ctx, caller, async (tx) => {
+    const current = await loadProfile(tx.db, caller.id);
+    const { display_name, district_code } = { ...current, ...form };
+    const notifications = { ...current.notifications, ...form.notifications };
+    await tx.db
+      .updateTable('profiles')
+      .set({
+        display_name,
+        district_code,
+        notify_requests: notifications.requests,
+        notify_messages: notifications.messages,
+        notify_outcomes: notifications.outcomes,
+      })
+      .where('id', '=', caller.id)
+      .execute();
+    if (form.move_listings && district_code) await moveLiveItems(tx, caller.id, district_code);
+    return { ...current, display_name, district_code, notifications };
+  });
+}
+
+async function replaceAvatar(tx: Tx, userId: string, avatar_path: string | null): Promise<Profile> {
+  const current = await loadProfile(tx.db, userId);
+  if (current.avatar_path) await discardPhotos(tx, { paths: [current.avatar_path] });
+  await tx.db.updateTable('profiles').set({ avatar_path }).where('id', '=', userId).execute();
+  return { ...current, avatar_path };
+}
+
+export async function setAvatar(
+  ctx: Context,
+  caller: Caller,
+  { bytes }: Picture,
+): Promise<Profile> {
+  const path = `avatars/${randomUUID()}.jpg`;
+  const picture = await processPicture(bytes);
+  return command(ctx, caller, async (tx) => {
+    await storePhoto(tx, { path, ownerId: caller.id, picture });
+    await attachPhotos(tx, caller.id, [path]);
+    return replaceAvatar(tx, caller.id, path);
+  });
+}
+
+export function removeAvatar(ctx: Context, caller: Caller): Promise<Profile> {
+  return command(ctx, caller, (tx) => replaceAvatar(tx, caller.id, null));
+}
+
+export const profileContent = {
+  async snapshot(tx, _reporterId, id) {
+    const { display_name, avatar_path } = await tx.db
+      .selectFrom('profiles')
+      .select(['display_name', 'avatar_path'])
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This parent can’t be found'));
+    return { userId: id, content: { display_name }, photoPaths: avatar_path ? [avatar_path] : [] };
+  },
+} satisfies UserContent;

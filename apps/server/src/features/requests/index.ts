@@ -1,0 +1,19 @@
+import type { Routes } from '../../http/handlers';
+import { ownItem } from '../access';
+import { listReceivedRequests } from './requests.queries';
+import { actOnRequest, requestItem } from './requests.service';
+
+export { findRequests } from './requests.queries';
+export { requestNotFound } from './requests.service';
+export { releaseReservation, requestContent, settleRequests } from './transitions';
+
+export const requestRoutes: Routes<'requests'> = {
+  requestItem: ({ ctx, caller, params, body }) => requestItem(ctx, caller, params.id, body.message),
+  listItemRequests: async ({ ctx, caller, params, query }) =>
+    listReceivedRequests(ctx.db, await ownItem(ctx.db, caller.id, params.id), query),
+  chooseRequest: ({ ctx, caller, params }) => actOnRequest(ctx, caller, params.id, 'choose'),
+  unreserveRequest: ({ ctx, caller, params }) => actOnRequest(ctx, caller, params.id, 'unreserve'),
+  declineRequest: ({ ctx, caller, params }) => actOnRequest(ctx, caller, params.id, 'decline'),
+  withdrawRequest: ({ ctx, caller, params }) => actOnRequest(ctx, caller, params.id, 'withdraw'),
+  reopenRequest: ({ ctx, caller, params }) => actOnRequest(ctx, caller, params.id, 'reopen'),
+};

@@ -1,0 +1,86 @@
+import {
+  liveRequestStatuses,
+  roundedMiles,
+  type ItemRequest,
+  type Page,
+  type PageQuery,
+  type ReceivedRequest,
+} from '@hand-me-down/contract';
+import { sql, type SqlBool } from 'kysely';
+import { pager, timeKey } from '../../db/paging';
+import type { Db } from '../../db/tables';
+import { countsTowardsRequestLimit, parentJson, requestJson, type ItemRow } from '../access';
+
+type RequestFilter = Partial<Record<'id' | 'item_id' | 'requester_id', string>>;
+
+export async function findRequests(db: Db, filter: RequestFilter): Promise<ItemRequest[]> {
+  const rows = await db
+    .selectFrom((eb) =>
+      eb
+        .selectFrom('requests')
+        .selectAll()
+        .where((where) => where.and(filter))
+        .as('requests'),
+    )
+    .innerJoin('conversations', 'conversations.request_id', 'requests.id')
+    .select(requestJson.as('request'))
+    .orderBy('conversations.id')
+    .execute();
+  return rows.map(({ request }) => request);
+}
+
+export async function findLiveRequests(db: Db, filter: RequestFilter): Promise<ItemRequest[]> {
+  const requests = await findRequests(db, filter);
+  return requests.filter(({ status }) => liveRequestStatuses.includes(status));
+}
+
+export async function countLiveRequests(db: Db, userId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('requests')
+    .innerJoin('items', 'items.id', 'requests.item_id')
+    .select(sql<number>`count(*)`.as('count'))
+    .where(countsTowardsRequestLimit(userId))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function listReceivedRequests(
+  db: Db,
+  item: ItemRow,
+  query: PageQuery,
+): Promise<Page<ReceivedRequest>> {
+  const { after, rowsToFetch, toPage } = pager(timeKey, query);
+  const rows = await db
+    .selectFrom('requests')
+    .innerJoin('conversations', 'conversations.request_id', 'requests.id')
+    .leftJoin('profiles', 'profiles.id', 'requests.requester_id')
+    .leftJoin('messages as note', (join) =>
+      join
+        .onRef('note.conversation_id', '=', 'conversations.id')
+        .onRef('note.seq', '=', 'requests.note_seq'),
+    )
+    .select([
+      requestJson.as('request'),
+      parentJson('requests.requester_id').as('requester'),
+      'note.body as note',
+      'profiles.district_code',
+    ])
+    .where('requests.item_id', '=', item.id)
+    .$if(!!after, (rest) =>
+      rest.where(sql<SqlBool>`(requests.created_at, requests.id) > (${after?.at}, ${after?.id})`),
+    )
+    .orderBy('requests.created_at')
+    .orderBy('requests.id')
+    .limit(rowsToFetch)
+    .execute();
+  return toPage(
+    rows,
+    ({ request }) => ({ at: request.created_at, id: request.id }),
+    ({ request, requester, note, district_code }) => ({
+      ...request,
+      requester,
+      note,
+      distance_miles: roundedMiles(item.district_code, district_code),
+    }),
+  );
+}

@@ -1,0 +1,95 @@
+import type { ItemRequest, RequestStatus, SystemMessageKind } from '@hand-me-down/contract';
+import type { Tx } from '../../db/command';
+import { lockItemsInvolving, type ItemRow } from '../access';
+import { appendMessage } from '../conversations';
+import type { UserContent } from '../user-content';
+import { findLiveRequests } from './requests.queries';
+
+// Every function here expects its item to be locked, and the rules to have been checked.
+
+interface Change {
+  to: RequestStatus;
+  says: SystemMessageKind;
+  /** Null for a moderator. */
+  by: string | null;
+}
+
+/** Keeps an item's reservation in step with its chosen request. A hidden item stays hidden. */
+async function setReservation(tx: Tx, itemId: string, forId: string | null): Promise<void> {
+  await tx.db
+    .updateTable('items')
+    .set((eb) => ({
+      reserved_for: forId,
+      updated_at: tx.now,
+      status: eb
+        .case()
+        .when('status', 'in', ['available', 'reserved'])
+        .then(eb.val(forId ? ('reserved' as const) : ('available' as const)))
+        .else(eb.ref('status'))
+        .end(),
+    }))
+    .where('id', '=', itemId)
+    .execute();
+  // Everyone who is waiting has the item's state in their chat's header.
+  for (const { conversation_id } of await findLiveRequests(tx.db, { item_id: itemId })) {
+    tx.record({ type: 'conversation', conversationId: conversation_id });
+  }
+}
+
+/** The one way a request changes state: with the reservation, and with a line in its chat. */
+export async function moveRequest(
+  tx: Tx,
+  request: ItemRequest,
+  { to, says, by }: Change,
+): Promise<ItemRequest> {
+  await tx.db.updateTable('requests').set({ status: to }).where('id', '=', request.id).execute();
+  if (to === 'chosen' || request.status === 'chosen') {
+    await setReservation(tx, request.item_id, to === 'chosen' ? request.requester_id : null);
+  }
+  await appendMessage(tx, { conversationId: request.conversation_id, senderId: by, kind: says });
+  return { ...request, status: to };
+}
+
+/** The recipient's request stays `chosen` for good, so a given item has none left to end. */
+async function unsettledRequests(
+  tx: Tx,
+  item: ItemRow,
+  requesterId?: string,
+): Promise<ItemRequest[]> {
+  if (item.given_at) return [];
+  return findLiveRequests(tx.db, {
+    item_id: item.id,
+    ...(requesterId && { requester_id: requesterId }),
+  });
+}
+
+/** Declines everyone but the recipient, if there is one. */
+export async function settleRequests(
+  tx: Tx,
+  item: ItemRow,
+  outcome: 'given_elsewhere' | 'removed',
+  recipient?: ItemRequest,
+): Promise<void> {
+  for (const request of await unsettledRequests(tx, item)) {
+    if (request.id === recipient?.id) continue;
+    await moveRequest(tx, request, { to: 'declined', says: outcome, by: item.owner_id });
+  }
+  if (recipient)
+    await moveRequest(tx, recipient, { to: 'chosen', says: 'given', by: item.owner_id });
+}
+
+/** For moderation: nobody is left expecting to meet over this item. */
+export async function releaseReservation(tx: Tx, item: ItemRow): Promise<void> {
+  const chosen = (await unsettledRequests(tx, item)).find(({ status }) => status === 'chosen');
+  if (chosen) await moveRequest(tx, chosen, { to: 'open', says: 'unreserved', by: null });
+}
+
+export const requestContent = {
+  async erase(tx, userId) {
+    for (const item of await lockItemsInvolving(tx, userId)) {
+      for (const request of await unsettledRequests(tx, item, userId)) {
+        await moveRequest(tx, request, { to: 'withdrawn', says: 'withdrawn', by: userId });
+      }
+    }
+  },
+} satisfies UserContent;

@@ -1,0 +1,2 @@
+export { loadProfile } from './own-profile';
+export * from './sessions';

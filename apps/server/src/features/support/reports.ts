@@ -1,0 +1,51 @@
+import { Refusal, type Body, type ReportSubject } from '@hand-me-down/contract';
+import type { Caller, Context } from '../../context';
+import { command } from '../../db/command';
+import { conversationContent } from '../conversations';
+import { itemContent } from '../items';
+import { profileContent } from '../profile';
+import type { UserContent } from '../user-content';
+
+const reportable: Record<ReportSubject['kind'], Required<Pick<UserContent, 'snapshot'>>> = {
+  item: itemContent,
+  user: profileContent,
+  conversation: conversationContent,
+};
+
+function subjectOf({ subject, item_id, user_id }: Body<'sendReport'>): ReportSubject {
+  if (subject) return subject;
+  if (item_id) return { kind: 'item', id: item_id };
+  if (user_id) return { kind: 'user', id: user_id };
+  throw Refusal.ofField('invalid_input', 'subject', 'Say what you are reporting');
+}
+
+export function sendReport(ctx: Context, caller: Caller, form: Body<'sendReport'>): Promise<void> {
+  const subject = subjectOf(form);
+  return command(ctx, caller, async (tx) => {
+    const snapshot = await reportable[subject.kind].snapshot(tx, caller.id, subject.id);
+    // Copies, which `/media` never serves, outlive the listing and its owner's account.
+    const copies = snapshot.photoPaths.map((from, i) => ({
+      from,
+      to: `reports/${form.id}/${i + 1}.jpg`,
+    }));
+    const isNew = await tx.db
+      .insertInto('reports')
+      .values({
+        id: form.id,
+        reporter_id: caller.id,
+        subject_kind: subject.kind,
+        subject_id: subject.id,
+        item_id: snapshot.itemId,
+        user_id: snapshot.userId,
+        reason: form.reason,
+        snapshot: snapshot.content,
+        photo_paths: copies.map(({ to }) => to),
+        created_at: tx.now,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!isNew) return;
+    for (const { from, to } of copies) await tx.media.put(to, await tx.media.get(from));
+  });
+}

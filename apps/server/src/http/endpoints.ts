@@ -1,0 +1,99 @@
+import {
+  endpoints,
+  limits,
+  Refusal,
+  validate,
+  type Access,
+  type Endpoint,
+  type EndpointName,
+  type Picture,
+  type Schema,
+} from '@hand-me-down/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Caller, Context } from '../context';
+import { signInAgain } from '../db/command';
+import { routes } from '../features';
+import { followUpModeration } from '../features/moderation';
+import { findSession } from '../features/sessions';
+import type { RawAnswer } from './handlers';
+
+async function authorise(
+  ctx: Context,
+  access: Access,
+  authorization = '',
+): Promise<Caller | undefined> {
+  if (access === 'public') return undefined;
+  const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+  const session = token ? await findSession(ctx, token) : undefined;
+  if (!session) throw signInAgain();
+  if (session.moderationPending) await followUpModeration(ctx);
+  if (access === 'good-standing' && session.caller.suspended) {
+    throw new Refusal('account_restricted', 'Account restricted – contact support');
+  }
+  return session.caller;
+}
+
+function read(schema: Schema<object> | undefined, input: unknown, stripUnknown = false): unknown {
+  if (!schema) return undefined;
+  const result = validate(schema, input, { stripUnknown });
+  if (!result.ok) throw new Refusal('invalid_input', result.message, result.fields);
+  return result.value;
+}
+
+/** `?category_id=` means the same as leaving it out. */
+function withoutBlanks(query: unknown): object {
+  return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
+}
+
+function pictureOf({ body, headers }: FastifyRequest): Picture {
+  if (!Buffer.isBuffer(body)) {
+    throw new Refusal('unusable_picture', 'Send the picture’s own bytes, with an image/* type');
+  }
+  return { bytes: body, type: headers['content-type'] ?? '' };
+}
+
+/** An answer with a field that the contract does not list may be a leak. */
+function checkAnswer(name: string, schema: Schema<unknown>, answer: unknown): void {
+  const { error } = schema.joi.validate(answer, { convert: false });
+  if (error) throw new Error(`${name} broke the contract: ${error.message}`);
+}
+
+type AnyHandler = (call: object) => Promise<unknown>;
+
+/** Serves the contract's table: access rule, then validation, then the feature's handler. */
+export function serveEndpoints(app: FastifyInstance, ctx: Context, checkAnswers: boolean): void {
+  const handlers = Object.assign({}, ...Object.values(routes)) as Record<EndpointName, AnyHandler>;
+  app.decorateRequest('caller');
+
+  for (const [name, endpoint] of Object.entries(endpoints) as [EndpointName, Endpoint][]) {
+    app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      bodyLimit: endpoint.upload && limits.photoBytes,
+      // Before the body is read, so that a stranger cannot make the server hold an upload.
+      onRequest: async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        const caller = await authorise(ctx, endpoint.access, request.headers.authorization);
+        request.setDecorator('caller', caller);
+      },
+      handler: async (request, reply) => {
+        const answer = await handlers[name]({
+          ctx,
+          headers: request.headers,
+          caller: request.getDecorator<Caller | undefined>('caller'),
+          params: read(endpoint.params, request.params),
+          query: read(endpoint.query, withoutBlanks(request.query), true),
+          body: read(endpoint.body, request.body ?? {}),
+          picture: endpoint.upload && pictureOf(request),
+        });
+        if (endpoint.produces) {
+          const { status = 200, headers = {}, body } = answer as RawAnswer;
+          return reply.code(status).type(endpoint.produces).headers(headers).send(body);
+        }
+        if (!endpoint.response) return reply.code(204).send();
+        if (checkAnswers) checkAnswer(name, endpoint.response, answer);
+        return reply.send(answer);
+      },
+    });
+  }
+}

@@ -1,0 +1,41 @@
+import { limits, Refusal } from '@hand-me-down/contract';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+/** Up to here an oversized body is read and dropped, or the sender would never see the refusal. */
+const DRAINED_BYTES = 10 * limits.photoBytes;
+
+function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  const isUpload = request.routeOptions.bodyLimit === limits.photoBytes;
+  const status = error.statusCode ?? 500;
+
+  if (status === 413) {
+    const megabytes = limits.photoBytes / 1024 ** 2;
+    const message = isUpload
+      ? `A photo can be at most ${megabytes} MB`
+      : 'That is too much to send';
+    return new Refusal('too_large', message);
+  }
+  if (status === 415) {
+    const message = isUpload ? 'Send the picture with an image/* type' : 'Send application/json';
+    return new Refusal('unsupported_type', message);
+  }
+  if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY') {
+    return new Refusal('invalid_input', 'The body is not valid JSON');
+  }
+  if (status < 500) return new Refusal('invalid_input', error.message);
+
+  request.log.error({ err: error, route: request.routeOptions.url }, 'A call failed');
+  return new Refusal('internal', 'Something went wrong on our side. Please try again.');
+}
+
+/** Gives every failure the contract's one shape. */
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const refusal = toRefusal(error, request);
+  if (Number(request.headers['content-length']) <= DRAINED_BYTES) reply.removeHeader('connection');
+  void reply.code(refusal.status).type('application/json').send(refusal.toBody());
+}

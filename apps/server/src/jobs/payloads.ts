@@ -1,0 +1,11 @@
+type Scheduled = Record<string, never>;
+
+/** Every background job and what it is given. Payloads carry ids, never secrets. */
+export interface JobPayloads {
+  'mail-confirmation-code': { userId: string };
+  'mail-reset-code': { userId: string };
+  'remove-photo-files': { paths: string[] };
+  'sweep-unattached-photos': Scheduled;
+}
+
+export type JobName = keyof JobPayloads;

@@ -1,0 +1,75 @@
+import websocket from '@fastify/websocket';
+import { realtime, type ClientFrame } from '@hand-me-down/contract';
+import type { FastifyInstance } from 'fastify';
+import type { RawData, WebSocket } from 'ws';
+import type { Context } from '../context';
+import { endedAmong, findSession } from '../features/sessions';
+import { closeAsSignedOut, sendFrame } from './hub';
+
+const MAX_FRAME_BYTES = 1024;
+const AUTH_DEADLINE_MS = 10_000;
+const SERVER_ERROR = 1011;
+
+function readFrame(data: RawData): ClientFrame | undefined {
+  try {
+    const frame = JSON.parse((data as Buffer).toString()) as { type?: unknown; token?: unknown };
+    if (frame.type === 'ping') return { type: 'ping' };
+    if (frame.type !== 'auth' || typeof frame.token !== 'string') return undefined;
+    return { type: 'auth', token: frame.token };
+  } catch {
+    return undefined;
+  }
+}
+
+async function admit(ctx: Context, socket: WebSocket, firstFrame: RawData): Promise<void> {
+  const frame = readFrame(firstFrame);
+  const session = frame?.type === 'auth' ? await findSession(ctx, frame.token) : undefined;
+  if (!session) return closeAsSignedOut(socket);
+  if (socket.readyState !== socket.OPEN) return;
+
+  ctx.sockets.add(socket, session.caller.id, session.caller.sessionId);
+  socket.on('message', (data) => {
+    if (readFrame(data)?.type === 'ping') sendFrame(socket, { type: 'pong' });
+  });
+  sendFrame(socket, { type: 'ready' });
+}
+
+/** Drops sockets whose phone has vanished, and those whose session expired or was deleted in SQL. */
+function startHeartbeat(app: FastifyInstance, ctx: Context): void {
+  const silent = new WeakSet<WebSocket>();
+  app.websocketServer.on('connection', (socket) => socket.on('pong', () => silent.delete(socket)));
+
+  const timer = setInterval(() => {
+    for (const socket of app.websocketServer.clients) {
+      if (silent.has(socket)) socket.terminate();
+      else socket.ping();
+      silent.add(socket);
+    }
+    endedAmong(ctx, ctx.sockets.sessionIds()).then(ctx.sockets.closeSessions, (err: unknown) =>
+      ctx.log.error({ err }, 'Open sockets could not be checked against their sessions'),
+    );
+  }, realtime.heartbeatMs).unref();
+  app.addHook('onClose', () => clearInterval(timer));
+}
+
+export async function serveSockets(app: FastifyInstance, ctx: Context): Promise<void> {
+  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  startHeartbeat(app, ctx);
+
+  app.get(realtime.path, { websocket: true }, (socket) => {
+    const deadline = setTimeout(() => socket.terminate(), AUTH_DEADLINE_MS);
+    socket.once('close', () => clearTimeout(deadline));
+    socket.once('message', (data) => {
+      clearTimeout(deadline);
+      admit(ctx, socket, data).catch((err: unknown) => {
+        ctx.log.error({ err }, 'A socket could not be signed in');
+        socket.close(SERVER_ERROR);
+      });
+    });
+  });
+
+  ctx.bus.subscribe((event) => {
+    if (event.type === 'sessions-ended') ctx.sockets.closeSessions(event.sessionIds);
+    return Promise.resolve();
+  });
+}

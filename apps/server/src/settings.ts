@@ -1,0 +1,85 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import Joi from 'joi';
+import { StartupError } from './startup-error';
+
+interface Environment {
+  NODE_ENV?: string;
+  PORT: number;
+  HOST: string;
+  DATA_DIR: string;
+  WEB_DIR: string;
+  DATABASE_URL?: string;
+  PUBLIC_URL?: string;
+  SMTP_URL?: string;
+  MAIL_FROM: string;
+  LOG_LEVEL: string;
+  RATE_LIMITS: 'on' | 'off';
+}
+
+export interface Settings extends Environment {
+  production: boolean;
+}
+
+/** The message names the setting but never repeats its value, which may hold a password. */
+function address(example: string, pattern: RegExp): Joi.StringSchema {
+  return Joi.string()
+    .custom((value: string, helpers) =>
+      pattern.test(value) ? value.replace(/\/+$/, '') : helpers.error('any.invalid'),
+    )
+    .messages({ 'any.invalid': `{#label} must be an address such as ${example}` });
+}
+
+const environment = Joi.object<Environment>({
+  NODE_ENV: Joi.string(),
+  PORT: Joi.number().port().default(3000),
+  HOST: Joi.string().hostname().default('127.0.0.1'),
+  DATA_DIR: Joi.string().default('.data/default'),
+  WEB_DIR: Joi.string().default(path.join(import.meta.dirname, '../../mobile/dist')),
+  DATABASE_URL: address('postgres://user:password@host/database', /^postgres(ql)?:\/\//),
+  PUBLIC_URL: address('https://example.org', /^https?:\/\/[\w.:[\]-]+\/?$/),
+  SMTP_URL: address('smtps://user:password@host', /^smtps?:\/\/./),
+  MAIL_FROM: Joi.string().default('Hand-Me-Down <no-reply@localhost>'),
+  LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
+  RATE_LIMITS: Joi.string().lowercase().valid('on', 'off').default('on'),
+});
+
+function productionProblems(settings: Environment): string[] {
+  return [
+    !settings.DATABASE_URL &&
+      'DATABASE_URL is required in production: the embedded database is only for trying things out',
+    settings.RATE_LIMITS === 'off' && 'RATE_LIMITS=off is not allowed in production',
+  ].filter((problem) => problem !== false);
+}
+
+function refuse(problems: string[]): never {
+  throw new StartupError(problems.map((problem) => `Wrong setting: ${problem}.`).join('\n'));
+}
+
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
+  const result = environment.validate(Object.fromEntries(given), {
+    abortEarly: false,
+    stripUnknown: true,
+    errors: { wrap: { label: false } },
+  });
+  if (result.error) refuse(result.error.details.map(({ message }) => message));
+
+  const { value } = result;
+  const production = value.NODE_ENV === 'production' || !!value.PUBLIC_URL?.startsWith('https:');
+  const problems = production ? productionProblems(value) : [];
+  if (problems.length > 0) refuse(problems);
+
+  return {
+    ...value,
+    production,
+    DATA_DIR: path.resolve(value.DATA_DIR),
+    WEB_DIR: path.resolve(value.WEB_DIR),
+  };
+}
+
+/** The process's environment, over the working directory's `.env`. */
+export function loadSettings(): Settings {
+  if (existsSync('.env')) process.loadEnvFile();
+  return readSettings(process.env);
+}
