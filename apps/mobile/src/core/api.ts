@@ -1,4 +1,11 @@
-import { createClient, Refusal, Unreachable, type Client } from '@hand-me-down/contract';
+import {
+  createClient,
+  Refusal,
+  thumbnailPath,
+  Unreachable,
+  type Client,
+  type Parent,
+} from '@hand-me-down/contract';
 import { serverAddress } from '@/platform/server-address';
 import { reportReachable } from './connectivity';
 import { currentSession, expireSession, setProfile } from './session';
@@ -37,8 +44,14 @@ export async function refreshProfile(): Promise<void> {
     .catch(() => undefined);
 }
 
-export function mediaUrl(path: string): string {
-  return `${serverAddress}/media/${path}`;
+export function mediaUrl(path: string): string;
+export function mediaUrl(path: string | null): string | null;
+export function mediaUrl(path: string | null): string | null {
+  return path && `${serverAddress}/media/${path}`;
+}
+
+export function avatarUrl({ avatar_path }: Pick<Parent, 'avatar_path'>): string | null {
+  return mediaUrl(avatar_path && thumbnailPath(avatar_path));
 }
 
 /** Words fit to show a parent, whatever was thrown. */

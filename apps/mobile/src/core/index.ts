@@ -1,6 +1,6 @@
-export { api, failureMessage, mediaUrl } from './api';
+export { api, avatarUrl, failureMessage, mediaUrl } from './api';
 export { backoffMs } from './backoff';
-export { isOnline, onOnlineChanged, useIsOnline } from './connectivity';
+export { probeServer, useIsOnline } from './connectivity';
 export { onLiveEvent } from './live-updates';
 export { queryClient } from './query-client';
 export { queryKeys } from './query-keys';
@@ -19,3 +19,4 @@ export { startCore } from './start';
 export { useForm, type Form } from './use-form';
 export { usePagedList, type PagedList } from './use-paged-list';
 export { createUserStore } from './user-store';
+export { useInForeground } from './use-in-foreground';

@@ -13,6 +13,7 @@ export { ListRow, SwitchRow } from './ListRow';
 export { Notice, OfflineNotice, type Tone } from './Notice';
 export { Overlay } from './Overlay';
 export { PagedList } from './PagedList';
+export { RadioList } from './RadioList';
 export { Screen, type ScreenScrollRef } from './Screen';
 export { Sheet } from './Sheet';
 export { RowSkeleton, Skeleton } from './Skeleton';

@@ -1,0 +1,1 @@
+export { ItemRequestsScreen as default } from '@/features/requests';

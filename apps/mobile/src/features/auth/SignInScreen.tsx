@@ -1,0 +1,43 @@
+import { endpoints } from '@hand-me-down/contract';
+import { router } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import { api, startSession, useForm } from '@/core';
+import { Button, TextField, type TextFieldRef } from '@/ui';
+import { EmailForm, emailInput, explainSignInFailure } from './EmailForm';
+import { typedEmail } from './typed-email';
+
+export function SignInScreen(): ReactElement {
+  const password = useRef<TextFieldRef>(null);
+  const form = useForm({
+    schema: endpoints.signIn.body,
+    initial: { email: typedEmail.getState(), password: '' },
+    onSubmit: (body) => api.signIn({ body }).then(startSession),
+    explain: explainSignInFailure,
+  });
+
+  function signUpInstead(): void {
+    typedEmail.setState(form.values.email);
+    router.replace('/sign-up');
+  }
+
+  return (
+    <EmailForm title="Welcome back" submitLabel="Sign in" form={form}>
+      <TextField
+        label="Email"
+        {...emailInput}
+        onSubmitEditing={() => password.current?.focus()}
+        {...form.field('email')}
+      />
+      <TextField
+        ref={password}
+        label="Password"
+        password
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
+      <Button label="New here? Sign up" variant="plain" onPress={signUpInstead} />
+    </EmailForm>
+  );
+}

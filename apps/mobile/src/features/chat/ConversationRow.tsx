@@ -1,0 +1,99 @@
+import { describeMessage, type Conversation } from '@hand-me-down/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { avatarUrl, mediaUrl, useProfile } from '@/core';
+import { describeRequest } from '@/features/requests';
+import { Avatar, CountBadge, makeStyles, radius, space, Text, Thumbnail, Touchable } from '@/ui';
+import { useChatState } from './chat-session';
+import { timeOrDay } from './dates';
+
+/** The chat's last line. A message that has yet to leave this device comes after all the rest. */
+function usePreview({ id, other, last_message }: Conversation): string {
+  const myId = useProfile().id;
+  const unsent = useChatState(({ pending }) => pending.findLast((m) => m.conversation_id === id));
+  if (unsent) return `${unsent.refusal ? 'Not sent' : 'Waiting to send'}: ${unsent.body}`;
+  const text = describeMessage(last_message, { id: myId, otherName: other.display_name });
+  return last_message.kind === 'text' && last_message.sender_id === myId ? `You: ${text}` : text;
+}
+
+export function ConversationRow({ conversation }: { conversation: Conversation }): ReactElement {
+  const styles = useStyles();
+  const { id, item, other, last_message, unread_count } = conversation;
+  const preview = usePreview(conversation);
+  const state = describeRequest(conversation);
+  const when = timeOrDay(last_message.created_at);
+  const unread = unread_count > 0;
+  const spoken = [other.display_name, item.title, state.label, preview, when];
+  if (unread) spoken.push(`${unread_count} unread`);
+
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => router.push(`/chat/${id}`)}
+      style={styles.row}
+    >
+      <View>
+        <Thumbnail uri={mediaUrl(item.thumbnail_path)} size={64} />
+        <View style={styles.avatar}>
+          <Avatar name={other.display_name} uri={avatarUrl(other)} size={28} />
+        </View>
+      </View>
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <Text variant="strong" numberOfLines={1} style={styles.fill}>
+            {other.display_name}
+          </Text>
+          <Text variant={unread ? 'label' : 'small'} colour={unread ? 'accent' : 'muted'}>
+            {when}
+          </Text>
+        </View>
+        <View style={styles.about}>
+          {item.title !== '' && (
+            <Text variant="small" colour="muted" numberOfLines={1} style={styles.title}>
+              {item.title}
+            </Text>
+          )}
+          <Text
+            variant="label"
+            colour={state.successful ? 'primary' : 'muted'}
+            numberOfLines={1}
+            style={styles.state}
+          >
+            {item.title !== '' && '· '}
+            {state.label}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text
+            variant={unread ? 'strong' : 'body'}
+            colour={unread ? 'text' : 'muted'}
+            numberOfLines={1}
+            style={styles.preview}
+          >
+            {preview}
+          </Text>
+          <CountBadge count={unread_count} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.sm },
+  avatar: {
+    position: 'absolute',
+    right: -space.sm,
+    bottom: -6,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colours.background,
+  },
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  about: { flexDirection: 'row', gap: space.xs },
+  title: { flexShrink: 1 },
+  state: { flexShrink: 0, maxWidth: '65%' },
+  preview: { flex: 1, fontSize: 15 },
+}));

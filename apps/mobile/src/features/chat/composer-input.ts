@@ -1,0 +1,4 @@
+import type { TextInputProps } from 'react-native';
+
+/** A phone's input grows by itself, and its return key starts a new line. */
+export const composerInput: (send: () => void) => TextInputProps = () => ({});

@@ -1,0 +1,69 @@
+import { describeMessage, type Message } from '@hand-me-down/contract';
+import { clockTime, dayLabel } from './dates';
+import type { PendingMessage } from './outbox';
+
+export type Delivery = 'waiting' | 'refused' | 'sent' | 'read';
+
+export interface BubbleRow {
+  type: 'bubble';
+  id: string;
+  text: string;
+  time: string;
+  /** Null for the other parent's messages. */
+  delivery: Delivery | null;
+  pending?: PendingMessage;
+}
+
+/** A day's heading, or a step of the hand-over. */
+interface NoteRow {
+  type: 'day' | 'event';
+  id: string;
+  text: string;
+}
+
+export type ChatRow = BubbleRow | NoteRow;
+
+interface Reader {
+  id: string;
+  otherName: string;
+}
+
+/** The chat as it is drawn: what the server has, in its order, then what has yet to reach it. */
+export function chatRows(
+  messages: Message[],
+  pending: PendingMessage[],
+  reader: Reader,
+): ChatRow[] {
+  const rows: ChatRow[] = [];
+  const days = new Set<string>();
+  const add = (row: ChatRow, createdAt: string): void => {
+    const day = dayLabel(createdAt);
+    if (!days.has(day)) rows.push({ type: 'day', id: day, text: day });
+    days.add(day);
+    rows.push(row);
+  };
+
+  // Reading one message reads all before it, which this device may not have fetched again.
+  const readThrough = messages.findLast((m) => m.sender_id === reader.id && m.read_at)?.seq ?? 0;
+  for (const message of messages) {
+    const { id, kind, seq, sender_id, created_at } = message;
+    const text = describeMessage(message, reader);
+    const mine = seq <= readThrough ? 'read' : 'sent';
+    const delivery = sender_id === reader.id ? mine : null;
+    const time = clockTime(created_at);
+    add(
+      kind === 'text' ? { type: 'bubble', id, text, time, delivery } : { type: 'event', id, text },
+      created_at,
+    );
+  }
+
+  // The socket can deliver a message while its own answer is still awaited.
+  const delivered = new Set(messages.map(({ id }) => id));
+  for (const message of pending.filter(({ id }) => !delivered.has(id))) {
+    const { id, body: text, created_at, refusal } = message;
+    const delivery = refusal ? 'refused' : 'waiting';
+    const time = clockTime(created_at);
+    add({ type: 'bubble', id, text, time, delivery, pending: message }, created_at);
+  }
+  return rows;
+}

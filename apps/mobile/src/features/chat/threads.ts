@@ -1,0 +1,130 @@
+import { limits, type Client, type Message } from '@hand-me-down/contract';
+
+/** Each chat's messages in rising `seq`, by conversation id. */
+export type ThreadMap = Partial<Record<string, Message[]>>;
+
+interface ThreadsOptions {
+  api: Pick<Client, 'listMessages'>;
+  saved: ThreadMap;
+  save: (threads: ThreadMap) => void;
+  onChange: (threads: ThreadMap) => void;
+}
+
+/** How many chats can be read offline. */
+export const SAVED_CHATS = 15;
+
+/** The last `seq` before the first hole. `seq` has no gaps, so a hole is a missed message. */
+export function unbrokenThrough(messages: Message[]): number {
+  const edge = messages.find((message, index) => messages[index + 1]?.seq !== message.seq + 1);
+  return edge?.seq ?? 0;
+}
+
+function hasHole(messages: Message[]): boolean {
+  return unbrokenThrough(messages) < (messages.at(-1)?.seq ?? 0);
+}
+
+/** Keeps the old object where nothing changed, so that its row is not drawn again. */
+function latestOf(held: Message | undefined, arrived: Message): Message {
+  if (!held) return arrived;
+  const read_at = held.read_at ?? arrived.read_at;
+  const same = held.read_at === read_at && held.sender_id === arrived.sender_id;
+  return same ? held : { ...arrived, read_at };
+}
+
+function mostRecent(threads: ThreadMap): ThreadMap {
+  const lastAt = (messages?: Message[]): string => messages?.at(-1)?.created_at ?? '';
+  return Object.fromEntries(
+    Object.entries(threads)
+      .sort(([, a], [, b]) => lastAt(b).localeCompare(lastAt(a)))
+      .slice(0, SAVED_CHATS)
+      .map(([id, messages]) => [id, messages?.slice(-limits.messagePage)]),
+  );
+}
+
+/** The messages that this device holds. They may arrive twice, late or in any order. */
+export class Threads {
+  private threads: ThreadMap;
+  private readonly running = new Map<string, Promise<void>>();
+  private readonly queued = new Map<string, Promise<void>>();
+  private stopped = false;
+
+  constructor(private readonly options: ThreadsOptions) {
+    this.threads = options.saved;
+    options.onChange(this.threads);
+  }
+
+  messages(conversationId: string): Message[] {
+    return this.threads[conversationId] ?? [];
+  }
+
+  /** Takes one message, and fetches any that it shows to be missing. */
+  receive(message: Message): void {
+    const id = message.conversation_id;
+    const isNewChat = this.messages(id).length === 0;
+    this.merge(id, [message]);
+    if (isNewChat || hasHole(this.messages(id))) this.catchUpQuietly(id);
+  }
+
+  /** A fetch already under way may predate the caller's news, so one more follows it. */
+  catchUp(conversationId: string): Promise<void> {
+    const running = this.running.get(conversationId);
+    if (!running) {
+      const run = this.fetchMissing(conversationId).finally(() => {
+        this.running.delete(conversationId);
+      });
+      this.running.set(conversationId, run);
+      return run;
+    }
+    const next = (): Promise<void> => {
+      this.queued.delete(conversationId);
+      return this.catchUp(conversationId);
+    };
+    const queued = this.queued.get(conversationId) ?? running.then(next, next);
+    this.queued.set(conversationId, queued);
+    return queued;
+  }
+
+  /** A failure needs no handling: the next connection or poll catches up again. */
+  catchUpQuietly(conversationId: string): void {
+    this.catchUp(conversationId).catch(() => undefined);
+  }
+
+  async loadOlder(conversationId: string): Promise<void> {
+    const oldest = this.messages(conversationId)[0];
+    if (oldest && oldest.seq > 1) await this.fetchPage(conversationId, { before_seq: oldest.seq });
+  }
+
+  stop(): void {
+    this.stopped = true;
+  }
+
+  /** The latest page brings read marks as well as news. Then any hole behind it is filled. */
+  private async fetchMissing(id: string): Promise<void> {
+    let count = await this.fetchPage(id, {});
+    while (count > 0 && hasHole(this.messages(id))) {
+      count = await this.fetchPage(id, { after_seq: unbrokenThrough(this.messages(id)) });
+    }
+  }
+
+  private async fetchPage(
+    id: string,
+    query: { after_seq?: number; before_seq?: number },
+  ): Promise<number> {
+    if (this.stopped) return 0;
+    const { items } = await this.options.api.listMessages({ params: { id }, query });
+    this.merge(id, items);
+    return items.length;
+  }
+
+  private merge(conversationId: string, arrived: Message[]): void {
+    const held = this.messages(conversationId);
+    const bySeq = new Map(held.map((message) => [message.seq, message]));
+    arrived.forEach((message) => bySeq.set(message.seq, latestOf(bySeq.get(message.seq), message)));
+    const merged = [...bySeq.values()].sort((a, b) => a.seq - b.seq);
+    if (this.stopped || merged.every((message, index) => message === held[index])) return;
+
+    this.threads = { ...this.threads, [conversationId]: merged };
+    this.options.onChange(this.threads);
+    this.options.save(mostRecent(this.threads));
+  }
+}

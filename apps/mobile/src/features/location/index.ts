@@ -1,0 +1,2 @@
+export { DistrictSheet } from './DistrictSheet';
+export { LocationScreen } from './LocationScreen';

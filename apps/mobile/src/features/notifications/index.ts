@@ -1,0 +1,2 @@
+export { offerNotifications } from './permission';
+export { useNotifications } from './use-notifications';

@@ -1,0 +1,33 @@
+import type { AppNotification } from '@hand-me-down/contract';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { onAuthStateChanged, onLiveEvent, useInForeground } from '@/core';
+import { showSystemNotification, watchNotificationTaps } from '@/platform/notifications';
+import { toast } from '@/ui';
+import { registerDevice } from './permission';
+
+const chatPath = (conversationId: string): string => `/chat/${conversationId}`;
+
+/** Shows the server's notifications, and hands `open` the chat of one that is tapped. */
+export function useNotifications(open: (path: string) => void): void {
+  const pathname = usePathname();
+  const inForeground = useInForeground();
+
+  const show = useEffectEvent(async (notification: AppNotification) => {
+    const path = chatPath(notification.conversation_id);
+    if (inForeground && pathname === path) return;
+    if (await showSystemNotification(notification).catch(() => false)) return;
+    const { title, body } = notification;
+    toast(body, { title, icon: 'chatbubble-ellipses', onPress: () => open(path) });
+  });
+  const onTap = useEffectEvent((conversationId: string) => open(chatPath(conversationId)));
+
+  useEffect(() => {
+    const stops = [
+      onLiveEvent((event) => event.type === 'notification' && void show(event)),
+      onAuthStateChanged((session) => session && registerDevice()),
+      watchNotificationTaps((conversationId) => onTap(conversationId)),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, []);
+}

@@ -1,0 +1,31 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { queryClient, startCore, useSession } from '@/core';
+import { startChats } from '@/features/chat';
+import { DialogHost, ToastHost, useFontsReady } from '@/ui';
+import { Routes } from './Routes';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout(): ReactElement | null {
+  const fontsReady = useFontsReady();
+  const ready = useSession((state) => state.loaded) && fontsReady;
+
+  useEffect(() => startCore(), []);
+  useEffect(() => startChats(), []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <StatusBar style="auto" />
+      <Routes />
+      <DialogHost />
+      <ToastHost />
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,44 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useSession } from '@/core';
+import { useNotifications } from '@/features/notifications';
+import { useColours } from '@/ui';
+import { useOpenLink } from './use-open-link';
+
+/** Each stage is named by the screen that it starts at. */
+type Stage = '/welcome' | '/location' | '/';
+
+function useStage(): Stage {
+  return useSession(({ session, profile }) => {
+    if (!session) return '/welcome';
+    return profile?.district_code ? '/' : '/location';
+  });
+}
+
+export function Routes(): ReactElement {
+  const stage = useStage();
+  const backgroundColor = useColours().background;
+  useNotifications(useOpenLink(stage === '/'));
+
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
+      <Stack.Protected guard={stage === '/'} redirectTo={stage}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="give" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="item/[id]/index" />
+        <Stack.Screen name="item/[id]/edit" />
+        <Stack.Screen name="item/[id]/requests" />
+        <Stack.Screen name="chat/[id]" />
+        <Stack.Screen name="open-requests" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === '/location'} redirectTo={stage}>
+        <Stack.Screen name="location" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === '/welcome'} redirectTo={stage}>
+        <Stack.Screen name="welcome" />
+        <Stack.Screen name="sign-up" />
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

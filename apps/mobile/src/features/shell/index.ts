@@ -1,0 +1,3 @@
+export { CrashScreen } from './CrashScreen';
+export { NotFoundScreen } from './NotFoundScreen';
+export { RootLayout } from './RootLayout';

@@ -1,0 +1,76 @@
+import type { AppNotification, Body } from '@hand-me-down/contract';
+import Constants from 'expo-constants';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+const CHANNEL = 'chats';
+
+Notifications.setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+});
+
+/** Android offers no permission prompt, and shows nothing, until there is a channel. */
+async function ensureChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Requests and messages',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+async function isAllowed(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
+export async function askNotificationPermission(): Promise<void> {
+  await ensureChannel();
+  await Notifications.requestPermissionsAsync();
+}
+
+/** False if the system may not show it. A chat's notification replaces its previous one. */
+export async function showSystemNotification(notification: AppNotification): Promise<boolean> {
+  if (!(await isAllowed())) return false;
+  const { title, body, conversation_id } = notification;
+  await ensureChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: conversation_id,
+    content: { title, body, data: { conversation_id } },
+    trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
+  });
+  return true;
+}
+
+export function dismissSystemNotification(conversationId: string): Promise<void> {
+  return Notifications.dismissNotificationAsync(conversationId);
+}
+
+/** Also reports the tap that started the app. */
+export function watchNotificationTaps(listener: (conversationId: string) => void): () => void {
+  const report = (response: Notifications.NotificationResponse | null): void => {
+    const conversationId = response?.notification.request.content.data?.conversation_id;
+    if (typeof conversationId !== 'string') return;
+    Notifications.clearLastNotificationResponse();
+    listener(conversationId);
+  };
+  report(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(report);
+  return () => subscription.remove();
+}
+
+export async function setAppBadge(count: number): Promise<void> {
+  await Notifications.setBadgeCountAsync(count);
+}
+
+/** Null without permission, or in a build that belongs to no EAS project. */
+export async function pushDevice(): Promise<Body<'registerDevice'> | null> {
+  const projectId = Constants.easConfig?.projectId;
+  if (!projectId || !(await isAllowed())) return null;
+  const { data } = await Notifications.getExpoPushTokenAsync({ projectId });
+  return { token: data, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
+}
