@@ -8,6 +8,8 @@ import { Spinner } from './Spinner';
 import { useColours } from './theme';
 import { space } from './tokens';
 
+export type PagedListRef = LegendListRef;
+
 interface Props<Row> {
   /** What `usePagedList` returns. */
   list: {
@@ -29,7 +31,7 @@ interface Props<Row> {
   columns?: number;
   gap?: number;
   estimatedRowHeight?: number;
-  ref?: Ref<LegendListRef>;
+  ref?: Ref<PagedListRef>;
 }
 
 const SKELETON_ROWS = 4;

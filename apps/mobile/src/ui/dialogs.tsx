@@ -26,6 +26,8 @@ export interface MenuAction {
 interface Menu {
   title: string;
   actions: MenuAction[];
+  /** Called when the menu closes with nothing chosen. */
+  onDismiss?: () => void;
 }
 
 type Dialog = (Question | Menu) & { settle?: (confirmed: boolean) => void };
@@ -43,7 +45,7 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 export function showMenu(menu: Menu): void {
-  replaceDialog(menu);
+  replaceDialog({ ...menu, settle: (chosen) => !chosen && menu.onDismiss?.() });
 }
 
 export function DialogHost(): ReactElement | null {
@@ -63,7 +65,7 @@ export function DialogHost(): ReactElement | null {
               destructive={destructive}
               trailing={null}
               onPress={() => {
-                dismiss();
+                replaceDialog(null, true);
                 onPress();
               }}
             />

@@ -12,7 +12,7 @@ export { Illustration } from './Illustration';
 export { ListRow, SwitchRow } from './ListRow';
 export { Notice, OfflineNotice, type Tone } from './Notice';
 export { Overlay } from './Overlay';
-export { PagedList } from './PagedList';
+export { PagedList, type PagedListRef } from './PagedList';
 export { RadioList } from './RadioList';
 export { Screen, type ScreenScrollRef } from './Screen';
 export { Sheet } from './Sheet';

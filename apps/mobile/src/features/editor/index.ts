@@ -1,0 +1,3 @@
+export { useInterruptedPick } from './add-photos';
+export { EditItemScreen } from './EditItemScreen';
+export { GiveScreen } from './GiveScreen';

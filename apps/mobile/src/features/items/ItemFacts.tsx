@@ -1,0 +1,91 @@
+import {
+  categoryLabels,
+  districtLabel,
+  isLiveItem,
+  type Item,
+  type ItemCard,
+} from '@hand-me-down/contract';
+import { format } from 'date-fns/format';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { mediaUrl } from '@/core';
+import { Avatar, Card, Chip, ListRow, Notice, space, Text } from '@/ui';
+import { ageLabel, askedLabel, dotted, GONE, milesLabel } from './labels';
+
+function StatusNotice({ item }: { item: ItemCard }): ReactElement | null {
+  if (item.status === 'available') return null;
+  if (item.status === 'reserved') {
+    return item.reserved_for_me ? (
+      <Notice tone="good" icon="bookmark" message="Reserved for you" />
+    ) : (
+      <Notice icon="bookmark-outline" message="Reserved" />
+    );
+  }
+  if (!item.is_mine || item.status === 'deleted') return <Notice tone="neutral" message={GONE} />;
+  return item.status === 'given' ? (
+    <Notice tone="good" icon="gift-outline" message="Given. Thank you for passing it on." />
+  ) : (
+    <Notice message="A moderator has hidden this item, so other parents can’t see it." />
+  );
+}
+
+function Details({ item, place }: { item: Item; place: string | null }): ReactElement {
+  const { owner, request_count: asked } = item;
+  const listed = `listed ${format(item.created_at, 'd MMM yyyy')}`;
+  return (
+    <>
+      {item.description !== '' && <Text selectable>{item.description}</Text>}
+      <Card list>
+        {asked !== null && isLiveItem(item.status) && (
+          <ListRow
+            icon="people-outline"
+            title={askedLabel(asked)}
+            subtitle={
+              asked > 0
+                ? 'See who, and choose when you’re ready'
+                : 'You’ll get a message when someone does'
+            }
+            onPress={() => router.push(`/item/${item.id}/requests`)}
+          />
+        )}
+        <ListRow
+          leading={
+            <Avatar
+              name={owner.display_name}
+              uri={owner.avatar_path && mediaUrl(owner.avatar_path)}
+            />
+          }
+          title={item.is_mine ? `${owner.display_name} (you)` : owner.display_name}
+          subtitle={dotted(place, listed)}
+        />
+      </Card>
+    </>
+  );
+}
+
+/** A search result knows only the first few facts. The rest follow when the item has loaded. */
+export function ItemFacts({ item }: { item: Item | ItemCard }): ReactElement {
+  const place = item.district_code && districtLabel(item.district_code);
+  return (
+    <>
+      <View>
+        <Text role="heading" variant="title">
+          {item.title}
+        </Text>
+        <Text variant="small" colour="muted">
+          {dotted(milesLabel(item), place, ageLabel(item.created_at))}
+        </Text>
+      </View>
+      <StatusNotice item={item} />
+      <View style={styles.tags}>
+        <Chip label={categoryLabels[item.category_id]} />
+      </View>
+      {'owner' in item && <Details item={item} place={place} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

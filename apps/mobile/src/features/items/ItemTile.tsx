@@ -1,0 +1,69 @@
+import { isLiveItem, type ItemCard } from '@hand-me-down/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { mediaUrl } from '@/core';
+import { LikeButton } from '@/features/likes';
+import { makeStyles, radius, Skeleton, space, Text, Thumbnail, Touchable } from '@/ui';
+import { ageLabel, cardLabel, dotted, milesLabel } from './labels';
+
+export function ItemTile({ item }: { item: ItemCard }): ReactElement {
+  const styles = useStyles();
+  const gone = !isLiveItem(item.status);
+  const label = cardLabel(item);
+  const title = item.title || 'Item removed';
+  const facts = dotted(milesLabel(item), ageLabel(item.created_at));
+  return (
+    <View>
+      <Touchable
+        role="link"
+        aria-label={[title, label, facts].filter(Boolean).join(', ')}
+        onPress={() => router.push(`/item/${item.id}`)}
+        style={styles.tile}
+      >
+        <View style={styles.photo}>
+          <Thumbnail uri={item.thumbnail_path && mediaUrl(item.thumbnail_path)} faded={gone} />
+          {label && (
+            <View style={styles.labelRow}>
+              <View style={styles.label}>
+                <Text variant="caption">{label}</Text>
+              </View>
+            </View>
+          )}
+        </View>
+        <Text variant="strong" colour={gone ? 'muted' : 'text'} numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="small" colour="muted">
+          {facts}
+        </Text>
+      </Touchable>
+      {!item.is_mine && <LikeButton item={item} variant="corner" style={styles.heart} />}
+    </View>
+  );
+}
+
+export function ItemTileSkeleton(): ReactElement {
+  return (
+    <View style={useStyles().skeleton}>
+      <Skeleton aspectRatio={1} />
+      <Skeleton width="70%" height={16} />
+      <Skeleton width="50%" height={12} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  tile: { paddingBottom: space.xs, borderRadius: radius.md },
+  photo: { marginBottom: 6 },
+  labelRow: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.sm },
+  label: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colours.surface,
+  },
+  heart: { position: 'absolute', top: space.xs, right: space.xs },
+  skeleton: { gap: space.sm, paddingBottom: space.sm },
+}));

@@ -1,0 +1,63 @@
+import {
+  photoPathOfThumbnail,
+  thumbnailPath,
+  type Item,
+  type ItemCard,
+} from '@hand-me-down/contract';
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { mediaUrl } from '@/core';
+import { makeStyles, size, Touchable } from '@/ui';
+import { PhotoPager } from './PhotoPager';
+import { PhotoViewer } from './PhotoViewer';
+
+export function photoPathsOf(item: Item | ItemCard): string[] {
+  if ('photo_paths' in item) return item.photo_paths;
+  return item.thumbnail_path ? [photoPathOfThumbnail(item.thumbnail_path)] : [];
+}
+
+export function PhotoCarousel({ title, paths }: { title: string; paths: string[] }): ReactElement {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const width = Math.min(window.width, size.column);
+  const [viewing, setViewing] = useState<number | null>(null);
+  return (
+    <>
+      <PhotoPager
+        paths={paths}
+        width={width}
+        height={Math.min(width, window.height * 0.52)}
+        renderPhoto={(path, index) => (
+          <Touchable
+            aria-label={`View photo ${index + 1} full screen`}
+            onPress={() => setViewing(index)}
+            style={styles.photo}
+          >
+            {/* The thumbnail is usually cached already, so it shows while the photo loads. */}
+            {[thumbnailPath(path), path].map((layer) => (
+              <Image
+                key={layer}
+                source={{ uri: mediaUrl(layer) }}
+                accessibilityLabel=""
+                style={StyleSheet.absoluteFill}
+              />
+            ))}
+          </Touchable>
+        )}
+      />
+      {viewing !== null && (
+        <PhotoViewer
+          title={title}
+          paths={paths}
+          initialIndex={viewing}
+          onClose={() => setViewing(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  photo: { flex: 1, backgroundColor: colours.placeholder },
+}));

@@ -1,0 +1,7 @@
+export { rememberItem, useItem } from './item-queries';
+export { ItemGrid, useLargeText } from './ItemGrid';
+export { ItemScreen } from './ItemScreen';
+export { ItemUnloaded } from './ItemUnloaded';
+export { categoryOptions } from './labels';
+export { LikedScreen } from './LikedScreen';
+export { MyItems } from './MyItems';

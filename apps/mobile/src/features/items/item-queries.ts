@@ -1,0 +1,54 @@
+import type { Item, ItemCard, Page } from '@hand-me-down/contract';
+import {
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { api, queryClient, queryKeys } from '@/core';
+
+function listedIn<Row extends ItemCard>(queryKey: QueryKey, id: string): Row | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Row>>>({ queryKey })
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
+    .find((item) => item.id === id);
+}
+
+/** It is fetched at each visit, since someone else may have had it. My items and Liked fill the wait. */
+export function useItem(id: string): UseQueryResult<Item> {
+  return useQuery({
+    queryKey: queryKeys.item(id),
+    queryFn: ({ signal }) => api.getItem({ params: { id }, signal }),
+    initialData: () =>
+      listedIn<Item>(queryKeys.myItems, id) ?? listedIn<Item>(queryKeys.likedItems, id),
+    refetchOnMount: 'always',
+  });
+}
+
+/** What a search knew of the item: enough to open its screen at once, and offline. */
+export function searchedCard(id: string): ItemCard | undefined {
+  return listedIn(queryKeys.searches, id);
+}
+
+export function refreshItemLists(): void {
+  for (const queryKey of [queryKeys.searches, queryKeys.myItems, queryKeys.conversations]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
+/** Takes the answer of a call that published or changed an item. */
+export function rememberItem(item: Item): void {
+  queryClient.setQueryData(queryKeys.item(item.id), item);
+  refreshItemLists();
+}
+
+/** A tab stays mounted, so without this it would show what it held when it was left. */
+export function useRefreshOnFocus(queryKey: QueryKey): void {
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    }, [queryKey]),
+  );
+}

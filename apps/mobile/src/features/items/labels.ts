@@ -1,0 +1,42 @@
+import {
+  categoryIds,
+  categoryLabels,
+  distanceLabel,
+  isLiveItem,
+  type ItemCard,
+} from '@hand-me-down/contract';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+export const categoryOptions = categoryIds.map((value) => ({
+  value,
+  label: categoryLabels[value],
+}));
+
+export const GONE = 'No longer available';
+
+/** "3 days ago". A phone whose clock is slow sees a new listing in the future, hence "just now". */
+export function ageLabel(createdAt: string, now = new Date()): string {
+  if (differenceInMinutes(now, createdAt) < 1) return 'just now';
+  return formatDistanceStrict(createdAt, now, { addSuffix: true, roundingMethod: 'floor' });
+}
+
+export function milesLabel({ distance_miles }: ItemCard): string | null {
+  return distance_miles === null ? null : distanceLabel(distance_miles);
+}
+
+export function dotted(...parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** What to say on an item's photo, if anything. */
+export function cardLabel(item: ItemCard): string | null {
+  if (!isLiveItem(item.status)) return GONE;
+  if (item.status === 'reserved') return item.reserved_for_me ? 'Reserved for you' : 'Reserved';
+  return item.is_mine ? 'Yours' : null;
+}
+
+export function askedLabel(count: number): string {
+  if (count === 0) return 'Nobody has asked yet';
+  return count === 1 ? '1 parent has asked' : `${count} parents have asked`;
+}

@@ -1,0 +1,1 @@
+export { choosePhotos, pickPhotos, recoverPhotos } from './pick-photos';

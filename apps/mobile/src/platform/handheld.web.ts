@@ -1,0 +1,1 @@
+export const isHandheld: boolean = window.matchMedia('(pointer: coarse)').matches;
