@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { createClient, type Client } from '@hand-me-down/contract';
+import type { Server } from '../../apps/server/src';
+import { backdateChat, backdateItem, backdateProfiles } from './backdate';
+import { illustrate } from './illustrate';
+import { listings, type Listing } from './listings';
+import { districtOf, emailOf, parentNames, password, type ParentName } from './parents';
+import { likes, stories, type Story } from './stories';
+
+async function signUp(baseUrl: string, name: ParentName): Promise<Client> {
+  const { token } = await createClient({ baseUrl }).signUp({
+    body: { display_name: name, email: emailOf(name), password },
+  });
+  const client = createClient({ baseUrl, getToken: () => token });
+  await client.updateMe({ body: { district_code: districtOf[name] } });
+  return client;
+}
+
+async function publish(owner: Client, listing: Listing, shade: number): Promise<string> {
+  const id = randomUUID();
+  const uploads = await Promise.all(
+    listing.pictures.map(async (name, index) =>
+      owner.uploadItemPhoto({
+        params: { id, n: index + 1 },
+        picture: await illustrate(name, shade + index),
+      }),
+    ),
+  );
+  const { title, description, category: category_id } = listing;
+  const photo_paths = uploads.map(({ path }) => path);
+  await owner.publishItem({ body: { id, title, description, category_id, photo_paths } });
+  return id;
+}
+
+/** Returns the conversation's id. */
+async function play(
+  story: Story,
+  itemId: string,
+  owner: Client,
+  requester: Client,
+): Promise<string> {
+  const item = { id: itemId };
+  const request = await requester.requestItem({ params: item, body: { message: story.note } });
+  const params = { id: request.conversation_id };
+
+  async function catchUp(parent: Client): Promise<void> {
+    const { last_message } = await parent.getConversation({ params });
+    await parent.markRead({ params, body: { seq: last_message.seq } });
+  }
+
+  for (const step of story.steps) {
+    const actor = typeof step === 'object' && 'requester' in step ? requester : owner;
+    await catchUp(actor);
+
+    if (step === 'chooses') await owner.chooseRequest({ params: { id: request.id } });
+    else if (step === 'gives') await owner.markGiven({ params: item });
+    else {
+      const body = 'owner' in step ? step.owner : step.requester;
+      await actor.sendMessage({ params, body: { id: randomUUID(), body } });
+    }
+  }
+  if (story.hoursAgo > 24) await Promise.all([owner, requester].map(catchUp));
+  return request.conversation_id;
+}
+
+function lookUp<Value>(map: Map<string, Value>, key: string): Value {
+  const value = map.get(key);
+  if (!value) throw new Error(`The demo has nothing called ${key}`);
+  return value;
+}
+
+/** Does everything as a parent would, through the API. Only the dates are then moved by SQL. */
+export async function seed({ url, context: { db } }: Server): Promise<void> {
+  const parents = new Map<string, Client>();
+  for (const name of parentNames) parents.set(name, await signUp(url, name));
+  await backdateProfiles(db);
+
+  const items = new Map<string, { id: string; owner: Client }>();
+  for (const [index, listing] of listings.entries()) {
+    const owner = lookUp(parents, listing.owner);
+    const id = await publish(owner, listing, index);
+    await backdateItem(db, id, listing.hoursAgo);
+    items.set(listing.title, { id, owner });
+  }
+
+  for (const [name, titles] of Object.entries(likes)) {
+    for (const title of titles) {
+      await lookUp(parents, name).likeItem({ params: { id: lookUp(items, title).id } });
+    }
+  }
+
+  for (const story of stories) {
+    const { id, owner } = lookUp(items, story.title);
+    const conversationId = await play(story, id, owner, lookUp(parents, story.requester));
+    await backdateChat(db, conversationId, story.hoursAgo);
+  }
+}
