@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { brotliCompressSync, constants } from 'node:zlib';
 import { exportApp } from './expo';
 import { appFolder, fail, rootFolder } from './run';
+import { writeServiceWorker } from './service-worker';
 
 export const webFolder = path.join(appFolder, 'dist');
 
@@ -31,6 +33,14 @@ function hashSources(): string {
   return hash.digest('hex');
 }
 
+/** The server sends a `.br` file in place of its original to a browser that takes it. */
+function compressLargeFiles(): void {
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  for (const file of filesIn(webFolder).filter((name) => /\.(js|ttf)$/.test(name))) {
+    writeFileSync(`${file}.br`, brotliCompressSync(readFileSync(file), { params }));
+  }
+}
+
 /** Builds the web app, unless the last finished build came from the same sources. */
 export async function ensureWebBuild(): Promise<void> {
   const stamp = path.join(webFolder, '.sources');
@@ -39,5 +49,7 @@ export async function ensureWebBuild(): Promise<void> {
 
   console.log('Building the web app…');
   if (!(await exportApp('web', webFolder))) fail('The web app did not build.');
+  await writeServiceWorker(webFolder);
+  compressLargeFiles();
   writeFileSync(stamp, hash);
 }
