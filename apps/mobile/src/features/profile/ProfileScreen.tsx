@@ -1,0 +1,64 @@
+import { districtLabel } from '@hand-me-down/contract';
+import { format } from 'date-fns/format';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { avatarUrl, useIsOnline, useProfile } from '@/core';
+import { confirmSignOut } from '@/features/auth';
+import { MyItems } from '@/features/items';
+import { Avatar, Card, Header, ListRow, Notice, OfflineNotice, Screen, space, Text } from '@/ui';
+
+export function ProfileScreen(): ReactElement {
+  return (
+    <Screen header={<Header title="Profile" leading="none" />}>
+      <MyItems header={<AboutMe />} footer={<Settings />} />
+    </Screen>
+  );
+}
+
+function AboutMe(): ReactElement {
+  const profile = useProfile();
+  const online = useIsOnline();
+  return (
+    <View style={styles.about}>
+      {!online && <OfflineNotice detail="showing your saved items" />}
+      {profile.suspended && (
+        <Notice tone="error" icon="lock-closed" message="Account restricted – contact support" />
+      )}
+      <Card style={styles.card}>
+        <Avatar name={profile.display_name} uri={avatarUrl(profile)} size={64} />
+        <View style={styles.words}>
+          <Text variant="heading">{profile.display_name}</Text>
+          <Text variant="small" colour="muted">
+            {profile.district_code && `${districtLabel(profile.district_code)} · `}
+            joined {format(profile.created_at, 'MMMM yyyy')}
+          </Text>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+function Settings(): ReactElement {
+  return (
+    <Card list>
+      <ListRow
+        title="Open requests"
+        icon="hand-left-outline"
+        onPress={() => router.push('/open-requests')}
+      />
+      <ListRow
+        title="Sign out"
+        icon="log-out-outline"
+        trailing={null}
+        onPress={() => void confirmSignOut()}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  about: { gap: space.md, paddingBottom: space.sm },
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.lg, padding: space.lg },
+  words: { flex: 1 },
+});
