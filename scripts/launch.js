@@ -1,5 +1,6 @@
 // Runs a TypeScript file from a fresh clone: `node scripts/launch.js FILE [ARGUMENTS]`.
 // It runs before anything is installed, perhaps on an old Node, so it imports only Node itself.
+// package.json starts it with `exec`: a shell left in between would swallow npm's signals.
 import { spawn } from 'node:child_process';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { constants } from 'node:os';
@@ -29,7 +30,7 @@ function run(command, args, options) {
 }
 
 /** Installers report on stderr, so that a command's own output can be piped. */
-const installer = { stdio: ['ignore', 2, 2], shell: process.platform === 'win32' };
+const installer = { stdio: ['ignore', 2, 2] };
 
 /** The running Node if it is new enough, and otherwise conda-forge's, kept in .tools. */
 async function findNode() {
