@@ -6,23 +6,23 @@ import { useColours } from '@/ui';
 import { useOpenLink } from './use-open-link';
 
 /** Each stage is named by the screen that it starts at. */
-type Stage = '/welcome' | '/location' | '/';
+type Stage = 'welcome' | 'location' | '(tabs)';
 
 function useStage(): Stage {
   return useSession(({ session, profile }) => {
-    if (!session) return '/welcome';
-    return profile?.district_code ? '/' : '/location';
+    if (!session) return 'welcome';
+    return profile?.district_code ? '(tabs)' : 'location';
   });
 }
 
 export function Routes(): ReactElement {
   const stage = useStage();
   const backgroundColor = useColours().background;
-  useNotifications(useOpenLink(stage === '/'));
+  useNotifications(useOpenLink(stage === '(tabs)'));
 
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
-      <Stack.Protected guard={stage === '/'} redirectTo={stage}>
+      <Stack.Protected guard={stage === '(tabs)'} redirectTo={stage}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="give" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="item/[id]/index" />
@@ -31,10 +31,10 @@ export function Routes(): ReactElement {
         <Stack.Screen name="chat/[id]" />
         <Stack.Screen name="open-requests" />
       </Stack.Protected>
-      <Stack.Protected guard={stage === '/location'} redirectTo={stage}>
+      <Stack.Protected guard={stage === 'location'} redirectTo={stage}>
         <Stack.Screen name="location" />
       </Stack.Protected>
-      <Stack.Protected guard={stage === '/welcome'} redirectTo={stage}>
+      <Stack.Protected guard={stage === 'welcome'} redirectTo={stage}>
         <Stack.Screen name="welcome" />
         <Stack.Screen name="sign-up" />
         <Stack.Screen name="sign-in" />

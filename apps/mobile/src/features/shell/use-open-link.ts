@@ -1,7 +1,11 @@
+import { addEventListener } from 'expo-linking';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
-const LINKABLE = /^\/(item|chat)\//;
+/** The item or chat that a path, a web address or a `handmedown://` link leads to. */
+function targetOf(link: string): string | null {
+  return /\/(item|chat)\/[\w/-]+/.exec(link)?.[0] ?? null;
+}
 
 /**
  * Holds on to a link that arrives before the parent is let in, and opens it once they are.
@@ -9,15 +13,21 @@ const LINKABLE = /^\/(item|chat)\//;
  */
 export function useOpenLink(admitted: boolean): (path: string) => void {
   const pathname = usePathname();
-  const waiting = useRef<string | null>(null);
+  const waiting = useRef(admitted ? null : targetOf(pathname));
 
   useEffect(() => {
-    if (!admitted && LINKABLE.test(pathname)) waiting.current = pathname;
+    if (admitted) return;
+    const subscription = addEventListener('url', ({ url }) => {
+      waiting.current = targetOf(url) ?? waiting.current;
+    });
+    return () => subscription.remove();
+  }, [admitted]);
+
+  useEffect(() => {
     // The guards first move from the sign-in screens to Browse, which Back then returns to.
-    if (admitted && waiting.current && pathname === '/') {
-      router.push(waiting.current);
-      waiting.current = null;
-    }
+    if (!admitted || !waiting.current || pathname !== '/') return;
+    router.push(waiting.current);
+    waiting.current = null;
   }, [admitted, pathname]);
 
   return (path) => {

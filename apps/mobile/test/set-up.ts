@@ -1,0 +1,14 @@
+import { device, realFetch } from './device';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@legendapp/list/react-native', () => jest.requireActual('./laid-out-list'));
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-network', () => jest.requireActual('./device').network);
+jest.mock('expo-notifications', () => jest.requireActual('./device').notifications);
+jest.mock('expo-secure-store', () => jest.requireActual('./device').secureStore);
+
+// The wording is that of Expo's fetch on a phone without a signal.
+globalThis.fetch = (...request) =>
+  device.connected ? realFetch(...request) : Promise.reject(new Error('fetch failed: offline'));

@@ -1,0 +1,31 @@
+const { spawn } = require('node:child_process');
+const { mkdtemp } = require('node:fs/promises');
+const { tmpdir } = require('node:os');
+const path = require('node:path');
+const { pathToFileURL } = require('node:url');
+
+/** One real server for the whole run, on a free port and an embedded database of its own. */
+module.exports = async function startServer() {
+  const dataFolder = await mkdtemp(path.join(tmpdir(), 'hmd-app-'));
+  const settings = { PORT: '0', DATA_DIR: dataFolder, RATE_LIMITS: 'off', LOG_LEVEL: 'error' };
+  const main = require.resolve('../../server/src/main.ts');
+  const tsx = pathToFileURL(require.resolve('tsx')).href;
+  // It starts in its data folder with a bare environment, so no developer's settings reach it.
+  const server = spawn(process.execPath, ['--import', tsx, main], {
+    cwd: dataFolder,
+    env: settings,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  globalThis.testServer = { server, dataFolder };
+
+  process.env.EXPO_PUBLIC_API_URL = await new Promise((resolve, reject) => {
+    server.once('exit', () => reject(new Error('The server stopped before it was ready')));
+    server.stdout.on('data', (output) => {
+      const address = /running at (http\S+)/.exec(output)?.[1];
+      if (address) resolve(address);
+      else process.stdout.write(output);
+    });
+  });
+  // Expo's own fetch is native code, which Jest replaces with a silent stub.
+  process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+};
