@@ -65,7 +65,7 @@ async function converse(client: pg.Client): Promise<void> {
 
   let statement = '';
   for await (const line of lines) {
-    if (line.trim() === '\\q') return lines.close();
+    if (line.trim() === '\\q') break;
     statement += `${line}\n`;
     const insideFunctionBody = statement.split('$$').length % 2 === 0;
     if (line.trimEnd().endsWith(';') && !insideFunctionBody) {

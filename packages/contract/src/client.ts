@@ -89,7 +89,9 @@ export function createClient(options: ClientOptions): Client {
       });
       if (endpoint.response) return await answer.json();
       const response = await answer;
-      return endpoint.produces ? response : undefined;
+      if (endpoint.produces) return response;
+      if (response.status !== 204) throw new Error('Something other than the server answered');
+      return undefined;
     } catch (failure) {
       throw input.signal?.aborted ? failure : explainFailure(failure);
     }

@@ -5,7 +5,14 @@ import { migrations } from './migrations';
 import type { Db } from './tables';
 
 function toMigration([name, statements]: [string, string]): [string, Migration] {
-  return [name, { up: async (db) => void (await sql.raw(statements).execute(db)) }];
+  return [
+    name,
+    {
+      async up(db) {
+        await sql.raw(statements).execute(db);
+      },
+    },
+  ];
 }
 
 /** Districts and categories come from the same files that the app bundles. */

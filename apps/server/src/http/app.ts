@@ -22,8 +22,9 @@ function parseBodies(app: FastifyInstance): void {
 }
 
 export async function buildApp(ctx: Context, checkAnswers: boolean): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = ctx.log;
   const app = Fastify({
-    loggerInstance: ctx.log as FastifyBaseLogger,
+    loggerInstance,
     // Addresses hold what parents search for, so they stay out of the log.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: JSON_BODY_BYTES,

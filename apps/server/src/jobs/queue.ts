@@ -32,15 +32,16 @@ export function createJobQueue({ pool, embedded }: Database, log: Logger): JobQu
   boss.on('error', (err) => log.error({ err }, 'The job queue failed'));
   const workerIds = new Map<JobName, string>();
 
-  async function startWorker<Name extends JobName>(name: Name, workers: Workers): Promise<void> {
-    const worker: Worker<Name> = workers[name];
+  async function startWorker(name: JobName, worker: Workers[JobName]): Promise<void> {
     await boss.createQueue(name, RETRIES);
     // This also caches the queue, without which `enqueue` would need a second connection.
     await boss.findJobs(name, { queued: true, key: 'none' });
     if (worker.schedule) await boss.schedule(name, worker.schedule, {}, { tz: 'Europe/London' });
-    const id = await boss.work<JobPayloads[Name]>(name, async (jobs) => {
+    // `enqueue` has already matched each payload to its queue.
+    const run = worker.run as (payload: unknown) => Promise<void>;
+    const id = await boss.work(name, async (jobs) => {
       for (const job of jobs) {
-        await worker.run(job.data).catch((err: unknown) => {
+        await run(job.data).catch((err: unknown) => {
           log.error({ err, job: name }, 'A job failed and will be retried');
           throw new Error(`${name} failed: see the log`);
         });
@@ -54,7 +55,7 @@ export function createJobQueue({ pool, embedded }: Database, log: Logger): JobQu
   return {
     async start(workers) {
       await boss.start();
-      for (const name of Object.keys(workers) as JobName[]) await startWorker(name, workers);
+      for (const name of Object.keys(workers) as JobName[]) await startWorker(name, workers[name]);
     },
     stop: () => boss.stop({ timeout: 10_000 }),
     async enqueue(db, name, payload) {

@@ -39,6 +39,8 @@ export function createEventBus(log: Logger): EventBus {
       }
     },
     subscribe: (listener) => listeners.push(listener),
-    settled: async () => void (await Promise.all(running)),
+    async settled() {
+      await Promise.all(running);
+    },
   };
 }

@@ -1,5 +1,5 @@
 import { realtime, type ServerFrame } from '@hand-me-down/contract';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 
 /** This process's signed-in sockets. */
 export interface SocketHub {

@@ -1,7 +1,7 @@
-import websocket from '@fastify/websocket';
+import websocket, { type WebSocket } from '@fastify/websocket';
 import { realtime, type ClientFrame } from '@hand-me-down/contract';
 import type { FastifyInstance } from 'fastify';
-import type { RawData, WebSocket } from 'ws';
+import type { RawData } from 'ws';
 import type { Context } from '../context';
 import { endedAmong, findSession } from '../features/sessions';
 import { closeAsSignedOut, sendFrame } from './hub';
@@ -24,8 +24,8 @@ function readFrame(data: RawData): ClientFrame | undefined {
 async function admit(ctx: Context, socket: WebSocket, firstFrame: RawData): Promise<void> {
   const frame = readFrame(firstFrame);
   const session = frame?.type === 'auth' ? await findSession(ctx, frame.token) : undefined;
-  if (!session) return closeAsSignedOut(socket);
-  if (socket.readyState !== socket.OPEN) return;
+  if (!session) closeAsSignedOut(socket);
+  if (!session || socket.readyState !== socket.OPEN) return;
 
   ctx.sockets.add(socket, session.caller.id, session.caller.sessionId);
   socket.on('message', (data) => {
@@ -53,7 +53,11 @@ function startHeartbeat(app: FastifyInstance, ctx: Context): void {
 }
 
 export async function serveSockets(app: FastifyInstance, ctx: Context): Promise<void> {
-  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: MAX_FRAME_BYTES },
+    // A bad frame is the sender's fault, so it must not fill the log.
+    errorHandler: (_, socket) => socket.close(),
+  });
   startHeartbeat(app, ctx);
 
   app.get(realtime.path, { websocket: true }, (socket) => {

@@ -1,0 +1,196 @@
+import { randomUUID } from 'node:crypto';
+import { endpoints, type Client, type EndpointName } from '@hand-me-down/contract';
+import { describe, expect, test } from 'vitest';
+import { byId, clientFor, PASSWORD, picture } from '../../test/parents';
+import { startWorld } from '../../test/world';
+
+const world = await startWorld();
+
+/** Priya has listed an item and Sam has asked for it. The caller is neither, unless a test says so. */
+async function stage() {
+  const [priya, sam] = await Promise.all([world.parent('Priya'), world.parent('Sam')]);
+  const item = await priya.list();
+  const request = await sam.request(item, 'A private note');
+  return { priya, sam, item, request, chat: { id: request.conversation_id } };
+}
+
+type Scene = Awaited<ReturnType<typeof stage>>;
+type Outcome = 'ok' | number;
+
+interface Case {
+  call: (api: Client, scene: Scene) => Promise<unknown>;
+  /** With no session, or one that is not valid. */
+  signedOut?: Outcome;
+  stranger: Outcome;
+  /** A suspended stranger. */
+  suspended?: Outcome;
+}
+
+const anyone = (outcome: Outcome) => ({
+  signedOut: outcome,
+  stranger: outcome,
+  suspended: outcome,
+});
+const evenSuspended = (outcome: Outcome) => ({ stranger: outcome, suspended: outcome });
+const id = randomUUID;
+const newEmail = () => `${id()}@example.com`;
+
+// Not derived from the contract, so that a wrong access rule there fails here. Unless a case says
+// otherwise, signed out is 401 and suspended is 403.
+const cases: Record<EndpointName, Case> = {
+  signUp: {
+    call: (api) =>
+      api.signUp({ body: { display_name: 'A', email: newEmail(), password: PASSWORD } }),
+    ...anyone('ok'),
+  },
+  signIn: {
+    call: (api, { priya }) => api.signIn({ body: { email: priya.email, password: 'a wrong one' } }),
+    ...anyone(401),
+  },
+  signOut: { call: (api) => api.signOut(), ...evenSuspended('ok') },
+  signOutEverywhere: { call: (api) => api.signOutEverywhere(), ...evenSuspended('ok') },
+  confirmEmail: { call: (api) => api.confirmEmail({ body: { code: 'wrong' } }), stranger: 400 },
+  resendConfirmation: { call: (api) => api.resendConfirmation(), stranger: 'ok' },
+  forgotPassword: {
+    call: (api) => api.forgotPassword({ body: { email: newEmail() } }),
+    ...anyone('ok'),
+  },
+  resetPassword: {
+    call: (api) => api.resetPassword({ body: { code: 'AAAABBBBCCCC', password: PASSWORD } }),
+    ...anyone(400),
+  },
+  changePassword: {
+    call: (api) =>
+      api.changePassword({ body: { current_password: PASSWORD, new_password: `${PASSWORD}!` } }),
+    stranger: 'ok',
+  },
+  changeEmail: {
+    call: (api, { priya }) => api.changeEmail({ body: { email: priya.email, password: PASSWORD } }),
+    stranger: 409,
+  },
+
+  getMe: { call: (api) => api.getMe(), ...evenSuspended('ok') },
+  updateMe: { call: (api) => api.updateMe({ body: { display_name: 'New' } }), stranger: 'ok' },
+  deleteMe: { call: (api) => api.deleteMe(), ...evenSuspended('ok') },
+  setAvatar: { call: async (api) => api.setAvatar({ picture: await picture() }), stranger: 'ok' },
+  removeAvatar: { call: (api) => api.removeAvatar(), stranger: 'ok' },
+  registerDevice: {
+    call: (api) => api.registerDevice({ body: { token: id(), platform: 'ios' } }),
+    stranger: 'ok',
+  },
+
+  uploadItemPhoto: {
+    call: async (api, { item }) =>
+      api.uploadItemPhoto({ params: { id: item.id, n: 2 }, picture: await picture() }),
+    stranger: 404,
+  },
+  publishItem: {
+    call: (api, { item }) =>
+      api.publishItem({ body: { id: item.id, title: 'Mine now', photo_paths: item.photo_paths } }),
+    stranger: 404,
+  },
+  getItem: { call: (api, { item }) => api.getItem(byId(item)), ...evenSuspended('ok') },
+  editItem: {
+    call: (api, { item }) => api.editItem({ ...byId(item), body: { title: 'Mine now' } }),
+    stranger: 404,
+  },
+  markGiven: { call: (api, { item }) => api.markGiven(byId(item)), stranger: 404 },
+  deleteItem: { call: (api, { item }) => api.deleteItem(byId(item)), stranger: 404 },
+  listMyItems: { call: (api) => api.listMyItems(), ...evenSuspended('ok') },
+  searchItems: { call: (api) => api.searchItems(), ...evenSuspended('ok') },
+
+  likeItem: { call: (api, { item }) => api.likeItem(byId(item)), stranger: 'ok' },
+  unlikeItem: { call: (api, { item }) => api.unlikeItem(byId(item)), stranger: 'ok' },
+  listLikedItems: { call: (api) => api.listLikedItems(), ...evenSuspended('ok') },
+
+  requestItem: { call: (api, { item }) => api.requestItem(byId(item)), stranger: 'ok' },
+  listItemRequests: {
+    call: (api, { item }) => api.listItemRequests(byId(item)),
+    ...evenSuspended(404),
+  },
+  chooseRequest: { call: (api, { request }) => api.chooseRequest(byId(request)), stranger: 404 },
+  unreserveRequest: {
+    call: (api, { request }) => api.unreserveRequest(byId(request)),
+    stranger: 404,
+  },
+  declineRequest: { call: (api, { request }) => api.declineRequest(byId(request)), stranger: 404 },
+  withdrawRequest: {
+    call: (api, { request }) => api.withdrawRequest(byId(request)),
+    stranger: 404,
+  },
+  reopenRequest: { call: (api, { request }) => api.reopenRequest(byId(request)), stranger: 404 },
+
+  listConversations: { call: (api) => api.listConversations(), ...evenSuspended('ok') },
+  countUnread: { call: (api) => api.countUnread(), ...evenSuspended('ok') },
+  getConversation: {
+    call: (api, { chat }) => api.getConversation(byId(chat)),
+    ...evenSuspended(404),
+  },
+  listMessages: { call: (api, { chat }) => api.listMessages(byId(chat)), ...evenSuspended(404) },
+  sendMessage: {
+    call: (api, { chat }) => api.sendMessage({ ...byId(chat), body: { id: id(), body: 'Hello' } }),
+    stranger: 404,
+  },
+  markRead: {
+    call: (api, { chat }) => api.markRead({ ...byId(chat), body: { seq: 1 } }),
+    ...evenSuspended(404),
+  },
+
+  sendReport: {
+    call: (api, { chat }) =>
+      api.sendReport({
+        body: { id: id(), reason: 'Rude', subject: { kind: 'conversation', ...chat } },
+      }),
+    ...evenSuspended(404),
+  },
+  sendFeedback: {
+    call: (api) => api.sendFeedback({ body: { id: id(), text: 'Help' } }),
+    ...evenSuspended('ok'),
+  },
+
+  getMedia: {
+    call: (api, { item }) => api.getMedia({ params: { '*': item.photo_paths[0] } }),
+    ...anyone('ok'),
+  },
+  getHealth: { call: (api) => api.getHealth(), ...anyone('ok') },
+  getOpenApi: { call: (api) => api.getOpenApi(), ...anyone('ok') },
+};
+
+test('every endpoint has a case', () => {
+  expect(Object.keys(cases).sort()).toEqual(Object.keys(endpoints).sort());
+});
+
+const scene = await stage();
+const secrets = ['A private note', scene.priya.email, scene.sam.email, scene.sam.id];
+
+async function outcomeOf(call: Case['call'], api: Client): Promise<Outcome> {
+  const result = await call(api, scene).then(
+    (answer) => ({ answer }),
+    (failure) => ({ status: failure.status ?? failure }),
+  );
+  for (const secret of secrets) expect(JSON.stringify(result)).not.toContain(secret);
+  return 'status' in result ? result.status : 'ok';
+}
+
+describe.each(Object.entries(cases))('%s', (_, { call, signedOut, stranger, suspended }) => {
+  test('signed out', async () => {
+    expect(await outcomeOf(call, world.api)).toBe(signedOut ?? 401);
+    expect(await outcomeOf(call, clientFor(world.url, 'made-up'))).toBe(signedOut ?? 401);
+  });
+
+  test('as a stranger', async () => {
+    expect(await outcomeOf(call, (await world.parent()).api)).toBe(stranger);
+  });
+
+  test('suspended', async () => {
+    const caller = await world.parent();
+    await world.sql('UPDATE profiles SET suspended = true WHERE id = $1', caller.id);
+    expect(await outcomeOf(call, caller.api)).toBe(suspended ?? 403);
+  });
+});
+
+test('none of those calls changed the item or its chat', async () => {
+  const { priya, item, request } = scene;
+  expect(await priya.api.getItem(byId(item))).toEqual({ ...item, request_count: 2 });
+  expect(await priya.chat(request)).toMatchObject({ request, last_message: { seq: 2 } });
+});
