@@ -1,7 +1,7 @@
 import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { exportApp } from './support/expo';
+import { canCompileBytecode, exportApp } from './support/expo';
 import { chooseSteps, rootFolder, runSteps } from './support/run';
 import { firstScripts } from './support/service-worker';
 import { ensureWebBuild, webFolder } from './support/web-build';
@@ -18,6 +18,10 @@ function withinBudget(what: string, files: Buffer[], budget: number): boolean {
 async function phoneBundle(platform: 'ios' | 'android'): Promise<boolean> {
   const folder = path.join(rootFolder, 'apps/mobile/.expo/bundles', platform);
   if (!(await exportApp(platform, folder))) return false;
+  if (!canCompileBytecode) {
+    console.warn('Exported as JavaScript. The bytecode budget cannot be checked on Linux on Arm.');
+    return true;
+  }
   const files = globSync('**/*.hbc', { cwd: folder });
   const bytecode = files.map((file) => readFileSync(path.join(folder, file)));
   return withinBudget('Hermes bytecode', bytecode, PHONE_BUDGET);
