@@ -62,9 +62,9 @@ export async function saveListing(
   } catch (failure) {
     if (!(failure instanceof Refusal) || failure.code !== 'photo_missing') throw failure;
     // The server sweeps away uploads that have waited a day.
-    const named = Object.entries(failure.fields ?? {}).flat();
+
     for (const { id, path } of latestDraft(start).photos) {
-      if (path && named.includes(path)) changePhoto(start, id, { path: null });
+      if (path && failure.fields?.[path]) changePhoto(start, id, { path: null });
     }
     return attempt();
   }

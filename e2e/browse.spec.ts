@@ -1,0 +1,87 @@
+import { expect, expectAccessible, test } from './support';
+import { applyFilter, button, tile } from './support/listing';
+
+test('a category and the filters narrow the results, and are remembered', async ({ signUp }) => {
+  const priya = await signUp('Priya');
+  await priya.listItem({ title: 'Red scooter', category_id: 'toys' });
+  await priya.listItem({ title: 'Winter coat', category_id: 'clothing' });
+  const { page } = await (await signUp('Sam')).open();
+  await page.getByRole('radio', { name: 'Toys' }).click();
+  await applyFilter(page, '5 miles');
+
+  await page.reload();
+  await expect(page.getByText('LS6 · 5 mi')).toBeVisible();
+  await expect(tile(page, 'Red scooter')).toBeVisible();
+  await expect(tile(page, 'Winter coat')).toBeHidden();
+  await button(page, 'Filters').click();
+  await expectAccessible(page);
+});
+
+test('the countryside starts at 25 miles, and the empty state widens it', async ({ signUp }) => {
+  await (await signUp('Priya')).listItem({ title: 'Red scooter' });
+  const { page } = await (await signUp('Morag', { district: 'IV27' })).open();
+  await expect(page.getByText('IV27 · 25 mi')).toBeVisible();
+  await button(page, 'Widen to 50 miles').click();
+  await button(page, 'Look across the UK').click();
+  await expect(tile(page, 'Red scooter')).toBeVisible();
+});
+
+test('going back from result 45 returns to the same place', async ({ signUp }) => {
+  const priya = await signUp('Priya');
+  for (let n = 48; n >= 1; n--) await priya.listItem({ title: `Jigsaw no. ${n}` });
+  const { page } = await (await signUp('Sam')).open();
+  await page.getByRole('searchbox').fill('jigsaw');
+  await tile(page, 'Jigsaw no. 1,').hover();
+
+  const wanted = tile(page, 'Jigsaw no. 45,');
+  await expect(async () => {
+    await page.mouse.wheel(0, 900);
+    await expect(wanted).toBeInViewport({ ratio: 1, timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await wanted.hover();
+  const place = await wanted.boundingBox();
+  await wanted.click();
+  await expect(button(page, 'Request')).toBeEnabled();
+  await button(page, 'Back').click();
+
+  await expect(wanted).toBeInViewport();
+  expect(await wanted.boundingBox()).toEqual(place);
+  await expect(page.getByRole('searchbox')).toHaveValue('jigsaw');
+});
+
+test('a cold start without the server shows the last results', async ({ signUp }) => {
+  await (await signUp('Priya')).listItem({ title: 'Red scooter' });
+  const { page, network } = await (await signUp('Sam')).open();
+  await expect(tile(page, 'Red scooter')).toBeVisible();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Red scooter'));
+
+  await network.cutSockets();
+  await page.route(/./, (route) =>
+    route.request().resourceType() === 'fetch' ? route.abort() : route.continue(),
+  );
+  await page.reload();
+  await expect(page.getByText('Offline – showing your last results')).toBeVisible();
+  await expect(tile(page, 'Red scooter')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('pram');
+  await expect(page.getByText('Offline – can’t search')).toBeVisible();
+  await tile(page, 'Red scooter').click();
+  await expect(page.getByText('Offline – you can request this when you’re back')).toBeVisible();
+  await expect(button(page, 'Request')).toBeDisabled();
+
+  await page.unrouteAll();
+  await network.restore();
+  await expect(button(page, 'Request')).toBeEnabled({ timeout: 20_000 });
+});
+
+test('results from the fallback search say that they are limited', async ({ signUp }) => {
+  await (await signUp('Priya')).listItem({ title: 'Red scooter' });
+  const { page } = await (await signUp('Sam')).open();
+  // The server's own tests make the ranked query fail. This one is about the banner.
+  await page.route('**/items/search*', async (route) => {
+    await route.fulfill({ json: { ...(await (await route.fetch()).json()), limited: true } });
+  });
+  await page.getByRole('searchbox').fill('scooter');
+  await expect(page.getByText('Limited results')).toBeVisible();
+  await expect(tile(page, 'Red scooter')).toBeVisible();
+});
