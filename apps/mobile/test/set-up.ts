@@ -5,6 +5,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@legendapp/list/react-native', () => jest.requireActual('./laid-out-list'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-file-system', () => jest.requireActual('./photo-device').fileSystem);
+jest.mock('expo-image-manipulator', () => jest.requireActual('./photo-device').manipulator);
+jest.mock('expo-image-picker', () => jest.requireActual('./photo-device').picker);
 jest.mock('expo-network', () => jest.requireActual('./device').network);
 jest.mock('expo-notifications', () => jest.requireActual('./device').notifications);
 jest.mock('expo-secure-store', () => jest.requireActual('./device').secureStore);

@@ -1,4 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -14,6 +15,10 @@ export async function mayUse(source: PhotoSource): Promise<boolean> {
   // The system's picker needs no permission, so none is asked for. An outright refusal still stands.
   const { status } = await ImagePicker.getMediaLibraryPermissionsAsync();
   return status !== ImagePicker.PermissionStatus.DENIED;
+}
+
+export function openSettings(): Promise<void> {
+  return Linking.openSettings();
 }
 
 /** The chosen pictures' addresses. A browser ignores `limit`. */

@@ -45,6 +45,7 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>): ReactE
     gap = space.sm,
     estimatedRowHeight = 80,
   } = props;
+  const edge = space.lg - gap / 2;
   const colours = useColours();
   const [refreshing, setRefreshing] = useState(false);
 
@@ -112,7 +113,8 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>): ReactE
         </View>
       }
       style={styles.fill}
-      contentContainerStyle={{ paddingHorizontal: space.lg - gap / 2 }}
+      // On the web this style goes straight to CSS, which has no `paddingHorizontal`.
+      contentContainerStyle={{ paddingLeft: edge, paddingRight: edge }}
     />
   );
 }

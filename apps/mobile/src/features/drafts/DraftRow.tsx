@@ -7,7 +7,7 @@ import { discardDraft } from './draft-store';
 import { DraftThumbnail } from './DraftThumbnail';
 
 export function DraftRow({ draft }: { draft: Draft }): ReactElement {
-  const title = draft.title.trim() || 'Untitled';
+  const title = draft.title.trim() || 'Unnamed item';
 
   async function discard(): Promise<void> {
     const sure = await confirm({

@@ -69,10 +69,7 @@ export function ItemForm({ editor }: { editor: Editor }): ReactElement {
         title="Where is it?"
         visible={choosingDistrict}
         onClose={() => setChoosingDistrict(false)}
-        onPick={(district_code) => {
-          change({ district_code });
-          setChoosingDistrict(false);
-        }}
+        onPick={(district_code) => change({ district_code })}
       />
     </>
   );

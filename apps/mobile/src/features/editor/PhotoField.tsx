@@ -1,35 +1,14 @@
 import { limits } from '@hand-me-down/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DraftPhoto } from '@/features/drafts';
-import { isHandheld } from '@/platform/handheld';
-import type { PhotoSource } from '@/platform/photo-picker';
-import {
-  FieldNote,
-  Icon,
-  makeStyles,
-  radius,
-  showMenu,
-  space,
-  Spinner,
-  Text,
-  Touchable,
-} from '@/ui';
-import type { IconName, MenuAction } from '@/ui';
+import { FieldNote, showMenu, space, type IconName, type MenuAction } from '@/ui';
+import { PhotoSources } from './PhotoSources';
 import { PhotoTile } from './PhotoTile';
 import type { Editor } from './use-editor';
 
-const sources: { source: PhotoSource; label: string; icon: IconName }[] = [
-  { source: 'camera', label: 'Take photo', icon: 'camera-outline' },
-  { source: 'library', label: 'Add photo', icon: 'images-outline' },
-];
-
 export function PhotoField({ editor }: { editor: Editor }): ReactElement {
-  const styles = useStyles();
   const { photos } = editor.draft;
-  const error = editor.errors.photo_paths;
-  const hasRoom = photos.length < limits.photosPerItem;
-  const offered = sources.filter(({ source }) => hasRoom && (isHandheld || source !== 'camera'));
 
   const without = (photo: DraftPhoto): DraftPhoto[] => photos.filter(({ id }) => id !== photo.id);
   const remove = (photo: DraftPhoto): void => editor.change({ photos: without(photo) });
@@ -65,50 +44,23 @@ export function PhotoField({ editor }: { editor: Editor }): ReactElement {
             />
           </View>
         ))}
-        {editor.picking ? (
-          <View style={styles.cell}>
-            <View style={styles.slot}>
-              <Spinner label="Adding photo" />
-            </View>
+        {photos.length < limits.photosPerItem && (
+          <View style={[styles.cell, photos.length === 0 && styles.whole]}>
+            <PhotoSources editor={editor} />
           </View>
-        ) : (
-          offered.map(({ source, label, icon }) => (
-            <View key={source} style={styles.cell}>
-              <Touchable
-                disabled={editor.saving}
-                onPress={() => editor.pick(source)}
-                style={[styles.slot, error !== undefined && styles.missing]}
-              >
-                <Icon name={icon} size={28} colour="primary" />
-                <Text variant="label" colour="primary" centred maxFontSizeMultiplier={1.4}>
-                  {label}
-                </Text>
-              </Touchable>
-            </View>
-          ))
         )}
       </View>
       <FieldNote
-        error={error}
+        error={editor.errors.photo_paths}
         hint={`Up to ${limits.photosPerItem}. Keep children and school badges out of the picture.`}
       />
     </View>
   );
 }
 
-const useStyles = makeStyles((colours) => ({
+const styles = StyleSheet.create({
   field: { gap: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', maxWidth: 154, padding: space.xs },
-  slot: {
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    borderRadius: radius.md,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: colours.primary,
-  },
-  missing: { borderColor: colours.accent },
-}));
+  whole: { width: '100%', maxWidth: '100%' },
+});

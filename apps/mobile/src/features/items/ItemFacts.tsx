@@ -9,7 +9,7 @@ import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { mediaUrl } from '@/core';
+import { avatarUrl } from '@/core';
 import { Avatar, Card, Chip, ListRow, Notice, space, Text } from '@/ui';
 import { ageLabel, askedLabel, dotted, GONE, milesLabel } from './labels';
 
@@ -50,12 +50,7 @@ function Details({ item, place }: { item: Item; place: string | null }): ReactEl
           />
         )}
         <ListRow
-          leading={
-            <Avatar
-              name={owner.display_name}
-              uri={owner.avatar_path && mediaUrl(owner.avatar_path)}
-            />
-          }
+          leading={<Avatar name={owner.display_name} uri={avatarUrl(owner)} />}
           title={item.is_mine ? `${owner.display_name} (you)` : owner.display_name}
           subtitle={dotted(place, listed)}
         />

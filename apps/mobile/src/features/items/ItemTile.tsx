@@ -22,7 +22,7 @@ export function ItemTile({ item }: { item: ItemCard }): ReactElement {
         style={styles.tile}
       >
         <View style={styles.photo}>
-          <Thumbnail uri={item.thumbnail_path && mediaUrl(item.thumbnail_path)} faded={gone} />
+          <Thumbnail uri={mediaUrl(item.thumbnail_path)} faded={gone} />
           {label && (
             <View style={styles.labelRow}>
               <View style={styles.label}>

@@ -34,9 +34,7 @@ function renderRow(item: Item, previous: Item | undefined): ReactElement {
         <ListRow
           title={item.title}
           subtitle={asked ? askedLabel(asked) : `Listed ${ageLabel(item.created_at)}`}
-          leading={
-            <Thumbnail uri={item.thumbnail_path && mediaUrl(item.thumbnail_path)} size={56} />
-          }
+          leading={<Thumbnail uri={mediaUrl(item.thumbnail_path)} size={56} />}
           onPress={() => router.push(`/item/${item.id}`)}
         />
       </Card>

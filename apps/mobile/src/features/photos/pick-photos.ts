@@ -1,7 +1,12 @@
 import type { Picture } from '@hand-me-down/contract';
-import { Linking } from 'react-native';
 import { isHandheld } from '@/platform/handheld';
-import { interruptedPick, launchPicker, mayUse, type PhotoSource } from '@/platform/photo-picker';
+import {
+  interruptedPick,
+  launchPicker,
+  mayUse,
+  openSettings,
+  type PhotoSource,
+} from '@/platform/photo-picker';
 import { resizePhoto } from '@/platform/photo-resize';
 import { confirm, showMenu, toast, toastError } from '@/ui';
 
@@ -26,7 +31,7 @@ async function explainDenied(source: PhotoSource): Promise<void> {
     confirmLabel: 'Open Settings',
     cancelLabel: 'Not now',
   };
-  if (await confirm(question)) await Linking.openSettings();
+  if (await confirm(question)) await openSettings();
 }
 
 /** One at a time, since a decoded photo is large. A bad file does not cost the good ones. */
