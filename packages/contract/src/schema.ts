@@ -166,6 +166,19 @@ export function object<S extends Shape>(shape: S): ObjectSchema<S> {
   return { ...required(Joi.object(keys)), shape };
 }
 
+/** Adds a rule that the types cannot state. */
+export function where<T>(
+  schema: Schema<T>,
+  holds: (value: T) => boolean,
+  message: string,
+): Schema<T> {
+  return {
+    joi: schema.joi.custom((value: T, helpers) =>
+      holds(value) ? value : helpers.message({ custom: message }),
+    ),
+  };
+}
+
 export function optional<T>(schema: Schema<T>): Schema<T | undefined> {
   return { joi: schema.joi.optional() };
 }

@@ -1,4 +1,10 @@
-import type { CategoryId, ItemStatus, MessageKind, RequestStatus } from '@hand-me-down/contract';
+import type {
+  CategoryId,
+  Condition,
+  ItemStatus,
+  MessageKind,
+  RequestStatus,
+} from '@hand-me-down/contract';
 import type { ColumnType, Generated, Kysely, Selectable } from 'kysely';
 
 /** Read as an ISO 8601 string, ready for the API. */
@@ -59,6 +65,11 @@ export interface Tables {
     title: string;
     description: Generated<string>;
     category_id: Generated<CategoryId>;
+    age_from: number | null;
+    age_to: number | null;
+    shoe_size: number | null;
+    condition: Condition | null;
+    can_drop_off: Generated<boolean>;
     photo_paths: string[];
     district_code: string | null;
     lat: number | null;

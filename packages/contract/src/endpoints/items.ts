@@ -1,3 +1,4 @@
+import { listingDetails } from '../models/details';
 import { byId, districtCode, pageOf, pageQuery } from '../models/fields';
 import { item } from '../models/item';
 import { categoryIds } from '../rules/categories';
@@ -21,6 +22,7 @@ const details = s.partial({
   description: s.text({ name: 'a description', min: 0, max: limits.description, multiline: true }),
   category_id: s.oneOf(categoryIds),
   district_code: districtCode,
+  ...listingDetails,
 });
 
 export const itemEndpoints = {

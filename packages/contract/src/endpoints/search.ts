@@ -1,3 +1,4 @@
+import { ageInMonths, condition, shoeSize } from '../models/details';
 import { districtCode, pageOf, pageQuery } from '../models/fields';
 import { itemCard } from '../models/item';
 import { categoryIds } from '../rules/categories';
@@ -11,7 +12,17 @@ export type ListedWithin = keyof typeof listedWithinHours;
 const searchFilters = s.object(
   s.partial({
     query: s.text({ name: 'a search', min: 0, max: limits.searchQuery }),
+    /** Searches for the words as typed, without correcting them. */
+    exact: s.boolean(),
     category_id: s.oneOf(categoryIds),
+    /** Months. Finds listings whose ages overlap these. Either end may be left open. */
+    age_from: ageInMonths,
+    age_to: ageInMonths,
+    shoe_size: shoeSize,
+    /** This or better. */
+    condition,
+    /** True keeps only listings that the giver can drop off. */
+    can_drop_off: s.boolean(),
     listed_within: s.oneOf(Object.keys(listedWithinHours) as ListedWithin[]),
     from_district: districtCode,
     radius_miles: s.number(0, 1000),
@@ -24,6 +35,17 @@ const searchResults = s.object({
   ...pageOf(itemCard).shape,
   /** The ranked search failed, and these come from a plain match on titles. */
   limited: s.boolean(),
+  /** What these results are for, when that is not what was typed. `exact` turns it off. */
+  corrected_query: s.nullable(s.string()),
+  /** Where the closest match is, when there is none within `radius_miles`. */
+  nearest_match: s.nullable(
+    s.object({
+      district_code: s.string(),
+      distance_miles: s.integer(),
+      /** The smallest of the usual radiuses that reaches it. Null is the whole UK. */
+      radius_miles: s.nullable(s.integer()),
+    }),
+  ),
 });
 export type SearchResults = s.Infer<typeof searchResults>;
 

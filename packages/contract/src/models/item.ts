@@ -1,6 +1,7 @@
 import { categoryIds } from '../rules/categories';
 import { itemStatuses } from '../rules/hand-over';
 import * as s from '../schema';
+import { listingDetails } from './details';
 import { parent } from './profile';
 import { itemRequest } from './request';
 
@@ -17,6 +18,7 @@ export type ItemBrief = s.Infer<typeof itemBrief>;
 export const itemCard = s.object({
   ...itemBrief.shape,
   category_id: s.oneOf(categoryIds),
+  ...listingDetails,
   created_at: s.timestamp(),
   district_code: s.nullable(s.string()),
   lat: s.nullable(s.number(-90, 90)),

@@ -39,6 +39,11 @@ export const requestJson = sql<ItemRequest>`json_build_object(
 export const stubFields = {
   status: 'deleted',
   description: '',
+  age_from: null,
+  age_to: null,
+  shoe_size: null,
+  condition: null,
+  can_drop_off: false,
   photo_paths: [] as string[],
   district_code: null,
   lat: null,

@@ -25,6 +25,7 @@ import {
   viewable,
   type ItemRow,
 } from '../access';
+import { ageOf } from './age';
 
 type Viewer = Pick<Caller, 'id' | 'district_code'>;
 
@@ -47,6 +48,10 @@ export function toItemCard(row: CardRow, viewer: Viewer): ItemCard {
   return {
     ...toItemBrief(row),
     category_id: row.category_id,
+    age: ageOf(row),
+    shoe_size: row.shoe_size,
+    condition: row.condition,
+    can_drop_off: row.can_drop_off,
     created_at: row.created_at,
     district_code: row.district_code,
     lat: row.lat,

@@ -4,6 +4,7 @@ import {
   itemPhotoPath,
   limits,
   liveItemStatuses,
+  readAge,
   Refusal,
   type Body,
   type Item,
@@ -15,6 +16,7 @@ import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
 import { itemNotFound, ownItem } from '../access';
 import { attachPhotos, discardPhotos, processPicture, storePhoto } from '../photos';
+import { ageAfterEdit, ageColumns } from './age';
 import { getItem } from './items.queries';
 
 /** An item is at its district's centroid. No address is ever stored. */
@@ -93,6 +95,7 @@ export function publishItem(
   caller: Caller,
   form: Body<'publishItem'>,
 ): Promise<Item> {
+  const { age = readAge(form.title), ...fields } = form;
   const district = form.district_code ?? caller.district_code;
   if (!district) {
     throw Refusal.ofField('invalid_input', 'district_code', 'Set your postcode district first');
@@ -105,7 +108,8 @@ export function publishItem(
       await tx.db
         .insertInto('items')
         .values({
-          ...form,
+          ...fields,
+          ...ageColumns(age),
           ...placeOf(district),
           owner_id: caller.id,
           created_at: tx.now,
@@ -127,14 +131,20 @@ export function editItem(
     const item = await ownItem(tx.db, caller.id, id, { lock: true });
     if (!isLiveItem(item.status)) throw noLongerListed(item.status);
 
-    const { photo_paths: kept, district_code } = changes;
+    const { age = ageAfterEdit(item, changes.title), ...fields } = changes;
+    const { photo_paths: kept, district_code } = fields;
     if (kept) {
       await attachOwnPhotos(tx, caller.id, id, kept);
       await discardPhotos(tx, { paths: item.photo_paths.filter((path) => !kept.includes(path)) });
     }
     await tx.db
       .updateTable('items')
-      .set({ ...changes, ...(district_code && placeOf(district_code)), updated_at: tx.now })
+      .set({
+        ...fields,
+        ...ageColumns(age),
+        ...(district_code && placeOf(district_code)),
+        updated_at: tx.now,
+      })
       .where('id', '=', id)
       .execute();
     return getItem(tx.db, caller, id);

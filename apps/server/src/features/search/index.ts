@@ -4,10 +4,9 @@ import {
   milesBetween,
   Refusal,
   s,
-  type ItemCard,
-  type Page,
   type PageQuery,
   type SearchFilters,
+  type SearchResults,
 } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { HOUR, shifted } from '../../adapters/clock';
@@ -18,6 +17,9 @@ import { discoverable, itemColumns } from '../access';
 import { likedBy, toItemCard } from '../items';
 
 type Search = SearchFilters & PageQuery & { from_district: string };
+
+type SearchContext = Pick<Context, 'db' | 'clock' | 'log'>;
+type Viewer = Pick<Caller, 'id' | 'district_code'>;
 
 interface Matching {
   matches: RawBuilder<SqlBool>;
@@ -48,11 +50,11 @@ function plain({ query = '' }: Search): Matching {
 }
 
 async function find(
-  ctx: Context,
-  caller: Caller,
+  ctx: SearchContext,
+  caller: Viewer,
   search: Search,
   limited: boolean,
-): Promise<Page<ItemCard> & { limited: boolean }> {
+): Promise<SearchResults> {
   const { from_district, radius_miles = Infinity, category_id, listed_within } = search;
   const { after, rowsToFetch, toPage } = pager(searchKey, search);
   const { matches, rank } = limited ? plain(search) : ranked(search);
@@ -96,21 +98,27 @@ async function find(
     (row) => ({ limited, rank: row.rank, at: row.created_at, id: row.id }),
     (row) => toItemCard(row, viewer),
   );
-  return { ...page, limited };
+  return { ...page, limited, corrected_query: null, nearest_match: null };
+}
+
+export async function searchItems(
+  ctx: SearchContext,
+  caller: Viewer,
+  query: SearchFilters & PageQuery,
+): Promise<SearchResults> {
+  const from_district = query.from_district ?? caller.district_code;
+  if (!from_district) {
+    throw Refusal.ofField('invalid_input', 'from_district', 'Set your postcode district first');
+  }
+  const search = { ...query, from_district };
+  // A list that began as limited goes on that way, since the two orders differ.
+  if (pager(searchKey, query).after?.limited) return find(ctx, caller, search, true);
+  return find(ctx, caller, search, false).catch((err: unknown) => {
+    ctx.log.error({ err }, 'The ranked search failed, so results are limited');
+    return find(ctx, caller, search, true);
+  });
 }
 
 export const searchRoutes: Routes<'search'> = {
-  async searchItems({ ctx, caller, query }) {
-    const from_district = query.from_district ?? caller.district_code;
-    if (!from_district) {
-      throw Refusal.ofField('invalid_input', 'from_district', 'Set your postcode district first');
-    }
-    const search = { ...query, from_district };
-    // A list that began as limited goes on that way, since the two orders differ.
-    if (pager(searchKey, query).after?.limited) return find(ctx, caller, search, true);
-    return find(ctx, caller, search, false).catch((err: unknown) => {
-      ctx.log.error({ err }, 'The ranked search failed, so results are limited');
-      return find(ctx, caller, search, true);
-    });
-  },
+  searchItems: ({ ctx, caller, query }) => searchItems(ctx, caller, query),
 };
