@@ -1,1 +1,1 @@
-export const isHandheld: boolean = window.matchMedia('(pointer: coarse)').matches;
+export const isHandheld = window.matchMedia('(pointer: coarse)').matches;

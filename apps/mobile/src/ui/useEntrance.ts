@@ -9,7 +9,7 @@ export function useEntrance(rise: number): {
 } {
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    const easing = Easing.out(Easing.cubic);
+    const easing = Easing.bezier(0.2, 0.8, 0.2, 1);
     const lift = Animated.timing(progress, {
       toValue: 1,
       duration: 200,

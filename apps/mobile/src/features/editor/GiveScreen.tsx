@@ -10,7 +10,7 @@ import { EditorScreen } from './EditorScreen';
 function showPublished(item: Item): void {
   router.replace(`/item/${item.id}`);
   toast('Published. Parents nearby can see it now.');
-  void offerNotifications();
+  offerNotifications();
 }
 
 export function GiveScreen(): ReactElement {

@@ -25,6 +25,7 @@ export function PhotoSources({ editor }: { editor: Editor }): ReactElement {
         sources.map(({ source, label, icon }) => (
           <Touchable
             key={source}
+            aria-label={label}
             disabled={editor.saving}
             onPress={() => editor.pick(source)}
             style={[styles.slot, editor.errors.photo_paths !== undefined && styles.missing]}

@@ -17,19 +17,12 @@ export function ItemTile({ item }: { item: ItemCard }): ReactElement {
     <View>
       <Touchable
         role="link"
-        aria-label={[title, label, facts].filter(Boolean).join(', ')}
+        aria-label={[title, facts, label].filter(Boolean).join(', ')}
         onPress={() => router.push(`/item/${item.id}`)}
         style={styles.tile}
       >
         <View style={styles.photo}>
           <Thumbnail uri={mediaUrl(item.thumbnail_path)} faded={gone} />
-          {label && (
-            <View style={styles.labelRow}>
-              <View style={styles.label}>
-                <Text variant="caption">{label}</Text>
-              </View>
-            </View>
-          )}
         </View>
         <Text variant="strong" colour={gone ? 'muted' : 'text'} numberOfLines={2}>
           {title}
@@ -37,6 +30,13 @@ export function ItemTile({ item }: { item: ItemCard }): ReactElement {
         <Text variant="small" colour="muted">
           {facts}
         </Text>
+        {label && (
+          <View style={styles.overPhoto}>
+            <View style={styles.label}>
+              <Text variant="caption">{label}</Text>
+            </View>
+          </View>
+        )}
       </Touchable>
       {!item.is_mine && <LikeButton item={item} variant="corner" style={styles.heart} />}
     </View>
@@ -56,7 +56,14 @@ export function ItemTileSkeleton(): ReactElement {
 const useStyles = makeStyles((colours) => ({
   tile: { paddingBottom: space.xs, borderRadius: radius.md },
   photo: { marginBottom: 6 },
-  labelRow: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.sm },
+  overPhoto: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    aspectRatio: 1,
+    justifyContent: 'flex-end',
+    padding: space.sm,
+  },
   label: {
     alignSelf: 'flex-start',
     paddingHorizontal: space.sm,

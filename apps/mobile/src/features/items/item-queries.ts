@@ -9,11 +9,10 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { api, queryClient, queryKeys } from '@/core';
 
-function listedIn<Row extends ItemCard>(queryKey: QueryKey, id: string): Row | undefined {
+function cachedRows<Row>(queryKey: QueryKey): Row[] {
   return queryClient
     .getQueriesData<InfiniteData<Page<Row>>>({ queryKey })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-    .find((item) => item.id === id);
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
 }
 
 /** It is fetched at each visit, since someone else may have had it. My items and Liked fill the wait. */
@@ -22,14 +21,16 @@ export function useItem(id: string): UseQueryResult<Item> {
     queryKey: queryKeys.item(id),
     queryFn: ({ signal }) => api.getItem({ params: { id }, signal }),
     initialData: () =>
-      listedIn<Item>(queryKeys.myItems, id) ?? listedIn<Item>(queryKeys.likedItems, id),
+      [queryKeys.myItems, queryKeys.likedItems]
+        .flatMap(cachedRows<Item>)
+        .find((item) => item.id === id),
     refetchOnMount: 'always',
   });
 }
 
 /** What a search knew of the item: enough to open its screen at once, and offline. */
 export function searchedCard(id: string): ItemCard | undefined {
-  return listedIn(queryKeys.searches, id);
+  return cachedRows<ItemCard>(queryKeys.searches).find((item) => item.id === id);
 }
 
 export function refreshItemLists(): void {

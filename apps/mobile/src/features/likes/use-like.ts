@@ -34,9 +34,11 @@ export function useLike(id: string): (liked: boolean) => void {
     onSettled(_answer, failure, liked) {
       if (queryClient.isMutating({ mutationKey }) > 1) return;
       showLiked(id, failure ? !liked : liked);
-      void queryClient.invalidateQueries({
-        queryKey: failure ? queryKeys.items : queryKeys.likedItems,
-      });
+      // Liked may be on its first fetch, which would be left to finish without this like.
+      const queryKey = failure ? queryKeys.items : queryKeys.likedItems;
+      void queryClient
+        .cancelQueries({ queryKey })
+        .then(() => queryClient.invalidateQueries({ queryKey }));
     },
   }).mutate;
 }
