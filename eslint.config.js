@@ -25,5 +25,21 @@ export default defineConfig(
       eqeqeq: 'error',
     },
   },
+  {
+    // dependency-cruiser keeps device libraries out of screens, but cannot see these.
+    files: ['apps/mobile/src/{app,features,ui}/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-globals': ['error', 'fetch', 'WebSocket', 'localStorage', 'navigator'],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Alert', 'AppState', 'Linking', 'PermissionsAndroid', 'Share', 'Vibration'],
+          message: 'Reach the device through src/platform.',
+        },
+      ],
+    },
+  },
   { files: [...tests, '**/*.{js,mjs,cjs}'], extends: [tseslint.configs.recommended] },
 );
