@@ -17,5 +17,12 @@ export function LegendList({ ref, ...props }: ComponentProps<typeof legend.Legen
       nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 4000 } },
     });
   }, []);
-  return <legend.LegendList ref={list} {...props} initialScrollAtEnd={false} />;
+  return (
+    <legend.LegendList
+      ref={list}
+      {...props}
+      getFixedItemSize={() => 80}
+      initialScrollAtEnd={false}
+    />
+  );
 }

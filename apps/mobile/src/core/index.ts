@@ -1,7 +1,7 @@
 export { api, avatarUrl, failureMessage, mediaUrl } from './api';
 export { backoffMs } from './backoff';
 export { probeServer, useIsOnline } from './connectivity';
-export { onLiveEvent } from './live-updates';
+export { onLiveEvent, type LiveEvent } from './live-updates';
 export { queryClient } from './query-client';
 export { queryKeys } from './query-keys';
 export {

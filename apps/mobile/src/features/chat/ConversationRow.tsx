@@ -24,15 +24,9 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const state = describeRequest(conversation);
   const when = timeOrDay(last_message.created_at);
   const unread = unread_count > 0;
-  const spoken = [other.display_name, item.title, state.label, preview, when];
-  if (unread) spoken.push(`${unread_count} unread`);
 
   return (
-    <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => router.push(`/chat/${id}`)}
-      style={styles.row}
-    >
+    <Touchable onPress={() => router.push(`/chat/${id}`)} style={styles.row}>
       <View>
         <Thumbnail uri={mediaUrl(item.thumbnail_path)} size={64} />
         <View style={styles.avatar}>
@@ -73,7 +67,11 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
           >
             {preview}
           </Text>
-          <CountBadge count={unread_count} />
+          {unread && (
+            <View role="img" aria-label={`${unread_count} unread`}>
+              <CountBadge count={unread_count} />
+            </View>
+          )}
         </View>
       </View>
     </Touchable>

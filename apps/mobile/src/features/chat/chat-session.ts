@@ -1,17 +1,9 @@
 import { create } from 'zustand';
-import { api, backoffMs, onLiveEvent, onSignOut, whileSignedIn, type Session } from '@/core';
-import { Outbox, type PendingMessage } from './outbox';
-import { Threads, type ThreadMap } from './threads';
+import { api, backoffMs, onLiveEvent, onSignOut, whileSignedIn } from '@/core';
+import { openChats, type ChatContents, type Chats } from './chats';
 
-interface Chats {
-  outbox: Outbox;
-  threads: Threads;
-}
-
-interface ChatState {
+interface ChatState extends ChatContents {
   chats: Chats | null;
-  pending: PendingMessage[];
-  messages: ThreadMap;
 }
 
 const LONGEST_RETRY_WAIT_MS = 15_000;
@@ -32,37 +24,20 @@ onSignOut({
   },
 });
 
-function openChats({ storage }: Session): () => void {
-  const threads = new Threads({
-    api,
-    saved: JSON.parse(storage.read('threads') ?? '{}') as ThreadMap,
-    // Only a copy: the server has these messages too.
-    save: (saved) => void storage.write('threads', JSON.stringify(saved)).catch(() => undefined),
-    onChange: (messages) => useChatState.setState({ messages }),
-  });
-  const outbox = new Outbox({
-    api,
-    saved: JSON.parse(storage.read('outbox') ?? '[]') as PendingMessage[],
-    save: (pending) => storage.write('outbox', JSON.stringify(pending)),
-    onChange: (pending) => useChatState.setState({ pending }),
-    onSent: (message) => threads.receive(message),
-    retryDelayMs: (failures) => backoffMs(failures, LONGEST_RETRY_WAIT_MS),
-  });
-  useChatState.setState({ chats: { outbox, threads } });
-
-  outbox.flush();
-  const unsubscribe = onLiveEvent((event) => {
-    if (event.type === 'message') threads.receive(event.message);
-    if (event.type === 'stale') outbox.flush();
-  });
-  return () => {
-    unsubscribe();
-    outbox.stop();
-    threads.stop();
-  };
-}
-
-/** Runs each session's outbox and threads, whichever screen is showing. */
+/** Runs each session's chats, whichever screen is showing. */
 export function startChats(): () => void {
-  return whileSignedIn(openChats);
+  return whileSignedIn(({ storage }) => {
+    const chats = openChats({
+      api,
+      storage,
+      onChange: (contents) => useChatState.setState(contents),
+      retryDelayMs: (failures) => backoffMs(failures, LONGEST_RETRY_WAIT_MS),
+    });
+    useChatState.setState({ chats });
+    const unsubscribe = onLiveEvent(chats.handle);
+    return () => {
+      unsubscribe();
+      chats.stop();
+    };
+  });
 }

@@ -1,15 +1,7 @@
 import type { Conversation, Message } from '@hand-me-down/contract';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
-import {
-  api,
-  onLiveEvent,
-  queryClient,
-  queryKeys,
-  useInForeground,
-  useIsOnline,
-  useProfile,
-} from '@/core';
+import { api, queryClient, queryKeys, useInForeground, useIsOnline, useProfile } from '@/core';
 import { dismissSystemNotification } from '@/platform/notifications';
 import { useChats, useChatState } from './chat-session';
 import { chatRows, type ChatRow } from './rows';
@@ -45,18 +37,12 @@ interface Thread {
 
 /** An open chat's rows, kept up to date for as long as it is open. */
 export function useThread({ id, other, last_message }: Conversation): Thread {
-  const { threads } = useChats();
+  const { threads, watch } = useChats();
   const myId = useProfile().id;
   const messages = useChatState((state) => state.messages[id] ?? NO_MESSAGES);
   const pending = useChatState((state) => state.pending);
 
-  useEffect(() => {
-    threads.catchUpQuietly(id);
-    return onLiveEvent((event) => {
-      const aboutThisChat = event.type === 'conversation' && event.conversation_id === id;
-      if (aboutThisChat || event.type === 'stale') threads.catchUpQuietly(id);
-    });
-  }, [id, threads]);
+  useEffect(() => watch(id), [id, watch]);
   useEffect(() => threads.receive(last_message), [last_message, threads]);
   useMarkRead(id, messages, myId);
 

@@ -1,0 +1,70 @@
+import type { Client } from '@hand-me-down/contract';
+import type { LiveEvent, Session } from '@/core';
+import { Outbox, type PendingMessage } from './outbox';
+import { Threads, type ThreadMap } from './threads';
+
+export interface ChatContents {
+  pending: PendingMessage[];
+  messages: ThreadMap;
+}
+
+interface ChatsOptions {
+  api: Client;
+  storage: Session['storage'];
+  onChange: (contents: Partial<ChatContents>) => void;
+  retryDelayMs: (failures: number) => number;
+}
+
+export interface Chats {
+  outbox: Outbox;
+  threads: Threads;
+  /** Keeps a chat's read marks and missed messages coming, for as long as it is on screen. */
+  watch: (conversationId: string) => () => void;
+  handle: (event: LiveEvent) => void;
+  stop: () => void;
+}
+
+/** One parent's outbox and threads, joined to each other, to the disk and to the server's events. */
+export function openChats({ api, storage, onChange, retryDelayMs }: ChatsOptions): Chats {
+  const watched: string[] = [];
+  const threads = new Threads({
+    api,
+    saved: JSON.parse(storage.read('threads') ?? '{}') as ThreadMap,
+    // Only a copy: the server has these messages too.
+    save: (saved) => void storage.write('threads', JSON.stringify(saved)).catch(() => undefined),
+    onChange: (messages) => onChange({ messages }),
+  });
+  const outbox = new Outbox({
+    api,
+    saved: JSON.parse(storage.read('outbox') ?? '[]') as PendingMessage[],
+    save: (pending) => storage.write('outbox', JSON.stringify(pending)),
+    onChange: (pending) => onChange({ pending }),
+    onSent: (message) => threads.receive(message),
+    retryDelayMs,
+  });
+  outbox.flush();
+
+  return {
+    outbox,
+    threads,
+    watch(id) {
+      watched.push(id);
+      threads.catchUpQuietly(id);
+      return () => void watched.splice(watched.indexOf(id), 1);
+    },
+    handle(event) {
+      if (event.type === 'message') threads.receive(event.message);
+      if (event.type === 'conversation' && watched.includes(event.conversation_id)) {
+        threads.catchUpQuietly(event.conversation_id);
+      }
+      if (event.type === 'stale') {
+        outbox.flush();
+        watched.forEach((id) => threads.catchUpQuietly(id));
+      }
+    },
+    stop() {
+      outbox.stop();
+      threads.stop();
+    },
+  };
+}
