@@ -20,3 +20,4 @@ export { useForm, type Form } from './use-form';
 export { usePagedList, type PagedList } from './use-paged-list';
 export { createUserStore } from './user-store';
 export { useInForeground } from './use-in-foreground';
+export { timeAgo } from './time-ago';

@@ -28,6 +28,7 @@ function outdatedBy(event: LiveEvent): QueryKey[] {
         queryKeys.conversations,
         queryKeys.unreadCount,
         queryKeys.conversation(event.conversation_id),
+        queryKeys.item(event.item_id),
         queryKeys.itemRequests(event.item_id),
       ];
     case 'message':

@@ -82,7 +82,7 @@ function NotSent({ message }: { message: PendingMessage }): ReactElement {
 }
 
 const useStyles = makeStyles((colours) => ({
-  row: { alignItems: 'flex-start', paddingVertical: 3 },
+  row: { alignItems: 'flex-start', paddingVertical: space.xs },
   rowOfMine: { alignItems: 'flex-end' },
   // The time shares the text's line where it fits, and otherwise drops beneath it.
   bubble: {

@@ -56,7 +56,8 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  // On the web, the list ignores `paddingHorizontal`.
+  content: { paddingLeft: space.lg, paddingRight: space.lg, paddingBottom: space.sm },
   day: { paddingTop: space.lg, paddingBottom: space.xs, fontSize: 13 },
   event: { paddingVertical: space.sm, fontSize: 13 },
 });

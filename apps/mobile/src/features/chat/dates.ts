@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 
 const daysAgo = (time: string): number => differenceInCalendarDays(new Date(), time);
 
@@ -13,7 +12,7 @@ export function dayLabel(time: string): string {
   if (days <= 0) return 'Today';
   if (days === 1) return 'Yesterday';
   if (days < 7) return format(time, 'EEEE');
-  return format(time, isThisYear(time) ? 'd MMM' : 'd MMM yyyy');
+  return format(time, days < 300 ? 'd MMM' : 'd MMM yyyy');
 }
 
 export function timeOrDay(time: string): string {

@@ -88,7 +88,10 @@ function OpenMarkGivenSheet({ item, onClose }: Omit<Props, 'visible'>): ReactEle
       {mustAsk && (
         <RadioList
           label="Who got it?"
-          options={[...options, { value: null, label: 'Someone else' }]}
+          options={[
+            ...options,
+            { value: null, label: 'Someone else', picture: <Avatar name="?" size={32} /> },
+          ]}
           value={picked}
           onChange={setPicked}
         />

@@ -4,11 +4,10 @@ import {
   type ReceivedRequest,
   type RequestStatus,
 } from '@hand-me-down/contract';
-import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { avatarUrl } from '@/core';
+import { avatarUrl, timeAgo } from '@/core';
 import { Avatar, Badge, Button, Card, IconButton, showMenu, space, Text } from '@/ui';
 import { useRequestActions } from './use-request-actions';
 
@@ -18,11 +17,6 @@ const badges: Record<RequestStatus, string | null> = {
   declined: 'Declined',
   withdrawn: 'Withdrawn',
 };
-
-function whenAsked(createdAt: string): string {
-  const justNow = Date.now() - Date.parse(createdAt) < 60_000;
-  return justNow ? 'just now' : formatDistanceToNowStrict(createdAt, { addSuffix: true });
-}
 
 interface Props {
   request: ReceivedRequest;
@@ -50,7 +44,7 @@ export function RequesterCard({ request, itemStatus, onMarkGiven }: Props): Reac
             </View>
             <Text variant="small" colour="muted">
               {distance_miles !== null && `${distanceLabel(distance_miles)} · `}
-              asked {whenAsked(request.created_at)}
+              asked {timeAgo(request.created_at)}
             </Text>
           </View>
           {more.length > 0 && (
