@@ -20,6 +20,7 @@ async function ensureChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: 'Requests and messages',
+    // eslint-disable-next-line import/namespace -- the rule cannot see through `export *` to an enum
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
@@ -69,7 +70,8 @@ export async function setAppBadge(count: number): Promise<void> {
 
 /** Null without permission, or in a build that belongs to no EAS project. */
 export async function pushDevice(): Promise<Body<'registerDevice'> | null> {
-  const projectId = Constants.easConfig?.projectId;
+  const projectId = (Constants.expoConfig?.extra?.eas as { projectId?: string } | undefined)
+    ?.projectId;
   if (!projectId || !(await isAllowed())) return null;
   const { data } = await Notifications.getExpoPushTokenAsync({ projectId });
   return { token: data, platform: Platform.OS === 'ios' ? 'ios' : 'android' };

@@ -1,1 +1,1 @@
-export const serverAddress: string = window.location.origin;
+export const serverAddress = window.location.origin;

@@ -28,7 +28,10 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
     const typed = typedNow();
     if (!typed.trim()) return;
     const checked = validate(endpoints.sendMessage.body, { id: newId(), body: typed });
-    if (!checked.ok) return setError(checked.message);
+    if (!checked.ok) {
+      setError(checked.message);
+      return;
+    }
 
     type('');
     const created_at = new Date().toISOString();

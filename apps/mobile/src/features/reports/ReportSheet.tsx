@@ -44,11 +44,11 @@ export function ReportSheet({ subject, name, visible, onClose }: Props): ReactEl
 
   function submit(): void {
     const { id, reason, details } = draft;
-    if (!reason) return setProblem('Choose a reason');
-    if (needsDetails && !details.trim()) return setProblem('Tell us what happened');
-    const body = { id, subject, reason: `${reason}\n${details}` };
+    const body = { id, subject, reason: `${reason ?? ''}\n${details}` };
     const checked = validate(endpoints.sendReport.body, body);
-    if (checked.ok) send.mutate(checked.value);
+    if (!reason) setProblem('Choose a reason');
+    else if (needsDetails && !details.trim()) setProblem('Tell us what happened');
+    else if (checked.ok) send.mutate(checked.value);
     else setProblem(checked.message);
   }
 

@@ -43,7 +43,8 @@ const steps: Record<RequestAction, Step> = {
 
 async function explain(failure: unknown): Promise<void> {
   if (!(failure instanceof Refusal && failure.code === 'request_limit')) {
-    return toastError(failureMessage(failure));
+    toastError(failureMessage(failure));
+    return;
   }
   const { message } = failure;
   if (await confirm({ title: 'Too many requests', message, confirmLabel: 'See open requests' })) {

@@ -1,22 +1,22 @@
-const path = require('node:path');
+import android from 'jest-expo/android/jest-preset.js';
+import ios from 'jest-expo/ios/jest-preset.js';
 
 /** Tests of screens (.tsx) run as both phones. Tests of plain logic (.ts) run once. */
 function project(platform, testMatch) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
-  const [ignored, ...others] = preset.transformIgnorePatterns;
+  const [ignored, ...others] = { ios, android }[platform].transformIgnorePatterns;
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch,
-    setupFilesAfterEnv: [path.join(__dirname, 'test/set-up.ts')],
+    setupFilesAfterEnv: ['<rootDir>/test/set-up.ts'],
     // These are published only as ES modules.
     transformIgnorePatterns: [ignored.replace('(?!(', '(?!(ky|fast-check|pure-rand|'), ...others],
   };
 }
 
-module.exports = {
+export default {
   projects: [project('ios', ['**/*.test.ts?(x)']), project('android', ['**/*.test.tsx'])],
-  globalSetup: './test/start-server.js',
-  globalTeardown: './test/stop-server.js',
+  globalSetup: './test/start-server.mjs',
+  globalTeardown: './test/stop-server.mjs',
   testTimeout: 120_000,
 };

@@ -1,15 +1,14 @@
-const { spawn } = require('node:child_process');
-const { mkdtemp } = require('node:fs/promises');
-const { tmpdir } = require('node:os');
-const path = require('node:path');
-const { pathToFileURL } = require('node:url');
+import { spawn } from 'node:child_process';
+import { mkdtemp } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
 /** One real server for the whole run, on a free port and an embedded database of its own. */
-module.exports = async function startServer() {
+export default async function startServer() {
   const dataFolder = await mkdtemp(path.join(tmpdir(), 'hmd-app-'));
   const settings = { PORT: '0', DATA_DIR: dataFolder, RATE_LIMITS: 'off', LOG_LEVEL: 'error' };
-  const main = require.resolve('../../server/src/main.ts');
-  const tsx = pathToFileURL(require.resolve('tsx')).href;
+  const main = path.join(import.meta.dirname, '../../server/src/main.ts');
+  const tsx = import.meta.resolve('tsx');
   // It starts in its data folder with a bare environment, so no developer's settings reach it.
   const server = spawn(process.execPath, ['--import', tsx, main], {
     cwd: dataFolder,
@@ -28,4 +27,4 @@ module.exports = async function startServer() {
   });
   // Expo's own fetch is native code, which Jest replaces with a silent stub.
   process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
-};
+}

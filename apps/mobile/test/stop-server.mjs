@@ -1,8 +1,8 @@
-const { once } = require('node:events');
-const { rm } = require('node:fs/promises');
+import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 
-module.exports = async function stopServer() {
+export default async function stopServer() {
   const { server, dataFolder } = globalThis.testServer;
   if (server.kill()) await once(server, 'exit');
   await rm(dataFolder, { recursive: true, force: true });
-};
+}
