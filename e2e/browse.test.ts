@@ -85,3 +85,25 @@ test('results from the fallback search say that they are limited', async ({ sign
   await expect(page.getByText('Limited results')).toBeVisible();
   await expect(tile(page, 'Red scooter')).toBeVisible();
 });
+
+test('the keyboard alone can choose a category and open an item', async ({ signUp }) => {
+  await (await signUp('Priya')).listItem({ title: 'Red scooter', category_id: 'toys' });
+  const { page } = await (await signUp('Sam')).open();
+  await page.getByRole('radio', { name: 'Books' }).press('Space');
+  await expect(page.getByText('No items match – try a wider distance.')).toBeVisible();
+  await page.getByRole('radio', { name: 'Toys' }).press('Enter');
+  await tile(page, 'Red scooter').press('Enter');
+  await expect(button(page, 'Request')).toBeEnabled();
+});
+
+test('at 200% zoom the grid is one column, and the header scrolls away', async ({ signUp }) => {
+  const priya = await signUp('Priya');
+  for (const title of ['Travel cot', 'Winter coat', 'Red scooter']) await priya.listItem({ title });
+  const { page } = await (await signUp('Sam')).open();
+  await page.setViewportSize({ width: 195, height: 422 });
+  await expect
+    .poll(async () => (await tile(page, 'Red scooter').boundingBox())?.width)
+    .toBeGreaterThan(150);
+  await tile(page, 'Winter coat').scrollIntoViewIfNeeded();
+  await expect(page.getByRole('searchbox')).not.toBeInViewport();
+});

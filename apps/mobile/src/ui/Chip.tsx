@@ -35,6 +35,12 @@ export function Chip(props: ChipProps): ReactElement {
       aria-label={props['aria-label'] ?? label}
       aria-checked={role === 'radio' ? selected : undefined}
       onPress={() => onPress()}
+      // The web build gives the space bar only to buttons.
+      onKeyDown={(event) => {
+        if (role !== 'radio' || event.nativeEvent.key !== ' ') return;
+        event.preventDefault();
+        onPress();
+      }}
       style={styles.target}
     >
       {pill}

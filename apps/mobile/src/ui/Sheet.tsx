@@ -89,6 +89,8 @@ const useStyles = makeStyles((colours) => ({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
     backgroundColor: colours.background,
+    // In the dark theme the scrim alone does not set the sheet apart.
+    boxShadow: `0 0 0 1px ${colours.line}`,
   },
   floating: { width: 480, borderRadius: radius.lg },
   header: {

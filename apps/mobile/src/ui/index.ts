@@ -10,7 +10,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Illustration } from './Illustration';
 export { ListRow, SwitchRow } from './ListRow';
-export { Notice, OfflineNotice, type Tone } from './Notice';
+export { Notice, OfflineNotice } from './Notice';
 export { Overlay } from './Overlay';
 export { PagedList, type PagedListRef } from './PagedList';
 export { RadioList } from './RadioList';

@@ -25,7 +25,7 @@ export function SearchBar({ searched, onSearch, onRepeat }: Props): ReactElement
       hideLabel
       role="searchbox"
       icon="search-outline"
-      placeholder="Search prams, toys, coats…"
+      placeholder="Search prams, toys…"
       value={typed}
       onChangeText={setTyped}
       onSubmitEditing={() => (words === searched ? onRepeat() : onSearch(words))}

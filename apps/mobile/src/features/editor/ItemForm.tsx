@@ -20,7 +20,7 @@ export function ItemForm({ editor }: { editor: Editor }): ReactElement {
       <View style={styles.group}>
         <TextField
           label="Title"
-          placeholder="Such as “Warm winter coat, 2–3 years”"
+          placeholder="Such as “Winter coat, age 3”"
           value={draft.title}
           onChangeText={(title) => change({ title })}
           error={errors.title}

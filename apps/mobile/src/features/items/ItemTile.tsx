@@ -1,5 +1,5 @@
 import { isLiveItem, type ItemCard } from '@hand-me-down/contract';
-import { router } from 'expo-router';
+import { Link } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { mediaUrl } from '@/core';
@@ -15,29 +15,30 @@ export function ItemTile({ item }: { item: ItemCard }): ReactElement {
   const facts = dotted(milesLabel(item), ageLabel(item.created_at));
   return (
     <View>
-      <Touchable
-        role="link"
-        aria-label={[title, facts, label].filter(Boolean).join(', ')}
-        onPress={() => router.push(`/item/${item.id}`)}
-        style={styles.tile}
-      >
-        <View style={styles.photo}>
-          <Thumbnail uri={mediaUrl(item.thumbnail_path)} faded={gone} />
-        </View>
-        <Text variant="strong" colour={gone ? 'muted' : 'text'} numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="small" colour="muted">
-          {facts}
-        </Text>
-        {label && (
-          <View style={styles.overPhoto}>
-            <View style={styles.label}>
-              <Text variant="caption">{label}</Text>
-            </View>
+      <Link href={`/item/${item.id}`} asChild push>
+        <Touchable
+          role="link"
+          aria-label={[title, facts, label].filter(Boolean).join(', ')}
+          style={styles.tile}
+        >
+          <View style={styles.photo}>
+            <Thumbnail uri={mediaUrl(item.thumbnail_path)} faded={gone} />
           </View>
-        )}
-      </Touchable>
+          <Text variant="strong" colour={gone ? 'muted' : 'text'} numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" colour="muted">
+            {facts}
+          </Text>
+          {label && (
+            <View style={styles.overPhoto}>
+              <View style={styles.label}>
+                <Text variant="caption">{label}</Text>
+              </View>
+            </View>
+          )}
+        </Touchable>
+      </Link>
       {!item.is_mine && <LikeButton item={item} variant="corner" style={styles.heart} />}
     </View>
   );

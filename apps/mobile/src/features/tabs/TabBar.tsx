@@ -35,15 +35,13 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
         onPress={open}
         style={styles.tab}
       >
-        <View>
-          <Icon name={selected ? icon : `${icon}-outline`} size={24} colour={colour} />
-          <View style={styles.badge}>
-            <CountBadge count={count} />
-          </View>
-        </View>
+        <Icon name={selected ? icon : `${icon}-outline`} size={24} colour={colour} />
         <Text variant="caption" colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.15}>
           {title}
         </Text>
+        <View style={styles.badge}>
+          <CountBadge count={count} />
+        </View>
       </Touchable>
     );
   });
@@ -72,7 +70,7 @@ const useStyles = makeStyles((colours) => ({
   tabs: { width: '100%', maxWidth: size.column, flexDirection: 'row' },
   tab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
   gap: { flex: 1 },
-  badge: { position: 'absolute', top: -5, left: 14, width: 44, alignItems: 'flex-start' },
+  badge: { position: 'absolute', top: 4, left: '53%' },
   plus: {
     position: 'absolute',
     top: -14,
