@@ -5,6 +5,7 @@ import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/media-store';
 import type { PushNotifier } from './adapters/push-notifier';
 import type { Db } from './db/tables';
+import type { Throttle } from './http/rate-limits';
 import type { JobQueue } from './jobs/queue';
 import type { EventBus } from './realtime/bus';
 import type { SocketHub } from './realtime/hub';
@@ -20,6 +21,7 @@ export interface Context {
   db: Db;
   bus: EventBus;
   jobs: JobQueue;
+  throttle: Throttle;
   sockets: SocketHub;
   media: MediaStore;
   /** Null in production without `SMTP_URL`. */

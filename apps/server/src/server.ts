@@ -9,6 +9,7 @@ import { connect } from './db/connect';
 import { migrate } from './db/migrate';
 import { startFeatures, workers } from './features';
 import { buildApp } from './http/app';
+import { createThrottle, noThrottle } from './http/rate-limits';
 import { createJobQueue } from './jobs/queue';
 import { createLog } from './log';
 import { createEventBus } from './realtime/bus';
@@ -67,6 +68,7 @@ export async function startServer(
       db: database.db,
       bus: createEventBus(log),
       jobs: createJobQueue(database, log),
+      throttle: settings.RATE_LIMITS === 'on' ? createThrottle(database) : noThrottle,
       sockets,
       media: diskMediaStore(path.join(settings.DATA_DIR, 'media')),
       mailer: createMailer(settings, log),

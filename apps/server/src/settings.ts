@@ -13,6 +13,8 @@ interface Environment {
   PUBLIC_URL?: string;
   SMTP_URL?: string;
   MAIL_FROM: string;
+  OPERATOR_EMAIL?: string;
+  TRUSTED_PROXIES?: string;
   LOG_LEVEL: string;
   RATE_LIMITS: 'on' | 'off';
 }
@@ -40,6 +42,17 @@ const environment = Joi.object<Environment>({
   PUBLIC_URL: address('https://example.org', /^https?:\/\/[\w.:[\]-]+\/?$/),
   SMTP_URL: address('smtps://user:password@host', /^smtps?:\/\/./),
   MAIL_FROM: Joi.string().default('Hand-Me-Down <no-reply@localhost>'),
+  OPERATOR_EMAIL: Joi.string().email({ tlds: false, minDomainSegments: 1 }),
+  TRUSTED_PROXIES: Joi.string()
+    .custom((list: string, helpers) =>
+      list.split(',').every((entry) => !Joi.string().ip().validate(entry.trim()).error)
+        ? list
+        : helpers.error('any.invalid'),
+    )
+    .messages({
+      'any.invalid':
+        '{#label} must be addresses or ranges, such as 10.0.0.0/8, with commas between',
+    }),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
   RATE_LIMITS: Joi.string().lowercase().valid('on', 'off').default('on'),
 });
@@ -73,6 +86,8 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
   return {
     ...value,
     production,
+    OPERATOR_EMAIL:
+      value.OPERATOR_EMAIL ?? (production || value.SMTP_URL ? undefined : 'operator@localhost'),
     DATA_DIR: path.resolve(value.DATA_DIR),
     WEB_DIR: path.resolve(value.WEB_DIR),
   };

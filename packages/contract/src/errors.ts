@@ -40,6 +40,8 @@ export class Refusal extends Error {
   readonly code: ErrorCode;
   readonly status: number;
   readonly fields: FieldErrors | undefined;
+  /** Sent as the `Retry-After` header. */
+  retryAfterSeconds?: number;
 
   constructor(code: ErrorCode, message: string, fields?: FieldErrors) {
     super(message);
@@ -51,6 +53,10 @@ export class Refusal extends Error {
   /** A refusal that a form shows beside one field. */
   static ofField(code: ErrorCode, field: string, message: string): Refusal {
     return new Refusal(code, message, { [field]: message });
+  }
+
+  static retryLater(code: ErrorCode, message: string, retryAfterSeconds: number): Refusal {
+    return Object.assign(new Refusal(code, message), { retryAfterSeconds });
   }
 
   toBody(): ErrorBody {

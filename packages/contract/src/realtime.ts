@@ -1,4 +1,5 @@
 import type { Message } from './models/conversation';
+import type { NoticeKind } from './models/notice';
 import type { MessageKind } from './rules/messages';
 
 export const realtime = {
@@ -12,11 +13,14 @@ export const realtime = {
 } as const;
 
 export interface AppNotification {
-  /** The id of the message that caused it. */
+  /** The id of the message or notice that caused it. */
   id: string;
-  kind: MessageKind;
-  conversation_id: string;
-  item_id: string;
+  kind: MessageKind | NoticeKind;
+  /** The app's route that a tap opens. */
+  link: string;
+  /** Null for a notice. */
+  conversation_id: string | null;
+  item_id: string | null;
   title: string;
   /** Never a message's own text, which a locked screen would show. */
   body: string;

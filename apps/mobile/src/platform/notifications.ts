@@ -37,11 +37,11 @@ export async function askNotificationPermission(): Promise<void> {
 /** False if the system may not show it. A chat's notification replaces its previous one. */
 export async function showSystemNotification(notification: AppNotification): Promise<boolean> {
   if (!(await isAllowed())) return false;
-  const { title, body, conversation_id } = notification;
+  const { id, title, body, link, conversation_id } = notification;
   await ensureChannel();
   await Notifications.scheduleNotificationAsync({
-    identifier: conversation_id,
-    content: { title, body, data: { conversation_id } },
+    identifier: conversation_id ?? id,
+    content: { title, body, data: { link } },
     trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
   });
   return true;
@@ -52,12 +52,12 @@ export function dismissSystemNotification(conversationId: string): Promise<void>
 }
 
 /** Also reports the tap that started the app. */
-export function watchNotificationTaps(listener: (conversationId: string) => void): () => void {
+export function watchNotificationTaps(listener: (link: string) => void): () => void {
   const report = (response: Notifications.NotificationResponse | null): void => {
-    const conversationId = response?.notification.request.content.data?.conversation_id;
-    if (typeof conversationId !== 'string') return;
+    const link = response?.notification.request.content.data?.link;
+    if (typeof link !== 'string') return;
     Notifications.clearLastNotificationResponse();
-    listener(conversationId);
+    listener(link);
   };
   report(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(report);

@@ -55,15 +55,17 @@ export async function transact<T>(ctx: Context, work: (tx: Tx) => Promise<T>): P
 
 export const signInAgain = (): Refusal => new Refusal('unauthenticated', 'Please sign in again');
 
-/** False when the account has gone. */
-export async function lockProfile(tx: Tx, userId: string): Promise<boolean> {
-  const profile = await tx.db
+export const accountRestricted = (): Refusal =>
+  new Refusal('account_restricted', 'Account restricted – contact support');
+
+/** Undefined when the account has gone. */
+export function lockProfile(tx: Tx, userId: string): Promise<{ suspended: boolean } | undefined> {
+  return tx.db
     .selectFrom('profiles')
-    .select('id')
+    .select('suspended')
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  return profile !== undefined;
 }
 
 /**
@@ -72,7 +74,10 @@ export async function lockProfile(tx: Tx, userId: string): Promise<boolean> {
  */
 export function command<T>(ctx: Context, caller: Caller, work: (tx: Tx) => Promise<T>): Promise<T> {
   return transact(ctx, async (tx) => {
-    if (!(await lockProfile(tx, caller.id))) throw signInAgain();
+    const profile = await lockProfile(tx, caller.id);
+    if (!profile) throw signInAgain();
+    // A suspension that came after the access check must not let one last write through.
+    if (profile.suspended && !caller.suspended) throw accountRestricted();
     return work(tx);
   });
 }

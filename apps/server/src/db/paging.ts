@@ -6,7 +6,9 @@ import {
   type Page,
   type PageQuery,
   type Schema,
+  type Infer,
 } from '@hand-me-down/contract';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 function parseJson(text: string): unknown {
   try {
@@ -50,3 +52,19 @@ export function pager<Key>(
 
 /** The key of a list in time order. */
 export const timeKey = s.object({ at: s.timestamp(), id: s.uuid() });
+
+type TimeKey = Infer<typeof timeKey>;
+
+function beyond(
+  direction: '<' | '>',
+): (after: TimeKey | undefined, at: string, id: string) => RawBuilder<SqlBool> {
+  return (after, at, id) =>
+    after
+      ? sql`(${sql.ref(at)}, ${sql.ref(id)}) ${sql.raw(direction)} (${after.at}, ${after.id})`
+      : sql`true`;
+}
+
+/** The rest of a list that runs latest first, given its time and id columns. */
+export const earlierThan = beyond('<');
+/** The rest of a list that runs earliest first. */
+export const laterThan = beyond('>');

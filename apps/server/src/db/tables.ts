@@ -3,6 +3,7 @@ import type {
   Condition,
   ItemStatus,
   MessageKind,
+  NoticeKind,
   RequestStatus,
 } from '@hand-me-down/contract';
 import type { ColumnType, Generated, Kysely, Selectable } from 'kysely';
@@ -125,12 +126,37 @@ export interface Tables {
     snapshot: object;
     photo_paths: string[];
     created_at: Time;
+    danger: boolean;
+    mailed_at: OptionalTime;
     resolved_at: OptionalTime;
   };
-  feedback: { id: string; user_id: string; text: string; created_at: Time };
+  feedback: {
+    id: string;
+    user_id: string;
+    text: string;
+    appeal_kind: string | null;
+    appeal_id: string | null;
+    created_at: Time;
+    mailed_at: OptionalTime;
+    resolved_at: OptionalTime;
+  };
+  blocks: { blocker_id: string; blocked_id: string; created_at: Time };
+  notices: {
+    id: Generated<string>;
+    user_id: string;
+    kind: NoticeKind;
+    title: string;
+    body: string;
+    link: string;
+    item_id: string | null;
+    about_user_id: string | null;
+    occasion: string | null;
+    created_at: Time;
+    read_at: OptionalTime;
+  };
   moderation_follow_ups: {
     id: Generated<number>;
-    action: 'item_hidden' | 'user_suspended';
+    action: 'item_hidden' | 'user_suspended' | 'notice_added';
     subject_id: string;
   };
 }

@@ -2,17 +2,20 @@ import type { Context } from '../context';
 import type { AllRoutes } from '../http/handlers';
 import type { Workers } from '../jobs/queue';
 import { authRoutes, authWorkers } from './auth';
+import { blockRoutes } from './blocks';
 import { conversationRoutes, relayToSockets } from './conversations';
 import { itemRoutes } from './items';
 import { likeRoutes } from './likes';
 import { watchModeration } from './moderation';
+import { noticeRoutes, notifyOfNotice } from './notices';
 import { notifyOfMessage } from './notifications';
 import { mediaRoutes, photoWorkers } from './photos';
 import { profileRoutes } from './profile';
 import { requestRoutes } from './requests';
+import { rightsRoutes, rightsWorkers } from './rights';
 import { searchRoutes } from './search';
 import { serviceRoutes } from './service';
-import { supportRoutes } from './support';
+import { supportRoutes, supportWorkers } from './support';
 
 /** An endpoint without a handler, like a job without a worker, fails the type check. */
 export const routes: AllRoutes = {
@@ -23,7 +26,10 @@ export const routes: AllRoutes = {
   likes: likeRoutes,
   requests: requestRoutes,
   conversations: conversationRoutes,
+  notices: noticeRoutes,
+  blocks: blockRoutes,
   support: supportRoutes,
+  rights: rightsRoutes,
   media: mediaRoutes,
   service: serviceRoutes,
 };
@@ -32,6 +38,8 @@ export function workers(ctx: Context): Workers {
   return {
     ...authWorkers(ctx),
     ...photoWorkers(ctx),
+    ...supportWorkers(ctx),
+    ...rightsWorkers(ctx),
   };
 }
 
@@ -39,5 +47,6 @@ export function workers(ctx: Context): Workers {
 export function startFeatures(ctx: Context): () => Promise<void> {
   ctx.bus.subscribe((event) => relayToSockets(ctx, event));
   ctx.bus.subscribe((event) => notifyOfMessage(ctx, event));
+  ctx.bus.subscribe((event) => notifyOfNotice(ctx, event));
   return watchModeration(ctx);
 }

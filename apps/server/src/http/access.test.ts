@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { endpoints, type Client, type EndpointName } from '@hand-me-down/contract';
+import {
+  endpoints,
+  type Client,
+  type EndpointName,
+  type ServerFrame,
+} from '@hand-me-down/contract';
 import { describe, expect, test } from 'vitest';
 import { byId, clientFor, PASSWORD, picture } from '../../test/parents';
 import { startWorld } from '../../test/world';
@@ -24,6 +29,8 @@ interface Case {
   stranger: Outcome;
   /** A suspended stranger. */
   suspended?: Outcome;
+  /** Someone whom the item's owner has blocked, or who has blocked her. */
+  blocked?: Outcome;
 }
 
 const anyone = (outcome: Outcome) => ({
@@ -36,7 +43,7 @@ const id = randomUUID;
 const newEmail = () => `${id()}@example.com`;
 
 // Not derived from the contract, so that a wrong access rule there fails here. Unless a case says
-// otherwise, signed out is 401 and suspended is 403.
+// otherwise, signed out is 401 and suspended is 403, and blocked is as for a stranger.
 const cases: Record<EndpointName, Case> = {
   signUp: {
     call: (api) =>
@@ -89,7 +96,11 @@ const cases: Record<EndpointName, Case> = {
       api.publishItem({ body: { id: item.id, title: 'Mine now', photo_paths: item.photo_paths } }),
     stranger: 404,
   },
-  getItem: { call: (api, { item }) => api.getItem(byId(item)), ...evenSuspended('ok') },
+  getItem: {
+    call: (api, { item }) => api.getItem(byId(item)),
+    ...evenSuspended('ok'),
+    blocked: 404,
+  },
   editItem: {
     call: (api, { item }) => api.editItem({ ...byId(item), body: { title: 'Mine now' } }),
     stranger: 404,
@@ -99,11 +110,15 @@ const cases: Record<EndpointName, Case> = {
   listMyItems: { call: (api) => api.listMyItems(), ...evenSuspended('ok') },
   searchItems: { call: (api) => api.searchItems(), ...evenSuspended('ok') },
 
-  likeItem: { call: (api, { item }) => api.likeItem(byId(item)), stranger: 'ok' },
+  likeItem: { call: (api, { item }) => api.likeItem(byId(item)), stranger: 'ok', blocked: 404 },
   unlikeItem: { call: (api, { item }) => api.unlikeItem(byId(item)), stranger: 'ok' },
   listLikedItems: { call: (api) => api.listLikedItems(), ...evenSuspended('ok') },
 
-  requestItem: { call: (api, { item }) => api.requestItem(byId(item)), stranger: 'ok' },
+  requestItem: {
+    call: (api, { item }) => api.requestItem(byId(item)),
+    stranger: 'ok',
+    blocked: 404,
+  },
   listItemRequests: {
     call: (api, { item }) => api.listItemRequests(byId(item)),
     ...evenSuspended(404),
@@ -135,6 +150,16 @@ const cases: Record<EndpointName, Case> = {
     call: (api, { chat }) => api.markRead({ ...byId(chat), body: { seq: 1 } }),
     ...evenSuspended(404),
   },
+
+  listNotices: { call: (api) => api.listNotices(), ...evenSuspended('ok') },
+  markNoticesRead: {
+    call: (api) => api.markNoticesRead({ body: { until: new Date().toISOString() } }),
+    ...evenSuspended('ok'),
+  },
+  blockUser: { call: (api, { priya }) => api.blockUser(byId(priya)), ...evenSuspended('ok') },
+  unblockUser: { call: (api, { priya }) => api.unblockUser(byId(priya)), ...evenSuspended('ok') },
+  listBlockedUsers: { call: (api) => api.listBlockedUsers(), ...evenSuspended('ok') },
+  exportMe: { call: (api) => api.exportMe(), ...evenSuspended('ok') },
 
   sendReport: {
     call: (api, { chat }) =>
@@ -172,25 +197,71 @@ async function outcomeOf(call: Case['call'], api: Client): Promise<Outcome> {
   return 'status' in result ? result.status : 'ok';
 }
 
-describe.each(Object.entries(cases))('%s', (_, { call, signedOut, stranger, suspended }) => {
-  test('signed out', async () => {
-    expect(await outcomeOf(call, world.api)).toBe(signedOut ?? 401);
-    expect(await outcomeOf(call, clientFor(world.url, 'made-up'))).toBe(signedOut ?? 401);
-  });
+describe.each(Object.entries(cases))(
+  '%s',
+  (_, { call, signedOut, stranger, suspended, blocked }) => {
+    test('signed out', async () => {
+      expect(await outcomeOf(call, world.api)).toBe(signedOut ?? 401);
+      expect(await outcomeOf(call, clientFor(world.url, 'made-up'))).toBe(signedOut ?? 401);
+    });
 
-  test('as a stranger', async () => {
-    expect(await outcomeOf(call, (await world.parent()).api)).toBe(stranger);
-  });
+    test('as a stranger', async () => {
+      expect(await outcomeOf(call, (await world.parent()).api)).toBe(stranger);
+    });
 
-  test('suspended', async () => {
-    const caller = await world.parent();
-    await world.sql('UPDATE profiles SET suspended = true WHERE id = $1', caller.id);
-    expect(await outcomeOf(call, caller.api)).toBe(suspended ?? 403);
-  });
-});
+    test('suspended', async () => {
+      const caller = await world.parent();
+      await world.sql('UPDATE profiles SET suspended = true WHERE id = $1', caller.id);
+      expect(await outcomeOf(call, caller.api)).toBe(suspended ?? 403);
+    });
+
+    test('blocked, either way', async () => {
+      const [blockedByHer, blockingHer] = await Promise.all([world.parent(), world.parent()]);
+      await scene.priya.api.blockUser(byId(blockedByHer));
+      await blockingHer.api.blockUser(byId(scene.priya));
+      expect(await outcomeOf(call, blockedByHer.api)).toBe(blocked ?? stranger);
+      expect(await outcomeOf(call, blockingHer.api)).toBe(blocked ?? stranger);
+    });
+  },
+);
 
 test('none of those calls changed the item or its chat', async () => {
   const { priya, item, request } = scene;
   expect(await priya.api.getItem(byId(item))).toEqual({ ...item, request_count: 2 });
   expect(await priya.chat(request)).toMatchObject({ request, last_message: { seq: 2 } });
+});
+
+describe('socket frames', async () => {
+  const { priya, sam, request } = await stage();
+  const callers = { stranger: await world.parent(), blocked: await world.parent(), suspended: sam };
+  await callers.blocked.request({ id: request.item_id });
+  await priya.api.blockUser(byId(callers.blocked));
+  await world.sql('UPDATE profiles SET suspended = true WHERE id = $1', sam.id);
+  await world.settle();
+
+  const phones = {
+    stranger: await callers.stranger.connect(),
+    blocked: await callers.blocked.connect(),
+    suspended: await callers.suspended.connect(),
+  };
+  await priya.say(request, 'Hello');
+  await priya.api.deleteItem({ params: { id: request.item_id } });
+  await world.settle();
+
+  // A suspended parent can still read their own chats.
+  const receivers: Record<ServerFrame['type'], (keyof typeof phones)[]> = {
+    ready: ['stranger', 'blocked', 'suspended'],
+    pong: ['stranger', 'blocked', 'suspended'],
+    message: ['suspended'],
+    conversation: ['suspended'],
+    notification: ['suspended'],
+  };
+
+  test.each(Object.entries(receivers))('%s reaches only %j', async (type, expected) => {
+    for (const phone of Object.values(phones)) await phone.flush();
+    const reached = Object.entries(phones).filter(([, { frames }]) =>
+      frames.some((frame) => frame.type === type),
+    );
+    expect(reached.map(([name]) => name)).toEqual(expected);
+  });
 });

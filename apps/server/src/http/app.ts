@@ -28,6 +28,8 @@ export async function buildApp(ctx: Context, checkAnswers: boolean): Promise<Fas
     // Addresses hold what parents search for, so they stay out of the log.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: JSON_BODY_BYTES,
+    // Only a listed proxy is believed about whom it forwards for.
+    trustProxy: ctx.settings.TRUSTED_PROXIES ?? false,
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);

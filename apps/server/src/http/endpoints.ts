@@ -11,11 +11,12 @@ import {
 } from '@hand-me-down/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Caller, Context } from '../context';
-import { signInAgain } from '../db/command';
+import { accountRestricted, signInAgain } from '../db/command';
 import { routes } from '../features';
 import { followUpModeration } from '../features/moderation';
 import { findSession } from '../features/sessions';
 import type { RawAnswer } from './handlers';
+import { networkOf } from './rate-limits';
 
 async function authorise(
   ctx: Context,
@@ -27,9 +28,7 @@ async function authorise(
   const session = token ? await findSession(ctx, token) : undefined;
   if (!session) throw signInAgain();
   if (session.moderationPending) await followUpModeration(ctx);
-  if (access === 'good-standing' && session.caller.suspended) {
-    throw new Refusal('account_restricted', 'Account restricted – contact support');
-  }
+  if (access === 'good-standing' && session.caller.suspended) throw accountRestricted();
   return session.caller;
 }
 
@@ -77,7 +76,7 @@ export function serveEndpoints(app: FastifyInstance, ctx: Context, checkAnswers:
         request.setDecorator('caller', caller);
       },
       handler: async (request, reply) => {
-        const answer = await handlers[name]({
+        const call = {
           ctx,
           headers: request.headers,
           caller: request.getDecorator<Caller | undefined>('caller'),
@@ -85,7 +84,13 @@ export function serveEndpoints(app: FastifyInstance, ctx: Context, checkAnswers:
           query: read(endpoint.query, withoutBlanks(request.query), true),
           body: read(endpoint.body, request.body ?? {}),
           picture: endpoint.upload && pictureOf(request),
-        });
+        };
+        const source = {
+          network: networkOf(request.ip),
+          parent: call.caller?.id,
+          email: (call.body as { email?: string } | undefined)?.email,
+        };
+        const answer = await ctx.throttle(name, source, () => handlers[name](call));
         if (endpoint.produces) {
           const { status = 200, headers = {}, body } = answer as RawAnswer;
           return reply.code(status).type(endpoint.produces).headers(headers).send(body);

@@ -37,5 +37,6 @@ export function answerError(
 ): void {
   const refusal = toRefusal(error, request);
   if (Number(request.headers['content-length']) <= DRAINED_BYTES) reply.removeHeader('connection');
+  if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
   void reply.code(refusal.status).type('application/json').send(refusal.toBody());
 }

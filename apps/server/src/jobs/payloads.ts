@@ -4,6 +4,9 @@ type Scheduled = Record<string, never>;
 export interface JobPayloads {
   'mail-confirmation-code': { userId: string };
   'mail-reset-code': { userId: string };
+  'mail-danger-report': { reportId: string };
+  'mail-daily-digest': Scheduled;
+  'remove-expired': Scheduled;
   'remove-photo-files': { paths: string[] };
   'sweep-unattached-photos': Scheduled;
 }

@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 export type Event =
   | { type: 'message'; messageId: string; notify: boolean }
   | { type: 'conversation'; conversationId: string }
+  | { type: 'notice'; noticeId: string }
   | { type: 'sessions-ended'; sessionIds: string[] };
 
 type Listener = (event: Event) => Promise<void>;

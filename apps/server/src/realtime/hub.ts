@@ -12,6 +12,8 @@ export interface SocketHub {
 /** An app this far behind has stopped reading. It catches up over HTTP when it reconnects. */
 const MAX_BACKLOG_BYTES = 1024 * 1024;
 
+const MAX_SOCKETS_PER_PARENT = 50;
+
 export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
   if (socket.bufferedAmount > MAX_BACKLOG_BYTES) socket.terminate();
   else socket.send(JSON.stringify(frame));
@@ -35,6 +37,8 @@ export function createSocketHub(): SocketHub {
   const bySession = new Map<string, Set<WebSocket>>();
   return {
     add(socket, userId, sessionId) {
+      const [oldest, ...rest] = byUser.get(userId) ?? [];
+      if (rest.length + 1 >= MAX_SOCKETS_PER_PARENT) oldest?.terminate();
       keepWhileOpen(byUser, userId, socket);
       keepWhileOpen(bySession, sessionId, socket);
     },

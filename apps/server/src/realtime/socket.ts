@@ -4,11 +4,16 @@ import type { FastifyInstance } from 'fastify';
 import type { RawData } from 'ws';
 import type { Context } from '../context';
 import { endedAmong, findSession } from '../features/sessions';
+import { networkOf } from '../http/rate-limits';
 import { closeAsSignedOut, sendFrame } from './hub';
 
 const MAX_FRAME_BYTES = 1024;
 const AUTH_DEADLINE_MS = 10_000;
+/** Sockets that have not signed in yet. */
+const MAX_WAITING = 2000;
+const MAX_WAITING_PER_NETWORK = 100;
 const SERVER_ERROR = 1011;
+const TRY_AGAIN_LATER = 1013;
 
 function readFrame(data: RawData): ClientFrame | undefined {
   try {
@@ -21,17 +26,18 @@ function readFrame(data: RawData): ClientFrame | undefined {
   }
 }
 
-async function admit(ctx: Context, socket: WebSocket, firstFrame: RawData): Promise<void> {
+async function admit(ctx: Context, socket: WebSocket, firstFrame: RawData): Promise<boolean> {
   const frame = readFrame(firstFrame);
   const session = frame?.type === 'auth' ? await findSession(ctx, frame.token) : undefined;
   if (!session) closeAsSignedOut(socket);
-  if (!session || socket.readyState !== socket.OPEN) return;
+  if (!session || socket.readyState !== socket.OPEN) return false;
 
   ctx.sockets.add(socket, session.caller.id, session.caller.sessionId);
   socket.on('message', (data) => {
     if (readFrame(data)?.type === 'ping') sendFrame(socket, { type: 'pong' });
   });
   sendFrame(socket, { type: 'ready' });
+  return true;
 }
 
 /** Drops sockets whose phone has vanished, and those whose session expired or was deleted in SQL. */
@@ -60,15 +66,31 @@ export async function serveSockets(app: FastifyInstance, ctx: Context): Promise<
   });
   startHeartbeat(app, ctx);
 
-  app.get(realtime.path, { websocket: true }, (socket) => {
+  const waiting = new Map<WebSocket, string>();
+  app.get(realtime.path, { websocket: true }, (socket, request) => {
+    const network = networkOf(request.ip);
+    const neighbours = [...waiting.values()].filter((other) => other === network);
+    if (waiting.size >= MAX_WAITING || neighbours.length >= MAX_WAITING_PER_NETWORK) {
+      socket.close(TRY_AGAIN_LATER);
+      return;
+    }
+    waiting.set(socket, network);
     const deadline = setTimeout(() => socket.terminate(), AUTH_DEADLINE_MS);
-    socket.once('close', () => clearTimeout(deadline));
-    socket.once('message', (data) => {
+    const stopWaiting = (): void => {
       clearTimeout(deadline);
-      admit(ctx, socket, data).catch((err: unknown) => {
-        ctx.log.error({ err }, 'A socket could not be signed in');
-        socket.close(SERVER_ERROR);
-      });
+      waiting.delete(socket);
+    };
+    socket.once('close', stopWaiting);
+    socket.once('message', (data) => {
+      admit(ctx, socket, data).then(
+        (admitted) => {
+          if (admitted) stopWaiting();
+        },
+        (err: unknown) => {
+          ctx.log.error({ err }, 'A socket could not be signed in');
+          socket.close(SERVER_ERROR);
+        },
+      );
     });
   });
 

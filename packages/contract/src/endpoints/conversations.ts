@@ -16,9 +16,9 @@ export const conversationEndpoints = {
   countUnread: {
     method: 'GET',
     path: '/conversations/unread',
-    summary: 'Unread messages across all chats',
+    summary: 'Unread messages across all chats, and unread notices',
     access: 'signed-in',
-    response: s.object({ unread_count: s.integer() }),
+    response: s.object({ unread_count: s.integer(), unread_notices: s.integer() }),
   },
   getConversation: {
     method: 'GET',

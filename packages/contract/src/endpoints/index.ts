@@ -1,10 +1,13 @@
 import { authEndpoints } from './auth';
+import { blockEndpoints } from './blocks';
 import { conversationEndpoints } from './conversations';
 import type { Input } from './endpoint';
 import { itemEndpoints } from './items';
 import { likeEndpoints } from './likes';
+import { noticeEndpoints } from './notices';
 import { profileEndpoints } from './profile';
 import { requestEndpoints } from './requests';
+import { rightsEndpoints } from './rights';
 import { searchEndpoints } from './search';
 import { mediaEndpoints, serviceEndpoints } from './service';
 import { supportEndpoints } from './support';
@@ -17,7 +20,10 @@ export const endpointGroups = {
   likes: likeEndpoints,
   requests: requestEndpoints,
   conversations: conversationEndpoints,
+  notices: noticeEndpoints,
+  blocks: blockEndpoints,
   support: supportEndpoints,
+  rights: rightsEndpoints,
   media: mediaEndpoints,
   service: serviceEndpoints,
 };

@@ -26,12 +26,6 @@ export const profileEndpoints = {
     ),
     response: profile,
   },
-  deleteMe: {
-    method: 'DELETE',
-    path: '/me',
-    summary: 'Delete the account. Sent messages remain, from “Deleted user”',
-    access: 'signed-in',
-  },
   setAvatar: {
     method: 'PUT',
     path: '/me/avatar',

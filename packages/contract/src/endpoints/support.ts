@@ -20,11 +20,12 @@ export const supportEndpoints = {
   sendFeedback: {
     method: 'POST',
     path: '/feedback',
-    summary: 'Send feedback or ask for help',
+    summary: 'Send feedback, ask for help, or `appeal` against something being hidden',
     access: 'signed-in',
     body: s.object({
       id: s.uuid(),
       text: s.text({ name: 'a message', max: limits.feedback, multiline: true }),
+      appeal: s.optional(reportSubject),
     }),
   },
 } satisfies Record<string, Endpoint>;

@@ -28,6 +28,8 @@ export const conversation = s.object({
   request: itemRequest,
   last_message: message,
   unread_count: s.integer(),
+  /** The other parent has gone, or one has blocked the other. */
   read_only: s.boolean(),
+  blocked_by_me: s.boolean(),
 });
 export type Conversation = s.Infer<typeof conversation>;

@@ -6,27 +6,25 @@ import { showSystemNotification, watchNotificationTaps } from '@/platform/notifi
 import { toast } from '@/ui';
 import { registerDevice } from './permission';
 
-const chatPath = (conversationId: string): string => `/chat/${conversationId}`;
-
-/** Shows the server's notifications, and hands `open` the chat of one that is tapped. */
+/** Shows the server's notifications, and hands `open` the route of one that is tapped. */
 export function useNotifications(open: (path: string) => void): void {
   const pathname = usePathname();
   const inForeground = useInForeground();
 
   const show = useEffectEvent(async (notification: AppNotification) => {
-    const path = chatPath(notification.conversation_id);
+    const path = notification.link;
     if (inForeground && pathname === path) return;
     if (await showSystemNotification(notification).catch(() => false)) return;
     const { title, body } = notification;
     toast(body, { title, icon: 'chatbubble-ellipses', onPress: () => open(path) });
   });
-  const onTap = useEffectEvent((conversationId: string) => open(chatPath(conversationId)));
+  const onTap = useEffectEvent(open);
 
   useEffect(() => {
     const stops = [
       onLiveEvent((event) => event.type === 'notification' && void show(event)),
       onAuthStateChanged((session) => session && registerDevice()),
-      watchNotificationTaps((conversationId) => onTap(conversationId)),
+      watchNotificationTaps((link) => onTap(link)),
     ];
     return () => stops.forEach((stop) => stop());
   }, []);

@@ -1,4 +1,4 @@
-import type { ReportSubject } from '@hand-me-down/contract';
+import { dangerReasons, type ReportSubject } from '@hand-me-down/contract';
 
 /** The one reason that says nothing without details. */
 export const OTHER_REASON = 'Something else';
@@ -6,19 +6,19 @@ export const OTHER_REASON = 'Something else';
 const aboutAParent = [
   'Reselling free items',
   'Asking for money',
-  'Rude or threatening',
+  dangerReasons.threat,
   'Didn’t turn up',
-  'Worried about a child’s safety',
+  dangerReasons.childAtRisk,
   OTHER_REASON,
 ];
 
 export const reasonsFor: Record<ReportSubject['kind'], readonly string[]> = {
   item: [
-    'Unsafe or recalled',
+    dangerReasons.unsafeItem,
     'Asking for money',
     'Reselling free items',
     'Not a children’s item',
-    'A child can be identified',
+    dangerReasons.childIdentified,
     OTHER_REASON,
   ],
   user: aboutAParent,

@@ -1,8 +1,12 @@
 import { core } from './001-core';
 import { search } from './003-search';
+import { safety } from './004-safety';
+import { moderationConsole } from './005-moderation-console';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const migrations: Record<string, string> = {
   '001-core': core,
   '003-search': search,
+  '004-safety': safety,
+  '005-moderation-console': moderationConsole,
 };

@@ -1,5 +1,6 @@
 export * from './conversations';
 export * from './items';
+export * from './parents';
 export * from './requests';
 export * from './views';
 export * from './visibility';

@@ -38,13 +38,10 @@ export async function viewableItem(
   itemId: string,
   { lock = false } = {},
 ): Promise<ItemRow> {
-  return db
-    .selectFrom('items')
-    .select(itemColumns)
-    .where('items.id', '=', itemId)
-    .where(viewable(viewerId))
-    .$if(lock, (query) => query.forNoKeyUpdate())
-    .executeTakeFirstOrThrow(itemNotFound);
+  const item = db.selectFrom('items').where('items.id', '=', itemId);
+  // Apart, because a statement that waits for a lock would miss a block made while it waited.
+  if (lock) await item.select('items.id').forNoKeyUpdate().execute();
+  return item.select(itemColumns).where(viewable(viewerId)).executeTakeFirstOrThrow(itemNotFound);
 }
 
 export async function ownItem(

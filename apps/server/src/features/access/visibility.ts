@@ -1,23 +1,43 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
-// The two visibility rules, each over a table named `items`. They read the moderators' columns
-// afresh, so a bare UPDATE takes effect on the next call.
+// Who may see what. These rules read the moderators' columns afresh, so a bare UPDATE takes effect on
+// the next call. A viewer is a parent's id, or a column that holds one.
 
-const ownerInGoodStanding = sql`NOT EXISTS (
-  SELECT FROM profiles AS suspended_owner
-  WHERE suspended_owner.id = items.owner_id AND suspended_owner.suspended
-)`;
+type Viewer = string | RawBuilder<unknown>;
 
-/** Whether search may offer an item to this parent. */
-export function discoverable(viewerId: string): RawBuilder<SqlBool> {
-  return sql`(
-    (items.status = 'available' OR (items.status = 'reserved' AND items.reserved_for = ${viewerId}))
-    AND ${ownerInGoodStanding}
+/** Whether either has blocked the other. */
+export function blockedBetween(viewer: Viewer, parentColumn: string): RawBuilder<SqlBool> {
+  const parent = sql.ref(parentColumn);
+  return sql`EXISTS (
+    SELECT FROM blocks
+    WHERE (blocks.blocker_id = ${viewer} AND blocks.blocked_id = ${parent})
+       OR (blocks.blocked_id = ${viewer} AND blocks.blocker_id = ${parent})
   )`;
 }
 
-/** Whether someone who already has an item's id may see it. Null is someone signed out. */
-export function viewable(viewerId: string | null): RawBuilder<SqlBool> {
-  const toAnyone = sql<SqlBool>`(items.status <> 'hidden' AND ${ownerInGoodStanding})`;
-  return viewerId ? sql`(${toAnyone} OR items.owner_id = ${viewerId})` : toAnyone;
+/** Whether what another parent has posted may be shown. A null viewer is someone signed out. */
+export function parentVisible(viewer: Viewer | null, parentColumn: string): RawBuilder<SqlBool> {
+  const inGoodStanding = sql<SqlBool>`NOT EXISTS (
+    SELECT FROM profiles AS suspended_parent
+    WHERE suspended_parent.id = ${sql.ref(parentColumn)} AND suspended_parent.suspended
+  )`;
+  return viewer
+    ? sql`(${inGoodStanding} AND NOT ${blockedBetween(viewer, parentColumn)})`
+    : inGoodStanding;
+}
+
+/** Whether search may offer a row of `items` to this parent. */
+export function discoverable(viewer: Viewer): RawBuilder<SqlBool> {
+  return sql`(
+    (items.status = 'available' OR (items.status = 'reserved' AND items.reserved_for = ${viewer}))
+    AND ${parentVisible(viewer, 'items.owner_id')}
+  )`;
+}
+
+/** Whether someone who already has the id of a row of `items` may see it. */
+export function viewable(viewer: Viewer | null): RawBuilder<SqlBool> {
+  const toOthers = sql<SqlBool>`(
+    items.status <> 'hidden' AND ${parentVisible(viewer, 'items.owner_id')}
+  )`;
+  return viewer ? sql`(${toOthers} OR items.owner_id = ${viewer})` : toOthers;
 }

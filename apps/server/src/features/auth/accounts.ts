@@ -137,6 +137,22 @@ export async function changeEmail(
 }
 
 export const accountContent = {
+  export: async (db, userId) => ({
+    records: {
+      account: await db
+        .selectFrom('credentials')
+        .innerJoin('profiles', 'profiles.id', 'credentials.user_id')
+        .select(['email', 'email_confirmed_at', 'facebook_id', 'terms_version'])
+        .where('user_id', '=', userId)
+        .executeTakeFirst(),
+      sessions: await db
+        .selectFrom('sessions')
+        .select(['created_at', 'expires_at'])
+        .where('user_id', '=', userId)
+        .execute(),
+    },
+  }),
+
   async erase(tx, userId) {
     await endSessions(tx, userId);
     const suspended = await tx.db

@@ -1,7 +1,6 @@
 import { createHmac } from 'node:crypto';
-import { Refusal } from '@hand-me-down/contract';
 import { DAY, shifted } from '../../adapters/clock';
-import type { Tx } from '../../db/command';
+import { accountRestricted, type Tx } from '../../db/command';
 
 // Deleting a suspended account must not be a way to start again.
 
@@ -40,5 +39,5 @@ export async function refuseIfBarred(tx: Tx, identity: Identity): Promise<void> 
     .where('identity_hash', 'in', await hashesOf(tx, identity))
     .where('expires_at', '>', tx.now.toISOString())
     .executeTakeFirst();
-  if (barred) throw new Refusal('account_restricted', 'Account restricted – contact support');
+  if (barred) throw accountRestricted();
 }

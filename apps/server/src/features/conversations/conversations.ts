@@ -1,9 +1,10 @@
 import type { Conversation, Page, PageQuery } from '@hand-me-down/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Tx } from '../../db/command';
-import { pager, timeKey } from '../../db/paging';
+import { earlierThan, pager, timeKey } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import {
+  blockedBetween,
   chatNotFound,
   countsTowardsRequestLimit,
   maskUnviewable,
@@ -59,6 +60,11 @@ async function loadConversations(
       'items.status',
       'items.photo_paths',
       viewable(userId).as('viewable'),
+      blockedBetween(sql.ref('conversations.owner_id'), 'conversations.requester_id').as('blocked'),
+      sql<boolean>`EXISTS (
+        SELECT FROM blocks WHERE blocker_id = ${userId}
+          AND blocked_id IN (conversations.owner_id, conversations.requester_id)
+      )`.as('blocked_by_me'),
       requestJson.as('request'),
       parentJson('conversations.owner_id').as('owner'),
       parentJson('conversations.requester_id').as('requester'),
@@ -77,6 +83,8 @@ async function loadConversations(
       status,
       photo_paths,
       viewable,
+      blocked,
+      blocked_by_me,
       request,
       owner,
       requester,
@@ -92,7 +100,8 @@ async function loadConversations(
       request,
       last_message: last,
       unread_count,
-      read_only: other.id === null,
+      read_only: other.id === null || !!blocked,
+      blocked_by_me,
     };
   });
 }
@@ -109,11 +118,8 @@ export async function listConversations(
   query: PageQuery & { filter?: 'my_requests' },
 ): Promise<Page<Conversation>> {
   const { after, rowsToFetch, toPage } = pager(timeKey, query);
-  const conditions = [
-    after &&
-      sql<SqlBool>`(inbox.last_message_at, inbox.conversation_id) < (${after.at}, ${after.id})`,
-    query.filter && countsTowardsRequestLimit(userId),
-  ].filter((condition) => condition !== undefined);
+  const conditions = [earlierThan(after, 'inbox.last_message_at', 'inbox.conversation_id')];
+  if (query.filter) conditions.push(countsTowardsRequestLimit(userId));
   return toPage(
     await loadConversations(db, userId, conditions, rowsToFetch),
     ({ id, last_message }) => ({ at: last_message.created_at, id }),
@@ -121,13 +127,14 @@ export async function listConversations(
   );
 }
 
-export function countUnread(db: Db, userId: string): Promise<{ unread_count: number }> {
-  return db
+export async function countUnreadMessages(db: Db, userId: string): Promise<number> {
+  const { count } = await db
     .selectFrom('inbox')
-    .select(sql<number>`coalesce(sum(unread_count), 0)`.as('unread_count'))
+    .select(sql<number>`coalesce(sum(unread_count), 0)`.as('count'))
     .where('user_id', '=', userId)
     .where('unread_count', '>', 0)
     .executeTakeFirstOrThrow();
+  return count;
 }
 
 export const conversationContent = {
@@ -137,10 +144,29 @@ export const conversationContent = {
     return {
       userId: other.id,
       itemId: item.id,
-      content: { item_title: item.title, display_name: other.display_name, messages },
+      content: {
+        reporter_id: reporterId,
+        item_title: item.title,
+        display_name: other.display_name,
+        messages,
+      },
       photoPaths: [],
     };
   },
+
+  /** The parent's chats, with both sides, as they can read them in the app. */
+  export: async (db, userId) => ({
+    records: {
+      messages: await db
+        .selectFrom('inbox')
+        .innerJoin('messages', 'messages.conversation_id', 'inbox.conversation_id')
+        .selectAll('messages')
+        .where('inbox.user_id', '=', userId)
+        .orderBy('messages.conversation_id')
+        .orderBy('messages.seq')
+        .execute(),
+    },
+  }),
 
   /** Sent messages remain for the other parent. A chat with nobody left in it goes. */
   async erase(tx, userId) {

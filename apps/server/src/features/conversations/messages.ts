@@ -10,7 +10,7 @@ import { sql } from 'kysely';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
 import type { Db } from '../../db/tables';
-import { myConversation } from '../access';
+import { isChatOpen, myConversation, requireOpenChat } from '../access';
 
 type NewMessage = { conversationId: string; senderId: string | null; notify?: boolean } & (
   { kind: 'text'; body: string; id?: string } | { kind: SystemMessageKind }
@@ -70,9 +70,7 @@ export function sendMessage(
       .executeTakeFirst();
     if (earlier?.sender_id === caller.id && earlier.conversation_id === chat.id) return earlier;
     if (earlier) throw new Refusal('id_taken', 'Another message already has that id');
-    if (!chat.owner_id || !chat.requester_id) {
-      throw new Refusal('wrong_state', 'You can’t send messages in this chat any more');
-    }
+    await requireOpenChat(tx.db, chat);
     return appendMessage(tx, { conversationId, senderId: caller.id, kind: 'text', id, body });
   });
 }
@@ -126,6 +124,7 @@ export function markRead(
       WHERE conversation_id = ${chat.id} AND user_id = ${caller.id} AND read_seq < ${upTo}
       RETURNING read_seq
     `.execute(tx.db);
-    if (rows.length > 0) tx.record({ type: 'conversation', conversationId });
+    if (rows.length > 0 && (await isChatOpen(tx.db, chat)))
+      tx.record({ type: 'conversation', conversationId });
   });
 }

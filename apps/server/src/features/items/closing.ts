@@ -7,7 +7,14 @@ import {
 } from '@hand-me-down/contract';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
-import { lockItemsInvolving, ownItem, stubFields, viewableItem, type ItemRow } from '../access';
+import {
+  itemColumns,
+  lockItemsInvolving,
+  ownItem,
+  stubFields,
+  viewableItem,
+  type ItemRow,
+} from '../access';
 import { discardPhotos } from '../photos';
 import { findRequests, requestNotFound, settleRequests } from '../requests';
 import type { UserContent } from '../user-content';
@@ -88,6 +95,16 @@ export const itemContent = {
       photoPaths: item.photo_paths,
     };
   },
+
+  export: async (db, userId) => ({
+    records: {
+      items: await db
+        .selectFrom('items')
+        .select(itemColumns)
+        .where('owner_id', '=', userId)
+        .execute(),
+    },
+  }),
 
   async erase(tx, userId) {
     for (const item of await lockItemsInvolving(tx, userId)) {

@@ -1,9 +1,9 @@
-import { sql, type SqlBool } from 'kysely';
 import { command } from '../../db/command';
-import { pager, timeKey } from '../../db/paging';
+import { earlierThan, pager, timeKey } from '../../db/paging';
 import type { Routes } from '../../http/handlers';
 import { viewableItem } from '../access';
 import { selectItems, toItem } from '../items';
+import type { UserContent } from '../user-content';
 
 export const likeRoutes: Routes<'likes'> = {
   likeItem: ({ ctx, caller, params }) =>
@@ -30,9 +30,7 @@ export const likeRoutes: Routes<'likes'> = {
       .innerJoin('likes', 'likes.item_id', 'items.id')
       .select('likes.created_at as liked_at')
       .where('likes.user_id', '=', caller.id)
-      .$if(!!after, (rest) =>
-        rest.where(sql<SqlBool>`(likes.created_at, likes.item_id) < (${after?.at}, ${after?.id})`),
-      )
+      .where(earlierThan(after, 'likes.created_at', 'likes.item_id'))
       .orderBy('likes.created_at', 'desc')
       .orderBy('likes.item_id', 'desc')
       .limit(rowsToFetch)
@@ -44,3 +42,15 @@ export const likeRoutes: Routes<'likes'> = {
     );
   },
 };
+
+export const likeContent = {
+  export: async (db, userId) => ({
+    records: {
+      likes: await db
+        .selectFrom('likes')
+        .select(['item_id', 'created_at'])
+        .where('user_id', '=', userId)
+        .execute(),
+    },
+  }),
+} satisfies UserContent;

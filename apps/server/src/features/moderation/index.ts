@@ -19,6 +19,10 @@ const followUps: Record<Row<'moderation_follow_ups'>['action'], FollowUp> = {
       .executeTakeFirst();
     if (item) await releaseReservation(tx, item);
   },
+  notice_added(tx, noticeId) {
+    tx.record({ type: 'notice', noticeId });
+    return Promise.resolve();
+  },
   async user_suspended(tx, userId) {
     for (const item of await lockItemsInvolving(tx, userId)) {
       if ([item.owner_id, item.reserved_for].includes(userId)) await releaseReservation(tx, item);

@@ -54,6 +54,7 @@ export async function notifyOfMessage(ctx: Context, event: Event): Promise<void>
     await ctx.notifier.send(user_id, {
       id: event.messageId,
       kind,
+      link: `/chat/${conversation_id}`,
       conversation_id,
       item_id,
       title: recipient.viewable && recipient.title ? recipient.title : 'Item removed',

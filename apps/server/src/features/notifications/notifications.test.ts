@@ -59,7 +59,7 @@ test('a kind that is turned off stays quiet, but still counts as unread', async 
   await priya.api.declineRequest(byId(request));
 
   expect(await heard()).toEqual(['Pram: Your request was declined']);
-  expect(await sam.api.countUnread()).toEqual({ unread_count: 2 });
+  expect(await sam.api.countUnread()).toMatchObject({ unread_count: 2 });
 });
 
 test('a device’s token follows its latest session, and ends with it', async () => {

@@ -128,5 +128,15 @@ export async function removePhotoFiles(ctx: Context, paths: string[]): Promise<v
 }
 
 export const photoContent = {
+  async export(db, ownerId) {
+    const photos = await db
+      .selectFrom('photos')
+      .select('path')
+      .where('owner_id', '=', ownerId)
+      .where('state', '<>', 'removed')
+      .execute();
+    return { records: {}, photoPaths: photos.map(({ path }) => path) };
+  },
+
   erase: (tx, ownerId) => discardPhotos(tx, { ownerId }),
 } satisfies UserContent;

@@ -17,6 +17,10 @@ const THUMBNAIL_QUALITY = 70;
 /** Decoding leaves a core and some of Node's four worker threads free for other calls. */
 const decoding = pLimit(availableParallelism() > 2 ? 2 : 1);
 
+/** Uploads wait for the decoder in memory, so only this much may wait. */
+const MAX_WAITING_BYTES = 256 * 1024 * 1024;
+let waitingBytes = 0;
+
 // Every upload is different, so libvips' cache would only hold memory.
 sharp.cache(false);
 
@@ -52,20 +56,34 @@ function within(image: Sharp, edge: number): Sharp {
   return image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
 }
 
+async function reencode(bytes: Uint8Array): Promise<ProcessedPicture> {
+  const full = await within(sharp(bytes, { failOn: 'error', autoOrient: true }), limits.photoEdge)
+    .flatten({ background: '#fff' })
+    .jpeg({ quality: limits.photoQuality * 100 })
+    .toBuffer()
+    .catch(() => {
+      throw unusable('That picture is damaged or incomplete');
+    });
+  const thumbnail = await within(sharp(full), limits.thumbnailEdge)
+    .jpeg({ quality: THUMBNAIL_QUALITY })
+    .toBuffer();
+  return { digest: hash('sha256', bytes, 'buffer'), full, thumbnail };
+}
+
 /** Upright, limited in size, and re-encoded without metadata, where phones leave a GPS position. */
 export async function processPicture(bytes: Uint8Array): Promise<ProcessedPicture> {
-  await checkHeader(bytes);
-  return decoding(async () => {
-    const full = await within(sharp(bytes, { failOn: 'error', autoOrient: true }), limits.photoEdge)
-      .flatten({ background: '#fff' })
-      .jpeg({ quality: limits.photoQuality * 100 })
-      .toBuffer()
-      .catch(() => {
-        throw unusable('That picture is damaged or incomplete');
-      });
-    const thumbnail = await within(sharp(full), limits.thumbnailEdge)
-      .jpeg({ quality: THUMBNAIL_QUALITY })
-      .toBuffer();
-    return { digest: hash('sha256', bytes, 'buffer'), full, thumbnail };
-  });
+  if (waitingBytes + bytes.length > MAX_WAITING_BYTES) {
+    throw Refusal.retryLater(
+      'unavailable',
+      'We’re busy with other photos. Try again in a moment.',
+      5,
+    );
+  }
+  waitingBytes += bytes.length;
+  try {
+    await checkHeader(bytes);
+    return await decoding(reencode, bytes);
+  } finally {
+    waitingBytes -= bytes.length;
+  }
 }

@@ -1,7 +1,5 @@
-import { command } from '../../db/command';
 import type { Routes } from '../../http/handlers';
 import { profileOf } from '../sessions';
-import { deleteAccount } from './deletion';
 import { removeAvatar, setAvatar, updateProfile } from './profile';
 
 export { profileContent } from './profile';
@@ -9,7 +7,6 @@ export { profileContent } from './profile';
 export const profileRoutes: Routes<'profile'> = {
   getMe: ({ caller }) => Promise.resolve(profileOf(caller)),
   updateMe: ({ ctx, caller, body }) => updateProfile(ctx, caller, body),
-  deleteMe: ({ ctx, caller }) => command(ctx, caller, (tx) => deleteAccount(tx, caller.id)),
   setAvatar: ({ ctx, caller, picture }) => setAvatar(ctx, caller, picture),
   removeAvatar: ({ ctx, caller }) => removeAvatar(ctx, caller),
   registerDevice: ({ ctx, caller, body }) =>

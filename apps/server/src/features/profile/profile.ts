@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal, type Body, type Picture, type Profile } from '@hand-me-down/contract';
+import type { Body, Picture, Profile } from '@hand-me-down/contract';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
+import { existingParent } from '../access';
 import { moveLiveItems } from '../items';
 import { attachPhotos, discardPhotos, processPicture, storePhoto } from '../photos';
 import { loadProfile } from '../sessions';
@@ -58,12 +59,10 @@ export function removeAvatar(ctx: Context, caller: Caller): Promise<Profile> {
 }
 
 export const profileContent = {
+  export: async (db, userId) => ({ records: { profile: await loadProfile(db, userId) } }),
+
   async snapshot(tx, _reporterId, id) {
-    const { display_name, avatar_path } = await tx.db
-      .selectFrom('profiles')
-      .select(['display_name', 'avatar_path'])
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This parent can’t be found'));
+    const { display_name, avatar_path } = await existingParent(tx.db, id, { keep: true });
     return { userId: id, content: { display_name }, photoPaths: avatar_path ? [avatar_path] : [] };
   },
 } satisfies UserContent;

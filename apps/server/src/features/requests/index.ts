@@ -5,7 +5,12 @@ import { actOnRequest, requestItem } from './requests.service';
 
 export { findRequests } from './requests.queries';
 export { requestNotFound } from './requests.service';
-export { releaseReservation, requestContent, settleRequests } from './transitions';
+export {
+  endRequestsBetween,
+  releaseReservation,
+  requestContent,
+  settleRequests,
+} from './transitions';
 
 export const requestRoutes: Routes<'requests'> = {
   requestItem: ({ ctx, caller, params, body }) => requestItem(ctx, caller, params.id, body.message),

@@ -6,8 +6,8 @@ import {
   type PageQuery,
   type ReceivedRequest,
 } from '@hand-me-down/contract';
-import { sql, type SqlBool } from 'kysely';
-import { pager, timeKey } from '../../db/paging';
+import { sql } from 'kysely';
+import { laterThan, pager, timeKey } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import { countsTowardsRequestLimit, parentJson, requestJson, type ItemRow } from '../access';
 
@@ -66,9 +66,7 @@ export async function listReceivedRequests(
       'profiles.district_code',
     ])
     .where('requests.item_id', '=', item.id)
-    .$if(!!after, (rest) =>
-      rest.where(sql<SqlBool>`(requests.created_at, requests.id) > (${after?.at}, ${after?.id})`),
-    )
+    .where(laterThan(after, 'requests.created_at', 'requests.id'))
     .orderBy('requests.created_at')
     .orderBy('requests.id')
     .limit(rowsToFetch)

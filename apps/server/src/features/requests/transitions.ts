@@ -3,7 +3,7 @@ import type { Tx } from '../../db/command';
 import { lockItemsInvolving, type ItemRow } from '../access';
 import { appendMessage } from '../conversations';
 import type { UserContent } from '../user-content';
-import { findLiveRequests } from './requests.queries';
+import { findLiveRequests, findRequests } from './requests.queries';
 
 // Every function here expects its item to be locked, and the rules to have been checked.
 
@@ -12,6 +12,7 @@ interface Change {
   says: SystemMessageKind;
   /** Null for a moderator. */
   by: string | null;
+  notify?: boolean;
 }
 
 /** Keeps an item's reservation in step with its chosen request. A hidden item stays hidden. */
@@ -40,13 +41,18 @@ async function setReservation(tx: Tx, itemId: string, forId: string | null): Pro
 export async function moveRequest(
   tx: Tx,
   request: ItemRequest,
-  { to, says, by }: Change,
+  { to, says, by, notify }: Change,
 ): Promise<ItemRequest> {
   await tx.db.updateTable('requests').set({ status: to }).where('id', '=', request.id).execute();
   if (to === 'chosen' || request.status === 'chosen') {
     await setReservation(tx, request.item_id, to === 'chosen' ? request.requester_id : null);
   }
-  await appendMessage(tx, { conversationId: request.conversation_id, senderId: by, kind: says });
+  await appendMessage(tx, {
+    conversationId: request.conversation_id,
+    senderId: by,
+    kind: says,
+    notify,
+  });
   return { ...request, status: to };
 }
 
@@ -84,7 +90,31 @@ export async function releaseReservation(tx: Tx, item: ItemRow): Promise<void> {
   if (chosen) await moveRequest(tx, chosen, { to: 'open', says: 'unreserved', by: null });
 }
 
+/** For a block. Each request ends as the blocker could have ended it, so nothing shows why. */
+export async function endRequestsBetween(
+  tx: Tx,
+  items: ItemRow[],
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  for (const item of items.filter(
+    ({ owner_id }) => owner_id === blockerId || owner_id === blockedId,
+  )) {
+    const [to, requesterId] =
+      item.owner_id === blockerId
+        ? (['declined', blockedId] as const)
+        : (['withdrawn', blockerId] as const);
+    for (const request of await unsettledRequests(tx, item, requesterId)) {
+      await moveRequest(tx, request, { to, says: to, by: blockerId, notify: false });
+    }
+  }
+}
+
 export const requestContent = {
+  export: async (db, requester_id) => ({
+    records: { requests: await findRequests(db, { requester_id }) },
+  }),
+
   async erase(tx, userId) {
     for (const item of await lockItemsInvolving(tx, userId)) {
       for (const request of await unsettledRequests(tx, item, userId)) {

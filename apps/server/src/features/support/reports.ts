@@ -1,4 +1,5 @@
-import { Refusal, type Body, type ReportSubject } from '@hand-me-down/contract';
+import { Refusal, reportsDanger, type Body, type ReportSubject } from '@hand-me-down/contract';
+import { DAY, shifted } from '../../adapters/clock';
 import type { Caller, Context } from '../../context';
 import { command } from '../../db/command';
 import { conversationContent } from '../conversations';
@@ -21,6 +22,7 @@ function subjectOf({ subject, item_id, user_id }: Body<'sendReport'>): ReportSub
 
 export function sendReport(ctx: Context, caller: Caller, form: Body<'sendReport'>): Promise<void> {
   const subject = subjectOf(form);
+  const danger = reportsDanger(form.reason);
   return command(ctx, caller, async (tx) => {
     const snapshot = await reportable[subject.kind].snapshot(tx, caller.id, subject.id);
     // Copies, which `/media` never serves, outlive the listing and its owner's account.
@@ -38,6 +40,7 @@ export function sendReport(ctx: Context, caller: Caller, form: Body<'sendReport'
         item_id: snapshot.itemId,
         user_id: snapshot.userId,
         reason: form.reason,
+        danger,
         snapshot: snapshot.content,
         photo_paths: copies.map(({ to }) => to),
         created_at: tx.now,
@@ -47,5 +50,20 @@ export function sendReport(ctx: Context, caller: Caller, form: Body<'sendReport'
       .executeTakeFirst();
     if (!isNew) return;
     for (const { from, to } of copies) await tx.media.put(to, await tx.media.get(from));
+    if (danger) await tx.enqueue('mail-danger-report', { reportId: form.id });
   });
+}
+
+const KEPT_AFTER_RESOLVING = 365 * DAY;
+
+export async function removeExpiredReports(ctx: Context): Promise<void> {
+  const expired = await ctx.db
+    .selectFrom('reports')
+    .select(['id', 'photo_paths'])
+    .where('resolved_at', '<', shifted(ctx.clock.now(), -KEPT_AFTER_RESOLVING).toISOString())
+    .execute();
+  for (const { id, photo_paths } of expired) {
+    await Promise.all(photo_paths.map(ctx.media.remove));
+    await ctx.db.deleteFrom('reports').where('id', '=', id).execute();
+  }
 }

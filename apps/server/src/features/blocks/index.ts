@@ -1,0 +1,82 @@
+import { Refusal } from '@hand-me-down/contract';
+import { sql, type SqlBool } from 'kysely';
+import type { Caller, Context } from '../../context';
+import { command, type Tx } from '../../db/command';
+import { earlierThan, pager, timeKey } from '../../db/paging';
+import type { Routes } from '../../http/handlers';
+import { existingParent, lockItemsInvolving, parentJson } from '../access';
+import { endRequestsBetween } from '../requests';
+import type { UserContent } from '../user-content';
+
+/** Waits for any message on its way, and has both apps fetch the chats again. */
+async function touchChatsBetween(tx: Tx, a: string, b: string): Promise<void> {
+  const chats = await tx.db
+    .selectFrom('conversations')
+    .select('id')
+    .where(sql<SqlBool>`(owner_id, requester_id) IN ((${a}, ${b}), (${b}, ${a}))`)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  for (const { id } of chats) tx.record({ type: 'conversation', conversationId: id });
+}
+
+function block(ctx: Context, caller: Caller, blockedId: string): Promise<void> {
+  if (blockedId === caller.id) throw new Refusal('not_allowed', 'You can’t block yourself');
+  return command(ctx, caller, async (tx) => {
+    await existingParent(tx.db, blockedId, { keep: true });
+    const items = await lockItemsInvolving(tx, caller.id);
+    await touchChatsBetween(tx, caller.id, blockedId);
+    await tx.db
+      .insertInto('blocks')
+      .values({ blocker_id: caller.id, blocked_id: blockedId, created_at: tx.now })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await endRequestsBetween(tx, items, caller.id, blockedId);
+  });
+}
+
+export const blockRoutes: Routes<'blocks'> = {
+  blockUser: ({ ctx, caller, params }) => block(ctx, caller, params.id),
+
+  unblockUser: ({ ctx, caller, params }) =>
+    command(ctx, caller, async (tx) => {
+      const undone = await tx.db
+        .deleteFrom('blocks')
+        .where('blocker_id', '=', caller.id)
+        .where('blocked_id', '=', params.id)
+        .returning('blocked_id')
+        .executeTakeFirst();
+      if (undone) await touchChatsBetween(tx, caller.id, params.id);
+    }),
+
+  async listBlockedUsers({ ctx, caller, query }) {
+    const { after, rowsToFetch, toPage } = pager(timeKey, query);
+    const rows = await ctx.db
+      .selectFrom('blocks')
+      .select(['blocked_id', 'created_at', parentJson('blocks.blocked_id').as('parent')])
+      .where('blocker_id', '=', caller.id)
+      .where(earlierThan(after, 'created_at', 'blocked_id'))
+      .orderBy('created_at', 'desc')
+      .orderBy('blocked_id', 'desc')
+      .limit(rowsToFetch)
+      .execute();
+    return toPage(
+      rows,
+      ({ created_at, blocked_id }) => ({ at: created_at, id: blocked_id }),
+      ({ parent }) => parent,
+    );
+  },
+};
+
+export const blockContent = {
+  /** Whom the parent blocked, and never who blocked them. */
+  export: async (db, userId) => ({
+    records: {
+      blocks: await db
+        .selectFrom('blocks')
+        .select(['blocked_id', 'created_at'])
+        .where('blocker_id', '=', userId)
+        .execute(),
+    },
+  }),
+} satisfies UserContent;

@@ -1,0 +1,117 @@
+import type { Notice } from '@hand-me-down/contract';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Context } from '../../context';
+import type { Tx } from '../../db/command';
+import { earlierThan, pager, timeKey } from '../../db/paging';
+import type { Db } from '../../db/tables';
+import type { Routes } from '../../http/handlers';
+import type { Event } from '../../realtime/bus';
+import { parentVisible, viewable } from '../access';
+import type { UserContent } from '../user-content';
+
+export interface NewNotice extends Pick<Notice, 'kind' | 'title' | 'body' | 'link'> {
+  user_id: string;
+  /** It is shown only while this item is viewable. */
+  item_id?: string;
+  /** Another parent whose words it repeats. It is shown only while they are visible. */
+  about_user_id?: string;
+  /** A parent is told of each occasion only once, however often this is called. */
+  occasion?: string;
+}
+
+const noticeColumns = [
+  'id',
+  'kind',
+  'title',
+  'body',
+  'link',
+  'item_id',
+  'created_at',
+  'read_at',
+] as const;
+
+const recipient = sql.ref('notices.user_id');
+const stillVisible: RawBuilder<SqlBool> = sql`(
+  ${parentVisible(recipient, 'notices.about_user_id')}
+  AND NOT EXISTS (SELECT FROM items WHERE items.id = notices.item_id AND NOT ${viewable(recipient)})
+)`;
+
+/** Tells parents something outside any chat. */
+export async function sendNotices(tx: Tx, notices: NewNotice[]): Promise<void> {
+  if (notices.length === 0) return;
+  const added = await tx.db
+    .insertInto('notices')
+    .values(notices.map((notice) => ({ ...notice, created_at: tx.now })))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .execute();
+  for (const { id } of added) tx.record({ type: 'notice', noticeId: id });
+}
+
+export async function notifyOfNotice(ctx: Context, event: Event): Promise<void> {
+  if (event.type !== 'notice') return;
+  const notice = await ctx.db
+    .selectFrom('notices')
+    .select(['user_id', 'id', 'kind', 'title', 'body', 'link', 'item_id'])
+    .where('id', '=', event.noticeId)
+    .where(stillVisible)
+    .executeTakeFirst();
+  if (!notice) return;
+  const { user_id, ...notification } = notice;
+  await ctx.notifier.send(user_id, { ...notification, conversation_id: null });
+}
+
+export async function countUnreadNotices(db: Db, userId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('notices')
+    .select(sql<number>`count(*)`.as('count'))
+    .where('user_id', '=', userId)
+    .where('read_at', 'is', null)
+    .where(stillVisible)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export const noticeRoutes: Routes<'notices'> = {
+  async listNotices({ ctx, caller, query }) {
+    const { after, rowsToFetch, toPage } = pager(timeKey, query);
+    const rows = await ctx.db
+      .selectFrom('notices')
+      .select(noticeColumns)
+      .where('user_id', '=', caller.id)
+      .where(stillVisible)
+      .where(earlierThan(after, 'created_at', 'id'))
+      .orderBy('created_at', 'desc')
+      .orderBy('id', 'desc')
+      .limit(rowsToFetch)
+      .execute();
+    return toPage(
+      rows,
+      ({ created_at, id }) => ({ at: created_at, id }),
+      (notice) => notice,
+    );
+  },
+
+  async markNoticesRead({ ctx, caller, body }) {
+    await ctx.db
+      .updateTable('notices')
+      .set({ read_at: ctx.clock.now() })
+      .where('user_id', '=', caller.id)
+      .where('read_at', 'is', null)
+      .where('created_at', '<=', body.until)
+      .execute();
+  },
+};
+
+export const noticeContent = {
+  export: async (db, userId) => ({
+    records: {
+      notices: await db
+        .selectFrom('notices')
+        .select(noticeColumns)
+        .where('user_id', '=', userId)
+        .where(stillVisible)
+        .execute(),
+    },
+  }),
+} satisfies UserContent;

@@ -1,0 +1,25 @@
+import { accountContent } from '../auth';
+import { blockContent } from '../blocks';
+import { conversationContent } from '../conversations';
+import { itemContent } from '../items';
+import { likeContent } from '../likes';
+import { noticeContent } from '../notices';
+import { photoContent } from '../photos';
+import { profileContent } from '../profile';
+import { requestContent } from '../requests';
+import { supportContent } from '../support';
+import type { UserContent } from '../user-content';
+
+/** Everything that is kept about a parent. It is erased in this order, which is the lock order. */
+export const allContent: UserContent[] = [
+  accountContent,
+  profileContent,
+  requestContent,
+  itemContent,
+  conversationContent,
+  likeContent,
+  blockContent,
+  noticeContent,
+  supportContent,
+  photoContent,
+];

@@ -1,0 +1,18 @@
+import * as s from '../schema';
+
+export const noticeKinds = ['moderation'] as const;
+export type NoticeKind = (typeof noticeKinds)[number];
+
+/** Something that a parent is told outside any chat. It is kept, so being offline loses nothing. */
+export const notice = s.object({
+  id: s.uuid(),
+  kind: s.oneOf(noticeKinds),
+  title: s.string(),
+  body: s.string(),
+  /** The app's route that it opens. */
+  link: s.string(),
+  item_id: s.nullable(s.uuid()),
+  created_at: s.timestamp(),
+  read_at: s.nullable(s.timestamp()),
+});
+export type Notice = s.Infer<typeof notice>;
