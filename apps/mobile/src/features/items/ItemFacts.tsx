@@ -9,9 +9,9 @@ import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { avatarUrl } from '@/core';
+import { avatarUrl, timeAgo } from '@/core';
 import { Avatar, Card, Chip, ListRow, Notice, space, Text } from '@/ui';
-import { ageLabel, askedLabel, dotted, GONE, milesLabel } from './labels';
+import { askedLabel, dotted, GONE, milesLabel } from './labels';
 
 function StatusNotice({ item }: { item: ItemCard }): ReactElement | null {
   if (item.status === 'available') return null;
@@ -69,7 +69,7 @@ export function ItemFacts({ item }: { item: Item | ItemCard }): ReactElement {
           {item.title}
         </Text>
         <Text variant="small" colour="muted">
-          {dotted(milesLabel(item), place, ageLabel(item.created_at))}
+          {dotted(milesLabel(item), place, timeAgo(item.created_at))}
         </Text>
       </View>
       <StatusNotice item={item} />

@@ -2,17 +2,17 @@ import { isLiveItem, type ItemCard } from '@hand-me-down/contract';
 import { Link } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { mediaUrl } from '@/core';
+import { mediaUrl, timeAgo } from '@/core';
 import { LikeButton } from '@/features/likes';
 import { makeStyles, radius, Skeleton, space, Text, Thumbnail, Touchable } from '@/ui';
-import { ageLabel, cardLabel, dotted, milesLabel } from './labels';
+import { cardLabel, dotted, milesLabel } from './labels';
 
 export function ItemTile({ item }: { item: ItemCard }): ReactElement {
   const styles = useStyles();
   const gone = !isLiveItem(item.status);
   const label = cardLabel(item);
   const title = item.title || 'Item removed';
-  const facts = dotted(milesLabel(item), ageLabel(item.created_at));
+  const facts = dotted(milesLabel(item), timeAgo(item.created_at));
   return (
     <View>
       <Link href={`/item/${item.id}`} asChild push>

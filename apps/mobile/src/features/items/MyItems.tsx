@@ -2,11 +2,11 @@ import { isLiveItem, type Item, type ItemStatus } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { api, mediaUrl, queryKeys, usePagedList } from '@/core';
+import { api, mediaUrl, queryKeys, usePagedList, timeAgo } from '@/core';
 import { DraftRow, useDrafts } from '@/features/drafts';
 import { Card, EmptyState, ListRow, PagedList, space, Text, Thumbnail } from '@/ui';
 import { useRefreshOnFocus } from './item-queries';
-import { ageLabel, askedLabel } from './labels';
+import { askedLabel } from './labels';
 
 const groups: Record<ItemStatus, string> = {
   reserved: 'Reserved',
@@ -33,7 +33,7 @@ function renderRow(item: Item, previous: Item | undefined): ReactElement {
       <Card list>
         <ListRow
           title={item.title}
-          subtitle={asked ? askedLabel(asked) : `Listed ${ageLabel(item.created_at)}`}
+          subtitle={asked ? askedLabel(asked) : `Listed ${timeAgo(item.created_at)}`}
           leading={<Thumbnail uri={mediaUrl(item.thumbnail_path)} size={56} />}
           onPress={() => router.push(`/item/${item.id}`)}
         />

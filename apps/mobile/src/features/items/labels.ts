@@ -5,8 +5,6 @@ import {
   isLiveItem,
   type ItemCard,
 } from '@hand-me-down/contract';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 export const categoryOptions = categoryIds.map((value) => ({
   value,
@@ -14,12 +12,6 @@ export const categoryOptions = categoryIds.map((value) => ({
 }));
 
 export const GONE = 'No longer available';
-
-/** "3 days ago". A phone whose clock is slow sees a new listing in the future, hence "just now". */
-export function ageLabel(createdAt: string, now = new Date()): string {
-  if (differenceInMinutes(now, createdAt) < 1) return 'just now';
-  return formatDistanceStrict(createdAt, now, { addSuffix: true, roundingMethod: 'floor' });
-}
 
 export function milesLabel({ distance_miles }: ItemCard): string | null {
   return distance_miles === null ? null : distanceLabel(distance_miles);

@@ -1,4 +1,4 @@
-import { ageLabel } from './labels';
+import { timeAgo } from './time-ago';
 
 test.each([
   ['2027-01-06T12:03:00Z', 'just now'],
@@ -8,5 +8,5 @@ test.each([
   ['2027-01-02T13:00:00Z', '3 days ago'],
   ['2026-10-30T12:00:00Z', '2 months ago'],
 ])('at noon on 6 January, an item listed at %s is from “%s”', (createdAt, label) => {
-  expect(ageLabel(createdAt, new Date('2027-01-06T12:00:00Z'))).toBe(label);
+  expect(timeAgo(createdAt, new Date('2027-01-06T12:00:00Z'))).toBe(label);
 });
