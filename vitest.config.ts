@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'scripts', include: ['scripts/**/*.test.ts'] } },
+      { test: { name: 'bench', include: ['bench/**/*.test.ts'], testTimeout: 60_000 } },
       { test: { name: 'contract', include: ['packages/*/src/**/*.test.ts'] } },
       {
         test: {
