@@ -1,6 +1,7 @@
 import type { Profile } from '@hand-me-down/contract';
 import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock';
+import type { Facebook } from './adapters/facebook';
 import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/media-store';
 import type { PushNotifier } from './adapters/push-notifier';
@@ -26,6 +27,8 @@ export interface Context {
   media: MediaStore;
   /** Null in production without `SMTP_URL`. */
   mailer: Mailer | null;
+  /** Null without `FACEBOOK_APP_ID`. */
+  facebook: Facebook | null;
   notifier: PushNotifier;
 }
 

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { systemClock } from './adapters/clock';
+import { createFacebook } from './adapters/facebook';
 import { createMailer } from './adapters/mailer';
 import { diskMediaStore } from './adapters/media-store';
 import { inAppNotifier } from './adapters/push-notifier';
@@ -72,6 +73,7 @@ export async function startServer(
       sockets,
       media: diskMediaStore(path.join(settings.DATA_DIR, 'media')),
       mailer: createMailer(settings, log),
+      facebook: createFacebook(settings),
       notifier: inAppNotifier(database.db, sockets),
       ...replace,
     };

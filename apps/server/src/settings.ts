@@ -15,6 +15,12 @@ interface Environment {
   MAIL_FROM: string;
   OPERATOR_EMAIL?: string;
   TRUSTED_PROXIES?: string;
+  FACEBOOK_APP_ID?: string;
+  FACEBOOK_APP_SECRET?: string;
+  FACEBOOK_GRAPH_VERSION: string;
+  FACEBOOK_DIALOG_URL: string;
+  FACEBOOK_GRAPH_URL: string;
+  FACEBOOK_TIMEOUT_MS: number;
   LOG_LEVEL: string;
   RATE_LIMITS: 'on' | 'off';
 }
@@ -32,6 +38,10 @@ function address(example: string, pattern: RegExp): Joi.StringSchema {
     .messages({ 'any.invalid': `{#label} must be an address such as ${example}` });
 }
 
+const ORIGIN = /^https?:\/\/[\w.:[\]-]+\/?$/;
+const FACEBOOK_DIALOG = 'https://www.facebook.com';
+const FACEBOOK_GRAPH = 'https://graph.facebook.com';
+
 const environment = Joi.object<Environment>({
   NODE_ENV: Joi.string(),
   PORT: Joi.number().port().default(3000),
@@ -39,7 +49,7 @@ const environment = Joi.object<Environment>({
   DATA_DIR: Joi.string().default('.data/default'),
   WEB_DIR: Joi.string().default(path.join(import.meta.dirname, '../../mobile/dist')),
   DATABASE_URL: address('postgres://user:password@host/database', /^postgres(ql)?:\/\//),
-  PUBLIC_URL: address('https://example.org', /^https?:\/\/[\w.:[\]-]+\/?$/),
+  PUBLIC_URL: address('https://example.org', ORIGIN),
   SMTP_URL: address('smtps://user:password@host', /^smtps?:\/\/./),
   MAIL_FROM: Joi.string().default('Hand-Me-Down <no-reply@localhost>'),
   OPERATOR_EMAIL: Joi.string().email({ tlds: false, minDomainSegments: 1 }),
@@ -53,15 +63,34 @@ const environment = Joi.object<Environment>({
       'any.invalid':
         '{#label} must be addresses or ranges, such as 10.0.0.0/8, with commas between',
     }),
+  FACEBOOK_APP_ID: Joi.string().pattern(/^\d+$/).message('{#label} must be the app’s number'),
+  FACEBOOK_APP_SECRET: Joi.string(),
+  FACEBOOK_GRAPH_VERSION: Joi.string()
+    .pattern(/^v\d+\.\d+$/)
+    .message('{#label} must be a version such as v26.0')
+    .default('v26.0'),
+  FACEBOOK_DIALOG_URL: address(FACEBOOK_DIALOG, ORIGIN).default(FACEBOOK_DIALOG),
+  FACEBOOK_GRAPH_URL: address(FACEBOOK_GRAPH, ORIGIN).default(FACEBOOK_GRAPH),
+  FACEBOOK_TIMEOUT_MS: Joi.number().integer().min(1).default(8000),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
   RATE_LIMITS: Joi.string().lowercase().valid('on', 'off').default('on'),
-});
+})
+  .and('FACEBOOK_APP_ID', 'FACEBOOK_APP_SECRET')
+  .messages({ 'object.and': 'FACEBOOK_APP_ID and FACEBOOK_APP_SECRET must be set together' });
 
 function productionProblems(settings: Environment): string[] {
+  const facebookUrls = [
+    settings.PUBLIC_URL,
+    settings.FACEBOOK_DIALOG_URL,
+    settings.FACEBOOK_GRAPH_URL,
+  ];
   return [
     !settings.DATABASE_URL &&
       'DATABASE_URL is required in production: the embedded database is only for trying things out',
     settings.RATE_LIMITS === 'off' && 'RATE_LIMITS=off is not allowed in production',
+    !!settings.FACEBOOK_APP_ID &&
+      !facebookUrls.every((url) => url?.startsWith('https:')) &&
+      'Facebook sign-in needs https in PUBLIC_URL, FACEBOOK_DIALOG_URL and FACEBOOK_GRAPH_URL',
   ].filter((problem) => problem !== false);
 }
 

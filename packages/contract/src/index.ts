@@ -1,6 +1,8 @@
 export * from './client';
 export * from './endpoints';
 export type * from './endpoints/endpoint';
+export { facebookReturnUrls } from './endpoints/facebook';
+export type { FacebookProblem, FacebookReturnTarget } from './endpoints/facebook';
 export { listedWithinHours } from './endpoints/search';
 export type { ListedWithin, SearchFilters, SearchResults } from './endpoints/search';
 export type { ReportSubject } from './endpoints/support';

@@ -1,6 +1,7 @@
 import type {
   CategoryId,
   Condition,
+  FacebookReturnTarget,
   ItemStatus,
   MessageKind,
   NoticeKind,
@@ -48,6 +49,20 @@ export interface Tables {
     wrong_tries: Generated<number>;
     expires_at: Time;
   };
+  facebook_attempts: {
+    state_hash: Buffer;
+    cookie_hash: Buffer;
+    challenge: string;
+    app_state: string;
+    return_to: FacebookReturnTarget;
+    called_back: Generated<boolean>;
+    facebook_id: string | null;
+    display_name: string | null;
+    ticket_hash: Buffer | null;
+    ticket_expires_at: OptionalTime;
+    expires_at: Time;
+  };
+  facebook_deletions: { code_hash: Buffer; created_at: Time };
   push_tokens: { token: string; user_id: string; session_id: string; platform: string };
   barred_identities: { identity_hash: Buffer; expires_at: Time };
   server_keys: { name: string; key: string };

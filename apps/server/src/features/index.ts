@@ -4,6 +4,7 @@ import type { Workers } from '../jobs/queue';
 import { authRoutes, authWorkers } from './auth';
 import { blockRoutes } from './blocks';
 import { conversationRoutes, relayToSockets } from './conversations';
+import { facebookRoutes, facebookWorkers } from './facebook';
 import { itemRoutes } from './items';
 import { likeRoutes } from './likes';
 import { watchModeration } from './moderation';
@@ -20,6 +21,7 @@ import { supportRoutes, supportWorkers } from './support';
 /** An endpoint without a handler, like a job without a worker, fails the type check. */
 export const routes: AllRoutes = {
   auth: authRoutes,
+  facebook: facebookRoutes,
   profile: profileRoutes,
   items: itemRoutes,
   search: searchRoutes,
@@ -37,6 +39,7 @@ export const routes: AllRoutes = {
 export function workers(ctx: Context): Workers {
   return {
     ...authWorkers(ctx),
+    ...facebookWorkers(ctx),
     ...photoWorkers(ctx),
     ...supportWorkers(ctx),
     ...rightsWorkers(ctx),

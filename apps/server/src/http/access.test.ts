@@ -41,6 +41,10 @@ const anyone = (outcome: Outcome) => ({
 const evenSuspended = (outcome: Outcome) => ({ stranger: outcome, suspended: outcome });
 const id = randomUUID;
 const newEmail = () => `${id()}@example.com`;
+const madeUp = 'x'.repeat(43);
+/** A page that refuses is not the contract's JSON, so the client keeps its status as the cause. */
+const pageStatus = (call: Promise<Response>) =>
+  call.catch(({ cause }) => Promise.reject(cause.response));
 
 // Not derived from the contract, so that a wrong access rule there fails here. Unless a case says
 // otherwise, signed out is 401 and suspended is 403, and blocked is as for a stranger.
@@ -75,6 +79,31 @@ const cases: Record<EndpointName, Case> = {
     call: (api, { priya }) => api.changeEmail({ body: { email: priya.email, password: PASSWORD } }),
     stranger: 409,
   },
+
+  // This server has no Facebook settings, so these also show that it is off without them.
+  getFacebookStatus: { call: (api) => api.getFacebookStatus(), ...anyone('ok') },
+  startFacebook: {
+    call: (api) =>
+      pageStatus(
+        api.startFacebook({ query: { challenge: madeUp, state: madeUp, return_to: 'app' } }),
+      ),
+    ...anyone(404),
+  },
+  facebookCallback: { call: (api) => pageStatus(api.facebookCallback()), ...anyone(404) },
+  getFacebookConfirmation: {
+    call: (api) => pageStatus(api.getFacebookConfirmation()),
+    ...anyone(400),
+  },
+  confirmFacebook: { call: (api) => pageStatus(api.confirmFacebook()), ...anyone(400) },
+  signInWithFacebook: {
+    call: (api) => api.signInWithFacebook({ body: { ticket: madeUp, verifier: madeUp } }),
+    ...anyone(400),
+  },
+  requestFacebookDeletion: {
+    call: (api) => api.requestFacebookDeletion({ body: { signed_request: 'a.b' } }),
+    ...anyone(400),
+  },
+  getFacebookDeletion: { call: (api) => pageStatus(api.getFacebookDeletion()), ...anyone(404) },
 
   getMe: { call: (api) => api.getMe(), ...evenSuspended('ok') },
   updateMe: { call: (api) => api.updateMe({ body: { display_name: 'New' } }), stranger: 'ok' },

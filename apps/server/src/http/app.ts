@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { serveSockets } from '../realtime/socket';
 import { serveEndpoints } from './endpoints';
 import { answerError } from './errors';
+import { servePageAssets } from './page-assets';
 import { serveWebApp } from './web-app';
 
 const JSON_BODY_BYTES = 64 * 1024;
@@ -58,6 +59,7 @@ export async function buildApp(ctx: Context, checkAnswers: boolean): Promise<Fas
 
   await serveSockets(app, ctx);
   serveEndpoints(app, ctx, checkAnswers);
+  await servePageAssets(app);
   await serveWebApp(app, ctx.settings.WEB_DIR);
   return app;
 }

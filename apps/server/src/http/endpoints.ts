@@ -1,3 +1,4 @@
+import formBody from '@fastify/formbody';
 import {
   endpoints,
   limits,
@@ -64,8 +65,8 @@ export function serveEndpoints(app: FastifyInstance, ctx: Context, checkAnswers:
   const handlers = Object.assign({}, ...Object.values(routes)) as Record<EndpointName, AnyHandler>;
   app.decorateRequest('caller');
 
-  for (const [name, endpoint] of Object.entries(endpoints) as [EndpointName, Endpoint][]) {
-    app.route({
+  function serve(scope: FastifyInstance, name: EndpointName, endpoint: Endpoint): void {
+    scope.route({
       method: endpoint.method,
       url: endpoint.path,
       bodyLimit: endpoint.upload && limits.photoBytes,
@@ -82,7 +83,7 @@ export function serveEndpoints(app: FastifyInstance, ctx: Context, checkAnswers:
           caller: request.getDecorator<Caller | undefined>('caller'),
           params: read(endpoint.params, request.params),
           query: read(endpoint.query, withoutBlanks(request.query), true),
-          body: read(endpoint.body, request.body ?? {}),
+          body: read(endpoint.body, request.body ?? {}, endpoint.form),
           picture: endpoint.upload && pictureOf(request),
         };
         const source = {
@@ -99,6 +100,14 @@ export function serveEndpoints(app: FastifyInstance, ctx: Context, checkAnswers:
         if (checkAnswers) checkAnswer(name, endpoint.response, answer);
         return reply.send(answer);
       },
+    });
+  }
+
+  for (const [name, endpoint] of Object.entries(endpoints) as [EndpointName, Endpoint][]) {
+    // A scope each, so that only the endpoints that ask for it accept a form.
+    void app.register(async (scope) => {
+      if (endpoint.form) await scope.register(formBody);
+      serve(scope, name, endpoint);
     });
   }
 }

@@ -54,6 +54,8 @@ const limitsByEndpoint: Partial<Record<EndpointName, LimitName[]>> = {
   signIn: ['signInGuesses', 'signInFailures'],
   signUp: ['signUps'],
   forgotPassword: ['signedOutCalls', 'resetMails'],
+  startFacebook: ['signedOutCalls'],
+  facebookCallback: ['signedOutCalls'],
   resendConfirmation: ['accountChanges'],
   changePassword: ['accountChanges'],
   changeEmail: ['accountChanges'],

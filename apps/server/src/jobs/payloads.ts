@@ -8,6 +8,7 @@ export interface JobPayloads {
   'mail-daily-digest': Scheduled;
   'remove-expired': Scheduled;
   'remove-photo-files': { paths: string[] };
+  'sweep-facebook-attempts': Scheduled;
   'sweep-unattached-photos': Scheduled;
 }
 

@@ -16,6 +16,8 @@ export interface Endpoint {
   params?: Schema<object>;
   query?: Schema<object>;
   body?: Schema<object>;
+  /** The body comes from an HTML form. */
+  form?: true;
   /** The body is a picture's raw bytes. */
   upload?: true;
   /** The JSON answer. With neither this nor `produces`, the answer is 204. */

@@ -2,6 +2,7 @@ import { authEndpoints } from './auth';
 import { blockEndpoints } from './blocks';
 import { conversationEndpoints } from './conversations';
 import type { Input } from './endpoint';
+import { facebookEndpoints } from './facebook';
 import { itemEndpoints } from './items';
 import { likeEndpoints } from './likes';
 import { noticeEndpoints } from './notices';
@@ -14,6 +15,7 @@ import { supportEndpoints } from './support';
 
 export const endpointGroups = {
   auth: authEndpoints,
+  facebook: facebookEndpoints,
   profile: profileEndpoints,
   items: itemEndpoints,
   search: searchEndpoints,

@@ -1,4 +1,5 @@
 import { core } from './001-core';
+import { facebook } from './002-facebook';
 import { search } from './003-search';
 import { safety } from './004-safety';
 import { moderationConsole } from './005-moderation-console';
@@ -6,6 +7,7 @@ import { moderationConsole } from './005-moderation-console';
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const migrations: Record<string, string> = {
   '001-core': core,
+  '002-facebook': facebook,
   '003-search': search,
   '004-safety': safety,
   '005-moderation-console': moderationConsole,

@@ -34,10 +34,11 @@ function parameters(place: 'path' | 'query', schema?: Schema<object>): object[] 
   }));
 }
 
-function requestBody({ body, upload }: Endpoint): object | undefined {
+function requestBody({ body, upload, form }: Endpoint): object | undefined {
   if (upload) return { required: true, content: { 'image/*': {} } };
   const schema = body && jsonSchema(body);
-  return schema && { required: !!schema.required?.length, content: json(schema) };
+  const content = form ? { 'application/x-www-form-urlencoded': { schema } } : json(schema);
+  return schema && { required: !!schema.required?.length, content };
 }
 
 function success({ response, produces }: Endpoint): object {

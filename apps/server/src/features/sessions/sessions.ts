@@ -9,13 +9,17 @@ import { loadProfile, profileColumns } from './own-profile';
 /** A session ends after this long without use. */
 const IDLE_LIFETIME = 180 * DAY;
 
+export function newSecret(): string {
+  return randomBytes(32).toString('base64url');
+}
+
 /** Tokens and codes are stored hashed, so that a copy of the database signs nobody in. */
 export function hashSecret(secret: string): Buffer {
   return hash('sha256', secret, 'buffer');
 }
 
 export async function startSession(tx: Tx, userId: string): Promise<SignedIn> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newSecret();
   await tx.db
     .insertInto('sessions')
     .values({
