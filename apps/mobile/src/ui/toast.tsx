@@ -41,11 +41,13 @@ export function ToastHost(): ReactElement {
     const timer = setTimeout(hide, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [shown]);
+  // One that cannot be pressed stays clear of the header, so that Back is still in sight.
+  const drop = shown?.onPress ? space.sm : size.target + space.xl;
   return (
     <View
       role="status"
       pointerEvents={shown?.onPress ? 'box-none' : 'none'}
-      style={[styles.host, { top: top + space.sm }]}
+      style={[styles.host, { top: top + drop }]}
     >
       {shown && <ToastCard key={shown.message} {...shown} />}
     </View>

@@ -47,22 +47,20 @@ function Browse({ district }: { district: string }): ReactElement {
     Boolean,
   ).length;
 
+  const place = (
+    <Chip
+      icon="location"
+      label={reach}
+      aria-label={`${reach}, change distance`}
+      selected
+      onPress={openFilters}
+    />
+  );
   const controls = (
     <View style={largeText && styles.inList}>
-      <Header
-        title="Near you"
-        leading="none"
-        trailing={
-          <Chip
-            icon="location"
-            label={reach}
-            aria-label={`${reach}, change distance`}
-            selected
-            onPress={openFilters}
-          />
-        }
-      />
+      <Header title="Near you" leading="none" trailing={!largeText && place} />
       <View style={styles.controls}>
+        {largeText && place}
         <View style={styles.searchRow}>
           <View style={styles.fill}>
             <SearchBar searched={words} onSearch={setWords} onRepeat={() => void list.refresh()} />

@@ -9,7 +9,7 @@ import { EditorScreen } from './EditorScreen';
 
 function showPublished(item: Item): void {
   router.replace(`/item/${item.id}`);
-  toast('Published. Parents nearby can see it now.');
+  toast('Published for parents nearby');
   offerNotifications();
 }
 

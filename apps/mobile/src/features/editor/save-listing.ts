@@ -28,7 +28,8 @@ function listingOf({ id, title, description, category_id, district_code, photos 
 
 function shows(item: Item, listing: Listing): boolean {
   return (Object.keys(listing) as (keyof Listing)[]).every(
-    (name) => listing[name] === undefined || String(listing[name]) === String(item[name]),
+    (name) =>
+      listing[name] === undefined || JSON.stringify(listing[name]) === JSON.stringify(item[name]),
   );
 }
 
