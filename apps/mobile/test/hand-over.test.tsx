@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 import { onLiveEvent } from '@/core';
 import * as bubble from '@/features/chat/Bubble';
 import { closeApp, openApp, press, see, setConnected, type } from './app';
@@ -105,6 +105,17 @@ describe('in a chat', () => {
     await waitFor(() => expect(screen.queryByLabelText('Waiting to send')).toBeNull());
     const [chat] = (await priya.api.listConversations()).items;
     expect(chat?.last_message.body).toBe('See you then');
+  });
+
+  test('the item’s card makes way while the keyboard leaves little room', async () => {
+    const { sam, path } = await newChat();
+    await openApp({ as: sam, path });
+    await see('Requested');
+    const keyboard = { endCoordinates: { height: Dimensions.get('window').height - 320 } };
+    await act(() => DeviceEventEmitter.emit('keyboardDidShow', keyboard));
+    expect(screen.queryByText('Requested')).toBeNull();
+    await act(() => DeviceEventEmitter.emit('keyboardDidHide', keyboard));
+    await see('Requested');
   });
 
   test('typing draws no message again', async () => {

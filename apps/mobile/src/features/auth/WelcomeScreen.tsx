@@ -18,7 +18,7 @@ export function WelcomeScreen(): ReactElement {
             Outgrown here,{'\n'}loved next door
           </Text>
           <Text colour="muted" centred>
-            Give away and find children’s things with parents near you. Everything is free.
+            Give away and find children’s things for free, with parents near you.
           </Text>
         </View>
       </View>

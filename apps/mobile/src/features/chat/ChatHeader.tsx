@@ -6,6 +6,7 @@ import { avatarUrl } from '@/core';
 import { ReportSheet } from '@/features/reports';
 import { handOverState, MarkGivenSheet, RequestCard, useRequestActions } from '@/features/requests';
 import { Avatar, Button, Header, IconButton, showMenu, space, type MenuAction } from '@/ui';
+import { useCramped } from './use-cramped';
 
 /** The other parent, the item, and the hand-over's next step. */
 export function ChatHeader({ conversation }: { conversation: Conversation }): ReactElement {
@@ -14,6 +15,7 @@ export function ChatHeader({ conversation }: { conversation: Conversation }): Re
   const [sheet, setSheet] = useState<'given' | 'report' | null>(null);
   const close = (): void => setSheet(null);
   const actions = useRequestActions(request.id, handOverState(conversation), name);
+  const cramped = useCramped();
   const viewable = item.status !== 'deleted' && item.status !== 'hidden';
 
   const markGiven = actions.unreserve && { label: 'Mark given', onPress: () => setSheet('given') };
@@ -50,7 +52,7 @@ export function ChatHeader({ conversation }: { conversation: Conversation }): Re
           />
         }
       />
-      <View style={styles.card}>
+      <View style={[styles.card, cramped && styles.hidden]}>
         <RequestCard
           conversation={conversation}
           onPress={viewable ? () => router.push(`/item/${item.id}`) : undefined}
@@ -71,4 +73,5 @@ export function ChatHeader({ conversation }: { conversation: Conversation }): Re
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  hidden: { display: 'none' },
 });

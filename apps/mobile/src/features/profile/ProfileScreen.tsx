@@ -30,8 +30,8 @@ function AboutMe(): ReactElement {
         <View style={styles.words}>
           <Text variant="heading">{profile.display_name}</Text>
           <Text variant="small" colour="muted">
-            {profile.district_code && `${districtLabel(profile.district_code)} · `}
-            joined {format(profile.created_at, 'MMMM yyyy')}
+            {profile.district_code && `${districtLabel(profile.district_code)}\n`}
+            Joined {format(profile.created_at, 'MMMM yyyy')}
           </Text>
         </View>
       </Card>

@@ -1,0 +1,22 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+
+/** The height that the header, the item's card, a few messages and the composer need. */
+const ROOMY_HEIGHT = 440;
+
+function subscribe(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+const keyboardHeight = (): number => (Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0);
+
+/** True while a small phone's keyboard leaves little room for the messages. */
+export function useCramped(): boolean {
+  const keyboard = useSyncExternalStore(subscribe, keyboardHeight);
+  const { height } = useWindowDimensions();
+  return keyboard > 0 && height - keyboard < ROOMY_HEIGHT;
+}
