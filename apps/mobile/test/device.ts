@@ -1,5 +1,7 @@
 /** Stand-ins for the native modules, which Jest cannot load. Tests steer them through `device`. */
 
+import { hash } from 'node:crypto';
+
 type Listener<T> = (event: T) => void;
 
 interface Shown {
@@ -52,6 +54,15 @@ export const device = {
   },
 };
 
+export const expoCrypto = {
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  CryptoEncoding: { BASE64: 'base64' },
+  randomUUID: () => crypto.randomUUID(),
+  getRandomValues: (bytes: Uint8Array<ArrayBuffer>) => crypto.getRandomValues(bytes),
+  digestStringAsync: async (algorithm: string, text: string, options: { encoding: 'base64' }) =>
+    hash(algorithm, text, options.encoding),
+};
+
 export const secureStore = {
   getItemAsync: async (key: string) => device.keychain.get(key) ?? null,
   setItemAsync: async (key: string, value: string) => void device.keychain.set(key, value),
@@ -64,7 +75,10 @@ export const network = {
     subscribe(networkListeners, listener),
 };
 
-const permission = () => ({ granted: device.permissionPrompts > 0 && device.allowsNotifications });
+const permission = () => ({
+  granted: device.permissionPrompts > 0 && device.allowsNotifications,
+  canAskAgain: device.permissionPrompts === 0,
+});
 
 export const notifications = {
   AndroidImportance: { HIGH: 6 },

@@ -4,7 +4,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@legendapp/list/react-native', () => jest.requireActual('./laid-out-list'));
-jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-crypto', () => jest.requireActual('./device').expoCrypto);
 jest.mock('expo-file-system', () => jest.requireActual('./photo-device').fileSystem);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./photo-device').manipulator);
 jest.mock('expo-image-picker', () => jest.requireActual('./photo-device').picker);

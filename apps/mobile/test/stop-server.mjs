@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 
 export default async function stopServer() {
-  const { server, dataFolder } = globalThis.testServer;
+  const { server, dataFolder, facebook } = globalThis.testServer;
+  await facebook.stop();
   if (server.kill()) await once(server, 'exit');
   await rm(dataFolder, { recursive: true, force: true });
 }

@@ -6,8 +6,11 @@ export function openBrowser(serverUrl: string) {
     const url = new URL(address, serverUrl);
     const response = await fetch(url, {
       redirect: 'manual',
-      headers: url.origin === serverUrl ? { cookie } : {},
-      ...(form && { method: 'POST', body: new URLSearchParams(form) }),
+      headers: {
+        ...(url.origin === serverUrl && { cookie }),
+        ...(form && { 'content-type': 'application/x-www-form-urlencoded' }),
+      },
+      ...(form && { method: 'POST', body: String(new URLSearchParams(form)) }),
     });
     cookie = response.headers.getSetCookie()[0]?.split(';')[0] ?? cookie;
     const { status, headers } = response;

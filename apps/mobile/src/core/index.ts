@@ -6,6 +6,7 @@ export { queryClient } from './query-client';
 export { queryKeys } from './query-keys';
 export {
   currentSession,
+  holdingSession,
   onAuthStateChanged,
   setProfile,
   startSession,

@@ -104,7 +104,20 @@ export async function endSession({ expired }: { expired: boolean }): Promise<voi
   await Promise.all([secrets.remove(TOKEN_KEY), storage.remove(PROFILE_KEY)]);
 }
 
+let held: Promise<unknown> | undefined;
+
+/**
+ * For work that ends the session on the server and then deals with it here. The socket can hear of
+ * the end before the call does, which would otherwise pass for an expiry.
+ */
+export function holdingSession(work: () => Promise<void>): Promise<void> {
+  const done = work().finally(() => (held = undefined));
+  held = done.catch(() => undefined);
+  return done;
+}
+
 /** The server has refused `session`. A late refusal must not end the session that followed it. */
 export function expireSession(session: Session | null): void {
-  if (session && session === currentSession()) void endSession({ expired: true });
+  if (held) void held.then(() => expireSession(session));
+  else if (session && session === currentSession()) void endSession({ expired: true });
 }

@@ -29,6 +29,14 @@ async function isAllowed(): Promise<boolean> {
   return (await Notifications.getPermissionsAsync()).granted;
 }
 
+export type NotificationPermission = 'granted' | 'askable' | 'denied';
+
+export async function notificationPermission(): Promise<NotificationPermission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'askable' : 'denied';
+}
+
 export async function askNotificationPermission(): Promise<void> {
   await ensureChannel();
   await Notifications.requestPermissionsAsync();

@@ -2,6 +2,9 @@ import type * as Phone from './notifications';
 
 // A browser shows the app's own banner, which needs no permission.
 
+export const notificationPermission: typeof Phone.notificationPermission = () =>
+  Promise.resolve('granted');
+
 export const askNotificationPermission: typeof Phone.askNotificationPermission = () =>
   Promise.resolve();
 

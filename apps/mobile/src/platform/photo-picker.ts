@@ -1,5 +1,4 @@
 import * as ImagePicker from 'expo-image-picker';
-import { Linking } from 'react-native';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -15,10 +14,6 @@ export async function mayUse(source: PhotoSource): Promise<boolean> {
   // The system's picker needs no permission, so none is asked for. An outright refusal still stands.
   const { status } = await ImagePicker.getMediaLibraryPermissionsAsync();
   return status !== ImagePicker.PermissionStatus.DENIED;
-}
-
-export function openSettings(): Promise<void> {
-  return Linking.openSettings();
 }
 
 /** The chosen pictures' addresses. A browser ignores `limit`. */

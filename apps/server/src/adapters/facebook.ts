@@ -70,7 +70,7 @@ export function createFacebook(settings: Settings): Facebook | null {
   };
   const config = new oauth.Configuration(server, appId, secret);
   config.timeout = FACEBOOK_TIMEOUT_MS / 1000;
-  config[oauth.customFetch] = (url, init) => fetchGraph(url, init as RequestInit);
+  config[oauth.customFetch] = fetchGraph;
   // eslint-disable-next-line @typescript-eslint/no-deprecated -- marked so only to stand out
   if (!settings.production) oauth.allowInsecureRequests(config);
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { api, startSession, useForm } from '@/core';
 import { Button, TextField, type TextFieldRef } from '@/ui';
-import { EmailForm, emailInput, explainSignInFailure } from './EmailForm';
+import { FormScreen, emailInput, explainSignInFailure } from './FormScreen';
 import { typedEmail } from './typed-email';
 
 export function SignInScreen(): ReactElement {
@@ -20,8 +20,13 @@ export function SignInScreen(): ReactElement {
     router.replace('/sign-up');
   }
 
+  function resetPassword(): void {
+    typedEmail.setState(form.values.email);
+    router.push('/forgot-password');
+  }
+
   return (
-    <EmailForm title="Welcome back" submitLabel="Sign in" form={form}>
+    <FormScreen title="Welcome back" submitLabel="Sign in" form={form}>
       <TextField
         label="Email"
         {...emailInput}
@@ -37,7 +42,8 @@ export function SignInScreen(): ReactElement {
         onSubmitEditing={form.submit}
         {...form.field('password')}
       />
+      <Button label="Forgotten your password?" variant="plain" onPress={resetPassword} />
       <Button label="New here? Sign up" variant="plain" onPress={signUpInstead} />
-    </EmailForm>
+    </FormScreen>
   );
 }

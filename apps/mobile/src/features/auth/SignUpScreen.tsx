@@ -1,9 +1,15 @@
-import { endpoints, limits } from '@hand-me-down/contract';
+import { endpoints } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { api, startSession, useForm } from '@/core';
 import { Button, TextField, type TextFieldRef } from '@/ui';
-import { EmailForm, emailInput, explainSignInFailure } from './EmailForm';
+import {
+  FormScreen,
+  emailInput,
+  explainSignInFailure,
+  nameInput,
+  newPasswordInput,
+} from './FormScreen';
 import { typedEmail } from './typed-email';
 
 export function SignUpScreen(): ReactElement {
@@ -22,12 +28,9 @@ export function SignUpScreen(): ReactElement {
   }
 
   return (
-    <EmailForm title="Create your account" submitLabel="Create account" form={form}>
+    <FormScreen title="Create your account" submitLabel="Create account" form={form}>
       <TextField
-        label="Display name"
-        hint="Other parents will see this. A first name is enough."
-        autoComplete="given-name"
-        autoCapitalize="words"
+        {...nameInput}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => email.current?.focus()}
@@ -43,14 +46,11 @@ export function SignUpScreen(): ReactElement {
       <TextField
         ref={password}
         label="Password"
-        hint={`At least ${limits.passwordMin} characters.`}
-        password
-        autoComplete="new-password"
-        returnKeyType="go"
+        {...newPasswordInput}
         onSubmitEditing={form.submit}
         {...form.field('password')}
       />
       <Button label="Already have an account? Sign in" variant="plain" onPress={signInInstead} />
-    </EmailForm>
+    </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSession } from '@/core';
 import { Button, Illustration, Notice, Screen, space, Text } from '@/ui';
+import { FacebookButton } from './FacebookButton';
 
 export function WelcomeScreen(): ReactElement {
   const expired = useSession((state) => state.expired);
@@ -24,6 +25,7 @@ export function WelcomeScreen(): ReactElement {
       </View>
       <View style={styles.actions}>
         {expired && <Notice message="You’ve been signed out. Sign in again to carry on." />}
+        <FacebookButton />
         <Button
           label="Email sign-up / sign-in"
           icon="mail-outline"

@@ -1,22 +1,26 @@
+import { Refusal } from '@hand-me-down/contract';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { api, failureMessage, setProfile } from '@/core';
-import { confirmSignOut } from '@/features/auth';
-import { Button, Illustration, Notice, Screen, space, Text } from '@/ui';
+import { api, failureMessage, setProfile, useProfile } from '@/core';
+import { confirmSignOut, nameInput } from '@/features/auth';
+import { Button, Illustration, Notice, Screen, space, Text, TextField } from '@/ui';
 import { DistrictPicker } from './DistrictPicker';
 import { useDistrictSearch } from './use-district-search';
 
 export function LocationScreen(): ReactElement {
+  const profile = useProfile();
+  const [name, setName] = useState(profile.display_name);
   const save = useMutation({
     mutationFn: (district_code: string) =>
-      api.updateMe({ body: { district_code } }).then(setProfile),
+      api.updateMe({ body: { district_code, display_name: name } }).then(setProfile),
   });
   const search = useDistrictSearch(save.mutate);
+  const nameError = save.error instanceof Refusal ? save.error.fields?.display_name : undefined;
 
   const footer = (
     <>
-      {save.error && <Notice tone="error" message={failureMessage(save.error)} />}
+      {save.error && !nameError && <Notice tone="error" message={failureMessage(save.error)} />}
       <Button label="Continue" busy={save.isPending} onPress={search.submit} />
     </>
   );
@@ -31,6 +35,10 @@ export function LocationScreen(): ReactElement {
           <Text colour="muted">So we can show you what’s nearby.</Text>
         </View>
       </View>
+      {/* A parent who came through Facebook has not yet chosen their name. */}
+      {!profile.has_password && (
+        <TextField {...nameInput} value={name} onChangeText={setName} error={nameError} />
+      )}
       <DistrictPicker search={search} onSuggestion={search.type} />
       <Button
         label="Sign out"

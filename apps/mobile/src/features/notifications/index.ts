@@ -1,2 +1,2 @@
-export { offerNotifications } from './permission';
+export { offerNotifications, registerDevice } from './permission';
 export { useNotifications } from './use-notifications';

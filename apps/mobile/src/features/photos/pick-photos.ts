@@ -1,13 +1,8 @@
 import type { Picture } from '@hand-me-down/contract';
 import { isHandheld } from '@/platform/handheld';
-import {
-  interruptedPick,
-  launchPicker,
-  mayUse,
-  openSettings,
-  type PhotoSource,
-} from '@/platform/photo-picker';
+import { interruptedPick, launchPicker, mayUse, type PhotoSource } from '@/platform/photo-picker';
 import { resizePhoto } from '@/platform/photo-resize';
+import { openSettings } from '@/platform/system-settings';
 import { confirm, showMenu, toast, toastError } from '@/ui';
 
 const explanations = {

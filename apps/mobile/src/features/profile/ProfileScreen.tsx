@@ -6,11 +6,27 @@ import { StyleSheet, View } from 'react-native';
 import { avatarUrl, useIsOnline, useProfile } from '@/core';
 import { confirmSignOut } from '@/features/auth';
 import { MyItems } from '@/features/items';
-import { Avatar, Card, Header, ListRow, Notice, OfflineNotice, Screen, space, Text } from '@/ui';
+import { UnconfirmedEmail } from '@/features/settings';
+import {
+  Avatar,
+  Card,
+  Header,
+  IconButton,
+  ListRow,
+  Notice,
+  OfflineNotice,
+  Screen,
+  space,
+  Text,
+} from '@/ui';
+
+const openSettings = (): void => router.push('/settings');
+const openHelp = (): void => router.push('/settings/help');
 
 export function ProfileScreen(): ReactElement {
+  const settings = <IconButton icon="settings-outline" label="Settings" onPress={openSettings} />;
   return (
-    <Screen header={<Header title="Profile" leading="none" />}>
+    <Screen header={<Header title="Profile" leading="none" trailing={settings} />}>
       <MyItems header={<AboutMe />} footer={<Settings />} />
     </Screen>
   );
@@ -23,8 +39,14 @@ function AboutMe(): ReactElement {
     <View style={styles.about}>
       {!online && <OfflineNotice detail="showing your saved items" />}
       {profile.suspended && (
-        <Notice tone="error" icon="lock-closed" message="Account restricted – contact support" />
+        <Notice
+          tone="error"
+          icon="lock-closed"
+          message="Account restricted – contact support"
+          action={{ label: 'Contact', onPress: openHelp }}
+        />
       )}
+      <UnconfirmedEmail />
       <Card style={styles.card}>
         <Avatar name={profile.display_name} uri={avatarUrl(profile)} size={64} />
         <View style={styles.words}>
@@ -47,6 +69,8 @@ function Settings(): ReactElement {
         icon="hand-left-outline"
         onPress={() => router.push('/open-requests')}
       />
+      <ListRow title="Edit profile" icon="person-outline" onPress={openSettings} />
+      <ListRow title="Feedback and help" icon="help-circle-outline" onPress={openHelp} />
       <ListRow
         title="Sign out"
         icon="log-out-outline"

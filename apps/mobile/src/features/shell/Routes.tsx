@@ -30,6 +30,7 @@ export function Routes(): ReactElement {
         <Stack.Screen name="item/[id]/requests" />
         <Stack.Screen name="chat/[id]" />
         <Stack.Screen name="open-requests" />
+        <Stack.Screen name="settings" />
       </Stack.Protected>
       <Stack.Protected guard={stage === 'location'} redirectTo={stage}>
         <Stack.Screen name="location" />

@@ -1,4 +1,4 @@
-import { Unreachable } from '@hand-me-down/contract';
+import { limits, Unreachable } from '@hand-me-down/contract';
 import type { ReactElement, ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 import { failureMessage, type Form } from '@/core';
@@ -13,6 +13,20 @@ export const emailInput = {
   submitBehavior: 'submit',
 } satisfies TextInputProps;
 
+export const nameInput = {
+  label: 'Display name',
+  hint: 'Other parents will see this. A first name is enough.',
+  autoComplete: 'given-name',
+  autoCapitalize: 'words',
+} as const;
+
+export const newPasswordInput = {
+  hint: `At least ${limits.passwordMin} characters.`,
+  password: true,
+  autoComplete: 'new-password',
+  returnKeyType: 'go',
+} as const;
+
 export function explainSignInFailure(failure: unknown): string {
   return failure instanceof Unreachable ? "Can't reach sign-in, retry" : failureMessage(failure);
 }
@@ -24,8 +38,8 @@ interface Props {
   children: ReactNode;
 }
 
-/** The frame that signing up and signing in share. */
-export function EmailForm({ title, submitLabel, form, children }: Props): ReactElement {
+/** The frame that the account's forms share. */
+export function FormScreen({ title, submitLabel, form, children }: Props): ReactElement {
   const footer = (
     <>
       {form.failure && <Notice tone="error" message={form.failure} />}

@@ -1,0 +1,1 @@
+export { FacebookReturnScreen as default } from '@/features/auth';

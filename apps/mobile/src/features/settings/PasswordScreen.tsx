@@ -1,0 +1,45 @@
+import { endpoints } from '@hand-me-down/contract';
+import { router } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import { api, useForm } from '@/core';
+import { FormScreen, newPasswordInput } from '@/features/auth';
+import { Button, goBack, Text, TextField, toast, type TextFieldRef } from '@/ui';
+
+export function PasswordScreen(): ReactElement {
+  const newPassword = useRef<TextFieldRef>(null);
+  const form = useForm({
+    schema: endpoints.changePassword.body,
+    initial: { current_password: '', new_password: '' },
+    async onSubmit(body) {
+      await api.changePassword({ body });
+      toast('Your password has been changed');
+      goBack();
+    },
+  });
+  return (
+    <FormScreen title="Change password" submitLabel="Save" form={form}>
+      <Text colour="muted">You’ll stay signed in here, and be signed out everywhere else.</Text>
+      <TextField
+        label="Current password"
+        password
+        autoComplete="current-password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => newPassword.current?.focus()}
+        {...form.field('current_password')}
+      />
+      <TextField
+        ref={newPassword}
+        label="New password"
+        {...newPasswordInput}
+        onSubmitEditing={form.submit}
+        {...form.field('new_password')}
+      />
+      <Button
+        label="Forgotten your password?"
+        variant="plain"
+        onPress={() => router.push('/forgot-password')}
+      />
+    </FormScreen>
+  );
+}

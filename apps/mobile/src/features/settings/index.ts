@@ -1,0 +1,12 @@
+export { AboutScreen } from './AboutScreen';
+export { ConfirmEmailScreen } from './ConfirmEmailScreen';
+export { EmailScreen } from './EmailScreen';
+export { ForgotPasswordScreen } from './ForgotPasswordScreen';
+export { HelpScreen } from './HelpScreen';
+export { NameScreen } from './NameScreen';
+export { NotificationsScreen } from './NotificationsScreen';
+export { PasswordScreen } from './PasswordScreen';
+export { ResetPasswordScreen } from './ResetPasswordScreen';
+export { SettingsLayout } from './SettingsLayout';
+export { SettingsScreen } from './SettingsScreen';
+export { UnconfirmedEmail } from './UnconfirmedEmail';

@@ -1,0 +1,35 @@
+import { expect } from './support';
+import { press, test } from './support/facebook';
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('a Facebook parent can add an email', async ({ page, facebook, server }) => {
+  facebook.expect({ id: '7', name: 'Sam' });
+  await press(page, 'Continue with Facebook');
+  await press(page, 'Continue to Hand-Me-Down');
+  await page.getByLabel('Postcode district').fill('LS6');
+  await press(page, 'Continue');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await press(page, 'Settings');
+  await page.getByRole('button', { name: 'Add an email' }).click();
+  await page.getByRole('textbox', { name: 'Email' }).fill('sam@example.com');
+  await press(page, 'Save');
+  const { subject } = await server.mailTo('sam@example.com');
+  await page.getByRole('textbox', { name: 'Code' }).fill(subject!.slice(0, 6));
+  await press(page, 'Confirm');
+  await expect(page.getByRole('button', { name: 'Add a password' })).toBeVisible();
+});
+
+test('a failure or a change of mind leads back to Welcome', async ({ page, facebook, server }) => {
+  const failure = page.getByText('Facebook couldn’t sign you in');
+  facebook.expect({ id: '7', fails: { at: 'me', with: 'server error' } });
+  await press(page, 'Continue with Facebook');
+  await expect(failure).toBeVisible();
+
+  facebook.expect({ id: '7', name: 'Sam' });
+  await press(page, 'Continue with Facebook');
+  await page.getByRole('link', { name: 'Cancel' }).click();
+  await expect(page.getByRole('button', { name: 'Continue with Facebook' })).toBeEnabled();
+  await expect(failure).toBeHidden();
+  expect(await server.sql('SELECT FROM profiles')).toEqual([]);
+});
