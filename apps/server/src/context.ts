@@ -6,6 +6,7 @@ import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/media-store';
 import type { PushNotifier } from './adapters/push-notifier';
 import type { Db } from './db/tables';
+import type { InTurn } from './db/turns';
 import type { Throttle } from './http/rate-limits';
 import type { JobQueue } from './jobs/queue';
 import type { EventBus } from './realtime/bus';
@@ -20,6 +21,7 @@ export interface Context {
   log: Logger;
   clock: Clock;
   db: Db;
+  inTurn: InTurn;
   bus: EventBus;
   jobs: JobQueue;
   throttle: Throttle;

@@ -8,6 +8,7 @@ import { inAppNotifier } from './adapters/push-notifier';
 import type { Context } from './context';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
+import { createTurns } from './db/turns';
 import { startFeatures, workers } from './features';
 import { buildApp } from './http/app';
 import { createThrottle, noThrottle } from './http/rate-limits';
@@ -67,6 +68,7 @@ export async function startServer(
       log,
       clock: systemClock,
       db: database.db,
+      inTurn: createTurns(),
       bus: createEventBus(log),
       jobs: createJobQueue(database, log),
       throttle: settings.RATE_LIMITS === 'on' ? createThrottle(database) : noThrottle,

@@ -14,6 +14,7 @@ interface Environment {
   SMTP_URL?: string;
   MAIL_FROM: string;
   OPERATOR_EMAIL?: string;
+  CONTACT_EMAIL?: string;
   TRUSTED_PROXIES?: string;
   FACEBOOK_APP_ID?: string;
   FACEBOOK_APP_SECRET?: string;
@@ -53,6 +54,7 @@ const environment = Joi.object<Environment>({
   SMTP_URL: address('smtps://user:password@host', /^smtps?:\/\/./),
   MAIL_FROM: Joi.string().default('Hand-Me-Down <no-reply@localhost>'),
   OPERATOR_EMAIL: Joi.string().email({ tlds: false, minDomainSegments: 1 }),
+  CONTACT_EMAIL: Joi.string().email({ tlds: false }),
   TRUSTED_PROXIES: Joi.string()
     .custom((list: string, helpers) =>
       list.split(',').every((entry) => !Joi.string().ip().validate(entry.trim()).error)

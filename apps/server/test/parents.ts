@@ -47,11 +47,20 @@ export async function signUpParent(baseUrl: string, name = 'Sam', district: stri
   const api = clientFor(baseUrl, token);
   if (district) await api.updateMe({ body: { district_code: district } });
 
+  return parentAt(baseUrl, { id: profile.id, email, token });
+}
+
+/** A signed-in parent, calling the server at `baseUrl`. */
+export function parentAt(
+  baseUrl: string,
+  { id, email, token }: Record<'id' | 'email' | 'token', string>,
+) {
+  const api = clientFor(baseUrl, token);
   const upload = async (id: string, n = 1, colour?: string) =>
     (await api.uploadItemPhoto({ params: { id, n }, picture: await picture(colour) })).path;
 
   return {
-    id: profile.id,
+    id,
     email,
     token,
     api,

@@ -13,17 +13,19 @@ import { newStorage } from './storage';
  * stops when the file's tests end.
  */
 export async function startWorld(
-  env: Record<string, string> = {},
+  env: Record<string, string | undefined> = {},
   replace: ServerOptions['replace'] = {},
 ) {
   let skew = 0;
   const clock = { now: () => new Date(Date.now() + skew) };
+  const { DATA_DIR, DATABASE_URL } = env.DATA_DIR ? env : await newStorage();
+  const storage = { DATA_DIR, DATABASE_URL };
   const settings = readSettings({
     PORT: '0',
     LOG_LEVEL: 'error',
     RATE_LIMITS: 'off',
     WEB_DIR: 'none',
-    ...(await newStorage()),
+    ...storage,
     ...env,
   });
   const { url, context, stop } = await startServer(settings, {
@@ -51,6 +53,8 @@ export async function startWorld(
     context,
     sql,
     settle,
+    /** A second instance on the same data. The embedded database allows only one, so there it is this. */
+    secondUrl: async () => (DATABASE_URL ? (await startWorld({ ...env, ...storage })).url : url),
     /** The API, signed out. */
     api: clientFor(url),
     parent: (name?: string, district?: string | null) => signUpParent(url, name, district),

@@ -73,13 +73,16 @@ export function lockProfile(tx: Tx, userId: string): Promise<{ suspended: boolea
  * parallel calls, a retry waits for the call that it repeats, and nothing races their deletion.
  */
 export function command<T>(ctx: Context, caller: Caller, work: (tx: Tx) => Promise<T>): Promise<T> {
-  return transact(ctx, async (tx) => {
-    const profile = await lockProfile(tx, caller.id);
-    if (!profile) throw signInAgain();
-    // A suspension that came after the access check must not let one last write through.
-    if (profile.suspended && !caller.suspended) throw accountRestricted();
-    return work(tx);
-  });
+  // Waiting for the lock holds a connection, so one parent's burst of calls waits here instead.
+  return ctx.inTurn(caller.id, () =>
+    transact(ctx, async (tx) => {
+      const profile = await lockProfile(tx, caller.id);
+      if (!profile) throw signInAgain();
+      // A suspension that came after the access check must not let one last write through.
+      if (profile.suspended && !caller.suspended) throw accountRestricted();
+      return work(tx);
+    }),
+  );
 }
 
 export function isUniqueViolation(failure: unknown, constraint: string): boolean {

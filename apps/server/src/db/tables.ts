@@ -5,6 +5,7 @@ import type {
   ItemStatus,
   MessageKind,
   NoticeKind,
+  Pickup,
   RequestStatus,
 } from '@hand-me-down/contract';
 import type { ColumnType, Generated, Kysely, Selectable } from 'kysely';
@@ -93,6 +94,8 @@ export interface Tables {
     status: Generated<ItemStatus>;
     reserved_for: string | null;
     given_at: OptionalTime;
+    confirmed_at: OptionalTime;
+    confirmation_asked_at: OptionalTime;
     created_at: Time;
     updated_at: Time;
   };
@@ -103,6 +106,7 @@ export interface Tables {
     requester_id: string | null;
     status: Generated<RequestStatus>;
     note_seq: number | null;
+    waiting_since: Time;
     created_at: Time;
   };
   conversations: {
@@ -127,8 +131,31 @@ export interface Tables {
     kind: MessageKind;
     sender_id: string | null;
     body: string;
+    detail: string | null;
+    photo_path: string | null;
     created_at: Time;
     read_at: OptionalTime;
+  };
+  pickups: {
+    id: string;
+    owner_id: string;
+    requester_id: string;
+    conversation_id: string;
+    proposed_by: string;
+    at: Time;
+    method: Pickup['method'];
+    status: Generated<Pickup['status']>;
+    reminded: Generated<boolean>;
+    followed_up: Generated<boolean>;
+  };
+  thanks: {
+    id: Generated<string>;
+    request_id: string;
+    giver_id: string;
+    author_id: string;
+    text: string | null;
+    hidden: Generated<boolean>;
+    created_at: Time;
   };
   reports: {
     id: string;

@@ -10,13 +10,17 @@ import { likeRoutes } from './likes';
 import { watchModeration } from './moderation';
 import { noticeRoutes, notifyOfNotice } from './notices';
 import { notifyOfMessage } from './notifications';
+import { pageRoutes } from './pages';
+import { parentRoutes } from './parents';
 import { mediaRoutes, photoWorkers } from './photos';
+import { pickupRoutes, pickupWorkers } from './pickups';
 import { profileRoutes } from './profile';
 import { requestRoutes } from './requests';
 import { rightsRoutes, rightsWorkers } from './rights';
 import { searchRoutes } from './search';
 import { serviceRoutes } from './service';
 import { supportRoutes, supportWorkers } from './support';
+import { upkeepWorkers } from './upkeep';
 
 /** An endpoint without a handler, like a job without a worker, fails the type check. */
 export const routes: AllRoutes = {
@@ -28,11 +32,14 @@ export const routes: AllRoutes = {
   likes: likeRoutes,
   requests: requestRoutes,
   conversations: conversationRoutes,
+  pickups: pickupRoutes,
+  parents: parentRoutes,
   notices: noticeRoutes,
   blocks: blockRoutes,
   support: supportRoutes,
   rights: rightsRoutes,
   media: mediaRoutes,
+  pages: pageRoutes,
   service: serviceRoutes,
 };
 
@@ -41,6 +48,8 @@ export function workers(ctx: Context): Workers {
     ...authWorkers(ctx),
     ...facebookWorkers(ctx),
     ...photoWorkers(ctx),
+    ...pickupWorkers(ctx),
+    ...upkeepWorkers(ctx),
     ...supportWorkers(ctx),
     ...rightsWorkers(ctx),
   };

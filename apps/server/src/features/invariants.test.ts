@@ -47,7 +47,8 @@ const invariants = {
     )`,
   'a request’s state is the last that its chat announced': `
     SELECT requests.id FROM requests JOIN conversations ON request_id = requests.id, LATERAL (
-      SELECT kind FROM messages WHERE conversation_id = conversations.id AND kind <> 'text'
+      SELECT kind FROM messages WHERE conversation_id = conversations.id 
+        AND kind <> 'text' AND kind NOT LIKE 'pickup%'
       ORDER BY seq DESC LIMIT 1
     ) AS last
     WHERE requests.status::text <> CASE
@@ -56,6 +57,11 @@ const invariants = {
       WHEN kind IN ('declined', 'given_elsewhere', 'removed') THEN 'declined'
       WHEN kind = 'withdrawn' THEN 'withdrawn'
     END`,
+  'an agreed pickup has something reserved for it': `
+    SELECT id FROM pickups WHERE status = 'agreed' AND NOT EXISTS (
+      SELECT FROM items
+      WHERE items.status = 'reserved' AND items.owner_id = pickups.owner_id AND reserved_for = requester_id
+    )`,
   'a listing has exactly its photos': `
     SELECT id FROM items WHERE photo_paths <> ARRAY(
       SELECT path FROM photos WHERE item_id = items.id AND state = 'attached'
@@ -120,6 +126,15 @@ const actions: Record<string, [weight: number, Action]> = {
     onRequest(({ owner, conversation_id: id }, seq) =>
       owner.api.markRead({ params: { id }, body: { seq } }),
     ),
+  ],
+  agreePickup: [
+    4,
+    onRequest(async ({ owner, requester, conversation_id }) => {
+      const [params, id] = [{ id: conversation_id }, crypto.randomUUID()];
+      const at = new Date(Date.now() + 3_600_000).toISOString();
+      await requester.api.proposePickup({ params, body: { id, at, method: 'collection' } });
+      await owner.api.acceptPickup({ params, body: { id } });
+    }),
   ],
   give: [
     2,

@@ -16,7 +16,14 @@ async function stage() {
   const [priya, sam] = await Promise.all([world.parent('Priya'), world.parent('Sam')]);
   const item = await priya.list();
   const request = await sam.request(item, 'A private note');
-  return { priya, sam, item, request, chat: { id: request.conversation_id } };
+  const chat = { id: request.conversation_id };
+  const photo = await sam.api.sendPhoto({
+    params: { ...chat, message_id: id() },
+    picture: await picture(),
+  });
+  const pickup = await sam.api.proposePickup({ ...byId(chat), body: tomorrow() });
+  const onPickup = { ...byId(chat), body: { id: pickup.id } };
+  return { priya, sam, item, request, chat, photo, onPickup };
 }
 
 type Scene = Awaited<ReturnType<typeof stage>>;
@@ -40,6 +47,12 @@ const anyone = (outcome: Outcome) => ({
 });
 const evenSuspended = (outcome: Outcome) => ({ stranger: outcome, suspended: outcome });
 const id = randomUUID;
+const tomorrow = () =>
+  ({
+    id: id(),
+    at: new Date(Date.now() + 86_400_000).toISOString(),
+    method: 'collection',
+  }) as const;
 const newEmail = () => `${id()}@example.com`;
 const madeUp = 'x'.repeat(43);
 /** A page that refuses is not the contract's JSON, so the client keeps its status as the cause. */
@@ -136,6 +149,11 @@ const cases: Record<EndpointName, Case> = {
   },
   markGiven: { call: (api, { item }) => api.markGiven(byId(item)), stranger: 404 },
   deleteItem: { call: (api, { item }) => api.deleteItem(byId(item)), stranger: 404 },
+  confirmItems: {
+    call: (api, { item }) => api.confirmItems({ body: { ids: [item.id] } }),
+    stranger: 'ok',
+  },
+  relistItem: { call: (api, { item }) => api.relistItem(byId(item)), stranger: 404 },
   listMyItems: { call: (api) => api.listMyItems(), ...evenSuspended('ok') },
   searchItems: { call: (api) => api.searchItems(), ...evenSuspended('ok') },
 
@@ -180,6 +198,51 @@ const cases: Record<EndpointName, Case> = {
     ...evenSuspended(404),
   },
 
+  sendPhoto: {
+    call: async (api, { chat }) =>
+      api.sendPhoto({ params: { ...chat, message_id: id() }, picture: await picture() }),
+    stranger: 404,
+  },
+  getChatPhoto: {
+    call: (api, { chat, photo }) =>
+      api.getChatPhoto({ params: { ...chat, file: `${photo.id}.jpg` } }),
+    ...evenSuspended(404),
+  },
+  unsendMessage: {
+    call: (api, { chat, photo }) =>
+      api.unsendMessage({ params: { ...chat, message_id: photo.id } }),
+    stranger: 404,
+  },
+
+  getHandOver: { call: (api, { chat }) => api.getHandOver(byId(chat)), ...evenSuspended(404) },
+  proposePickup: {
+    call: (api, { chat }) => api.proposePickup({ ...byId(chat), body: tomorrow() }),
+    stranger: 404,
+  },
+  acceptPickup: { call: (api, { onPickup }) => api.acceptPickup(onPickup), stranger: 404 },
+  cancelPickup: { call: (api, { onPickup }) => api.cancelPickup(onPickup), stranger: 404 },
+  recordMissedPickup: {
+    call: (api, { onPickup }) => api.recordMissedPickup(onPickup),
+    stranger: 404,
+  },
+  markAllCollected: { call: (api, { chat }) => api.markAllCollected(byId(chat)), stranger: 404 },
+
+  getParent: {
+    call: (api, { priya }) => api.getParent(byId(priya)),
+    ...evenSuspended('ok'),
+    blocked: 404,
+  },
+  listParentItems: {
+    call: (api, { priya }) => api.listParentItems(byId(priya)),
+    ...evenSuspended('ok'),
+    blocked: 404,
+  },
+  leaveThanks: {
+    call: (api, { request }) => api.leaveThanks({ ...byId(request), body: { text: 'Thanks' } }),
+    stranger: 404,
+  },
+  removeThanks: { call: (api) => api.removeThanks(byId({ id: id() })), stranger: 404 },
+
   listNotices: { call: (api) => api.listNotices(), ...evenSuspended('ok') },
   markNoticesRead: {
     call: (api) => api.markNoticesRead({ body: { until: new Date().toISOString() } }),
@@ -206,6 +269,10 @@ const cases: Record<EndpointName, Case> = {
     call: (api, { item }) => api.getMedia({ params: { '*': item.photo_paths[0] } }),
     ...anyone('ok'),
   },
+  getTerms: { call: (api) => api.getTerms(), ...anyone('ok') },
+  getPrivacy: { call: (api) => api.getPrivacy(), ...anyone('ok') },
+  getDeleteAccount: { call: (api) => api.getDeleteAccount(), ...anyone('ok') },
+  getSharedItem: { call: (api, { item }) => api.getSharedItem(byId(item)), ...anyone('ok') },
   getHealth: { call: (api) => api.getHealth(), ...anyone('ok') },
   getOpenApi: { call: (api) => api.getOpenApi(), ...anyone('ok') },
 };
@@ -257,7 +324,7 @@ describe.each(Object.entries(cases))(
 test('none of those calls changed the item or its chat', async () => {
   const { priya, item, request } = scene;
   expect(await priya.api.getItem(byId(item))).toEqual({ ...item, request_count: 2 });
-  expect(await priya.chat(request)).toMatchObject({ request, last_message: { seq: 2 } });
+  expect(await priya.chat(request)).toMatchObject({ request, last_message: { seq: 4 } });
 });
 
 describe('socket frames', async () => {

@@ -67,6 +67,19 @@ h1 {
   line-height: 1.3;
 }
 
+h2 {
+  margin-top: 8px;
+  font-size: 1.2rem;
+  font-weight: 800;
+}
+
+img {
+  width: 100%;
+  max-height: 55dvh;
+  border-radius: 14px;
+  object-fit: cover;
+}
+
 a {
   color: var(--primary);
 }

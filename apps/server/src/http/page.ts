@@ -34,12 +34,13 @@ const POLICY = [
 
 interface Page {
   title: string;
+  head?: Html;
   body: Html;
   status?: number;
 }
 
 /** A whole page in the app's look, headed by its title. */
-export function page({ title, body, status }: Page): RawAnswer {
+export function page({ title, head, body, status }: Page): RawAnswer {
   const document = html`<!doctype html>
     <html lang="en-GB">
       <head>
@@ -48,6 +49,7 @@ export function page({ title, body, status }: Page): RawAnswer {
         <meta name="robots" content="noindex" />
         <title>${title} – Hand-Me-Down</title>
         <link rel="stylesheet" href="${STYLESHEET_PATH}" />
+        ${head ?? ''}
       </head>
       <body>
         <header>Hand-Me-Down</header>
@@ -57,7 +59,11 @@ export function page({ title, body, status }: Page): RawAnswer {
         </main>
       </body>
     </html>`;
-  return { status, headers: { 'content-security-policy': POLICY }, body: render(document) };
+  return {
+    status,
+    headers: { 'content-security-policy': POLICY, 'x-robots-tag': 'noindex' },
+    body: render(document),
+  };
 }
 
 export function redirect(location: string, headers: Record<string, string> = {}): RawAnswer {

@@ -9,6 +9,8 @@ export interface JobPayloads {
   'remove-expired': Scheduled;
   'remove-photo-files': { paths: string[] };
   'sweep-facebook-attempts': Scheduled;
+  'send-pickup-reminders': Scheduled;
+  'tidy-stale': Scheduled;
   'sweep-unattached-photos': Scheduled;
 }
 

@@ -4,13 +4,15 @@ import { limits } from '../rules/limits';
 import * as s from '../schema';
 import type { Endpoint } from './endpoint';
 
+const oneMessage = s.object({ id: s.uuid(), message_id: s.uuid() });
+
 export const conversationEndpoints = {
   listConversations: {
     method: 'GET',
     path: '/conversations',
     summary: 'The caller’s chats, latest first. `my_requests` keeps those that count to the limit',
     access: 'signed-in',
-    query: s.object({ filter: s.optional(s.oneOf(['my_requests'])), ...pageQuery }),
+    query: s.object({ filter: s.optional(s.oneOf(['my_requests', 'needs_answer'])), ...pageQuery }),
     response: pageOf(conversation),
   },
   countUnread: {
@@ -35,7 +37,12 @@ export const conversationEndpoints = {
     access: 'signed-in',
     params: byId,
     query: s.object(s.partial({ after_seq: s.integer(), before_seq: s.integer() })),
-    response: s.object({ items: s.array(message), has_more: s.boolean() }),
+    response: s.object({
+      items: s.array(message),
+      has_more: s.boolean(),
+      /** Every removed message of the chat, so that a device can drop its older copies. */
+      unsent_seqs: s.array(s.integer(1)),
+    }),
   },
   sendMessage: {
     method: 'POST',
@@ -47,6 +54,31 @@ export const conversationEndpoints = {
       id: s.uuid(),
       body: s.text({ name: 'a message', max: limits.message, multiline: true }),
     }),
+    response: message,
+  },
+  sendPhoto: {
+    method: 'PUT',
+    path: '/conversations/:id/photos/:message_id',
+    summary: 'Send a photo as a message. A repeat of its id returns the first',
+    access: 'good-standing',
+    params: oneMessage,
+    upload: true,
+    response: message,
+  },
+  getChatPhoto: {
+    method: 'GET',
+    path: '/media/chats/:id/:file',
+    summary: 'A chat’s photo or its thumbnail, for its two parents only',
+    access: 'signed-in',
+    params: s.object({ id: s.uuid(), file: s.text({ name: 'a file name', max: 100 }) }),
+    produces: 'image/jpeg',
+  },
+  unsendMessage: {
+    method: 'DELETE',
+    path: '/conversations/:id/messages/:message_id',
+    summary: 'Remove one of the caller’s own messages, for both parents',
+    access: 'good-standing',
+    params: oneMessage,
     response: message,
   },
   markRead: {

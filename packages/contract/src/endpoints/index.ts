@@ -6,6 +6,9 @@ import { facebookEndpoints } from './facebook';
 import { itemEndpoints } from './items';
 import { likeEndpoints } from './likes';
 import { noticeEndpoints } from './notices';
+import { pageEndpoints } from './pages';
+import { parentEndpoints } from './parents';
+import { pickupEndpoints } from './pickups';
 import { profileEndpoints } from './profile';
 import { requestEndpoints } from './requests';
 import { rightsEndpoints } from './rights';
@@ -22,11 +25,14 @@ export const endpointGroups = {
   likes: likeEndpoints,
   requests: requestEndpoints,
   conversations: conversationEndpoints,
+  pickups: pickupEndpoints,
+  parents: parentEndpoints,
   notices: noticeEndpoints,
   blocks: blockEndpoints,
   support: supportEndpoints,
   rights: rightsEndpoints,
   media: mediaEndpoints,
+  pages: pageEndpoints,
   service: serviceEndpoints,
 };
 

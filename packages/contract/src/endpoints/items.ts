@@ -78,12 +78,33 @@ export const itemEndpoints = {
     access: 'good-standing',
     params: byId,
   },
+  confirmItems: {
+    method: 'POST',
+    path: '/me/items/confirm',
+    summary: 'Answer “Still available?” with yes',
+    access: 'good-standing',
+    body: s.object({
+      ids: s.set(s.uuid(), {
+        max: 100,
+        tooFew: 'Choose at least one item',
+        tooMany: 'Confirm at most 100 items at a time',
+      }),
+    }),
+  },
+  relistItem: {
+    method: 'POST',
+    path: '/items/:id/relist',
+    summary: 'Make a paused item available again',
+    access: 'good-standing',
+    params: byId,
+    response: item,
+  },
   listMyItems: {
     method: 'GET',
     path: '/me/items',
-    summary: 'The caller’s items: reserved, available, hidden, then given; newest first in each',
+    summary: 'The caller’s items: reserved, available, paused, hidden, then given; newest first',
     access: 'signed-in',
-    query: s.object(pageQuery),
+    query: s.object({ filter: s.optional(s.oneOf(['needs_confirming'])), ...pageQuery }),
     response: pageOf(item),
   },
 } satisfies Record<string, Endpoint>;

@@ -37,7 +37,8 @@ export const requestEndpoints = {
   chooseRequest: {
     ...transition,
     path: '/requests/:id/choose',
-    summary: 'Reserve the item for this requester',
+    summary: 'Reserve the item for this requester and, `with_linked`, all else that they asked for',
+    body: s.object({ with_linked: s.optional(s.boolean()) }),
   },
   unreserveRequest: {
     ...transition,
@@ -57,6 +58,6 @@ export const requestEndpoints = {
   reopenRequest: {
     ...transition,
     path: '/requests/:id/reopen',
-    summary: 'Ask again after withdrawing',
+    summary: 'Ask again after withdrawing or lapsing',
   },
 } satisfies Record<string, Endpoint>;

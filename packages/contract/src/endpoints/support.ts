@@ -2,7 +2,10 @@ import { limits } from '../rules/limits';
 import * as s from '../schema';
 import type { Endpoint } from './endpoint';
 
-const reportSubject = s.object({ kind: s.oneOf(['item', 'user', 'conversation']), id: s.uuid() });
+const reportSubject = s.object({
+  kind: s.oneOf(['item', 'user', 'conversation', 'thanks']),
+  id: s.uuid(),
+});
 export type ReportSubject = s.Infer<typeof reportSubject>;
 
 export const supportEndpoints = {

@@ -14,6 +14,10 @@ export const message = s.object({
   /** Null when the sender has deleted their account, or a moderator caused the change. */
   sender_id: s.nullable(s.uuid()),
   body: s.string(),
+  /** What a system message is about, such as a pickup's time. */
+  detail: s.nullable(s.string()),
+  /** Follows `/media/`, and needs the session of one of the chat's parents. */
+  photo_path: s.nullable(s.string()),
   created_at: s.timestamp(),
   read_at: s.nullable(s.timestamp()),
 });
@@ -28,6 +32,7 @@ export const conversation = s.object({
   request: itemRequest,
   last_message: message,
   unread_count: s.integer(),
+  needs_answer: s.boolean(),
   /** The other parent has gone, or one has blocked the other. */
   read_only: s.boolean(),
   blocked_by_me: s.boolean(),

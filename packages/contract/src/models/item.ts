@@ -34,11 +34,17 @@ export const item = s.object({
   ...itemCard.shape,
   description: s.string(),
   photo_paths: s.array(s.string()),
-  owner: parent,
+  owner: s.object({
+    ...parent.shape,
+    joined_at: s.nullable(s.timestamp()),
+    given_count: s.integer(),
+  }),
   /** Null for everyone but the owner and the chosen parent. */
   reserved_for: s.nullable(s.uuid()),
   my_request: s.nullable(itemRequest),
   /** Open and chosen requests. Null for everyone but the owner. */
   request_count: s.nullable(s.integer()),
+  /** Its owner, who alone sees this, has been asked "Still available?". */
+  needs_confirming: s.boolean(),
 });
 export type Item = s.Infer<typeof item>;

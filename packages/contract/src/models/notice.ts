@@ -1,6 +1,13 @@
 import * as s from '../schema';
 
-export const noticeKinds = ['moderation'] as const;
+export const noticeKinds = [
+  'moderation',
+  'pickup_reminder',
+  'pickup_check',
+  'missed_pickups',
+  'still_available',
+  'paused',
+] as const;
 export type NoticeKind = (typeof noticeKinds)[number];
 
 /** Something that a parent is told outside any chat. It is kept, so being offline loses nothing. */

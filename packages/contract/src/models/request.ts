@@ -18,5 +18,10 @@ export const receivedRequest = s.object({
   requester: parent,
   note: s.nullable(s.string()),
   distance_miles: s.nullable(s.integer()),
+  joined_at: s.nullable(s.timestamp()),
+  given_count: s.integer(),
+  received_count: s.integer(),
+  /** In the last 90 days, and zero unless two different givers recorded one. */
+  missed_pickups: s.integer(),
 });
 export type ReceivedRequest = s.Infer<typeof receivedRequest>;

@@ -1,7 +1,14 @@
-export const itemStatuses = ['available', 'reserved', 'given', 'hidden', 'deleted'] as const;
+export const itemStatuses = [
+  'available',
+  'reserved',
+  'paused',
+  'given',
+  'hidden',
+  'deleted',
+] as const;
 export type ItemStatus = (typeof itemStatuses)[number];
 
-export const requestStatuses = ['open', 'chosen', 'declined', 'withdrawn'] as const;
+export const requestStatuses = ['open', 'chosen', 'declined', 'withdrawn', 'lapsed'] as const;
 export type RequestStatus = (typeof requestStatuses)[number];
 
 export const roles = ['owner', 'requester'] as const;
@@ -10,7 +17,7 @@ export type Role = (typeof roles)[number];
 /** Items that can still be edited and handed over, and that count towards their owner's limit. */
 export const liveItemStatuses: readonly ItemStatus[] = ['available', 'reserved'];
 
-/** Requests that have been neither declined nor withdrawn. */
+/** Requests that have not been declined or withdrawn, or lapsed. */
 export const liveRequestStatuses: readonly RequestStatus[] = ['open', 'chosen'];
 
 export function isLiveItem(status: ItemStatus): boolean {
@@ -37,7 +44,7 @@ export const requestTransitions: Record<RequestAction, RequestTransition> = {
     to: 'withdrawn',
     whileItem: liveItemStatuses,
   },
-  reopen: { by: 'requester', from: ['withdrawn'], to: 'open', whileItem: ['available'] },
+  reopen: { by: 'requester', from: ['withdrawn', 'lapsed'], to: 'open', whileItem: ['available'] },
 };
 
 export interface HandOverState {

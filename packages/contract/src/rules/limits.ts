@@ -20,6 +20,12 @@ export const limits = {
   unattachedPhotos: 200,
   liveItems: 50,
   liveRequests: 10,
+  thanks: 200,
+  pickupDaysAhead: 90,
+  missedPickupDays: 90,
+  confirmAfterDays: 30,
+  pauseAfterDays: 7,
+  lapseAfterDays: 14,
   page: 20,
   messagePage: 50,
 } as const;

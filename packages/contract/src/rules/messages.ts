@@ -8,17 +8,27 @@ export const systemMessageKinds = [
   'given',
   'given_elsewhere',
   'removed',
+  'paused',
+  'lapsed',
+  'pickup_proposed',
+  'pickup_agreed',
+  'pickup_cancelled',
+  'pickup_missed',
+  'thanked',
 ] as const;
 export type SystemMessageKind = (typeof systemMessageKinds)[number];
 
-export const messageKinds = ['text', ...systemMessageKinds] as const;
+/** What a parent sent. `unsent` is what stays when they remove it. */
+const parentMessageKinds = ['text', 'photo', 'unsent'] as const;
+
+export const messageKinds = [...parentMessageKinds, ...systemMessageKinds] as const;
 export type MessageKind = (typeof messageKinds)[number];
 
 interface Wording {
   /** Stored as the message's body, and shown when no parent made the change. */
   neutral: string;
-  byMe: (other: string) => string;
-  byOther: (other: string) => string;
+  byMe?: (other: string) => string;
+  byOther?: (other: string) => string;
 }
 
 const wordings: Record<SystemMessageKind, Wording> = {
@@ -62,18 +72,57 @@ const wordings: Record<SystemMessageKind, Wording> = {
     byMe: () => 'You removed this item',
     byOther: (other) => `${other} removed this item`,
   },
+  paused: { neutral: 'This listing was paused, so the request has closed' },
+  lapsed: { neutral: 'The request lapsed after two weeks without an answer' },
+  pickup_proposed: {
+    neutral: 'Proposed',
+    byMe: () => 'You proposed',
+    byOther: (other) => `${other} proposed`,
+  },
+  pickup_agreed: {
+    neutral: 'Agreed',
+    byMe: () => 'You agreed to',
+    byOther: (other) => `${other} agreed to`,
+  },
+  pickup_cancelled: {
+    neutral: 'Cancelled',
+    byMe: () => 'You cancelled',
+    byOther: (other) => `${other} cancelled`,
+  },
+  pickup_missed: {
+    neutral: 'The pickup was missed',
+    byMe: (other) => `You said that ${other} didn’t turn up`,
+    byOther: (other) => `${other} said that the pickup was missed, and has closed your request`,
+  },
+  thanked: {
+    neutral: 'A thank-you was left',
+    byMe: () => 'You left a thank-you',
+    byOther: (other) => `${other} left you a thank-you`,
+  },
 };
 
-export function systemMessageBody(kind: SystemMessageKind): string {
-  return wordings[kind].neutral;
+const withDetail = (line: string, detail?: string | null): string =>
+  detail ? `${line} ${detail}` : line;
+
+export function systemMessageBody(kind: SystemMessageKind, detail?: string): string {
+  return withDetail(wordings[kind].neutral, detail);
+}
+
+export function isSystemKind(kind: MessageKind): kind is SystemMessageKind {
+  return kind in wordings;
 }
 
 /** A message as one of its chat's two parents should read it. */
 export function describeMessage(
-  message: { kind: MessageKind; sender_id: string | null; body: string },
+  {
+    kind,
+    sender_id,
+    body,
+    detail,
+  }: { kind: MessageKind; sender_id: string | null; body: string; detail: string | null },
   reader: { id: string; otherName: string },
 ): string {
-  if (message.kind === 'text' || message.sender_id === null) return message.body;
-  const { byMe, byOther } = wordings[message.kind];
-  return (message.sender_id === reader.id ? byMe : byOther)(reader.otherName);
+  if (!isSystemKind(kind) || sender_id === null) return body;
+  const word = wordings[kind][sender_id === reader.id ? 'byMe' : 'byOther'];
+  return word ? withDetail(word(reader.otherName), detail) : body;
 }

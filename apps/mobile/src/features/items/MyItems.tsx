@@ -11,6 +11,7 @@ import { askedLabel } from './labels';
 const groups: Record<ItemStatus, string> = {
   reserved: 'Reserved',
   available: 'Available',
+  paused: 'Paused',
   hidden: 'Hidden by a moderator',
   given: 'Given',
   deleted: 'Deleted',

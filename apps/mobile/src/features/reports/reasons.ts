@@ -21,6 +21,7 @@ export const reasonsFor: Record<ReportSubject['kind'], readonly string[]> = {
     dangerReasons.childIdentified,
     OTHER_REASON,
   ],
+  thanks: [dangerReasons.threat, 'Gives away personal details', OTHER_REASON],
   user: aboutAParent,
   conversation: aboutAParent,
 };

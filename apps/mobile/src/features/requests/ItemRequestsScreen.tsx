@@ -12,6 +12,7 @@ const advice = {
   available: 'Take your time. You don’t have to choose the first to ask.',
   reserved: 'Reserved. The other requests stay open until you mark it given.',
   given: 'Given. Thank you for passing it on.',
+  paused: 'Paused',
   hidden: 'Hidden by a moderator.',
   deleted: 'Item removed',
 };

@@ -15,6 +15,7 @@ const badges: Record<RequestStatus, string | null> = {
   open: null,
   chosen: 'Chosen',
   declined: 'Declined',
+  lapsed: 'Lapsed',
   withdrawn: 'Withdrawn',
 };
 

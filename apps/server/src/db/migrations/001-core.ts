@@ -100,7 +100,7 @@ CREATE INDEX photos_by_item ON photos (item_id);
 CREATE INDEX photos_unattached ON photos (uploaded_at) WHERE state = 'unattached';
 
 -- Drafts live on the device, so no row is ever a draft.
-CREATE TYPE item_status AS ENUM ('available', 'reserved', 'given', 'hidden', 'deleted');
+CREATE TYPE item_status AS ENUM ('available', 'reserved', 'paused', 'given', 'hidden', 'deleted');
 
 CREATE TABLE items (
   id uuid PRIMARY KEY,
@@ -142,7 +142,7 @@ CREATE INDEX likes_latest ON likes (user_id, created_at DESC, item_id DESC);
 
 -- Requests and chat
 
-CREATE TYPE request_status AS ENUM ('open', 'chosen', 'declined', 'withdrawn');
+CREATE TYPE request_status AS ENUM ('open', 'chosen', 'declined', 'withdrawn', 'lapsed');
 
 CREATE TABLE requests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

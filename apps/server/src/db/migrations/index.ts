@@ -3,6 +3,7 @@ import { facebook } from './002-facebook';
 import { search } from './003-search';
 import { safety } from './004-safety';
 import { moderationConsole } from './005-moderation-console';
+import { handOvers } from './007-hand-overs';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const migrations: Record<string, string> = {
@@ -11,4 +12,5 @@ export const migrations: Record<string, string> = {
   '003-search': search,
   '004-safety': safety,
   '005-moderation-console': moderationConsole,
+  '007-hand-overs': handOvers,
 };

@@ -1,4 +1,5 @@
 export * from './conversations';
+export * from './counts';
 export * from './items';
 export * from './parents';
 export * from './requests';

@@ -1,6 +1,7 @@
 import { Refusal } from '@hand-me-down/contract';
+import type { Updateable } from 'kysely';
 import type { Tx } from '../../db/command';
-import type { Db, Row } from '../../db/tables';
+import type { Db, Row, Tables } from '../../db/tables';
 import { viewable } from './visibility';
 
 export const itemNotFound = (): Refusal => new Refusal('not_found', 'This item can’t be found');
@@ -53,6 +54,21 @@ export async function ownItem(
   const item = await viewableItem(db, ownerId, itemId, options);
   if (item.owner_id !== ownerId) throw itemNotFound();
   return item;
+}
+
+/** For work that no parent asked for, and so needs no authorising. */
+export function lockItem(tx: Tx, itemId: string): Promise<ItemRow | undefined> {
+  return tx.db
+    .selectFrom('items')
+    .select(itemColumns)
+    .where('id', '=', itemId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+/** The columns to set whenever an owner shows that they still have an item. */
+export function confirmedAt(now: Date): Updateable<Tables['items']> {
+  return { confirmed_at: now, confirmation_asked_at: null, updated_at: now };
 }
 
 /** Locks every item that a parent owns or has asked for. Id order keeps two such calls apart. */

@@ -14,10 +14,12 @@ import {
   viewable,
 } from '../access';
 import type { UserContent } from '../user-content';
-import { readMessages } from './messages';
+import { readMessages, unsent } from './messages';
+import { needsAnswer } from './needs-answer';
 
 /** How much of a reported chat is kept, counting back from its end. */
 const REPORTED_MESSAGES = 200;
+const REPORTED_PHOTOS = 20;
 
 export async function openConversation(
   tx: Tx,
@@ -39,6 +41,7 @@ export async function openConversation(
 
 async function loadConversations(
   db: Db,
+  now: Date,
   userId: string,
   conditions: Expression<SqlBool>[],
   limit: number,
@@ -65,6 +68,7 @@ async function loadConversations(
         SELECT FROM blocks WHERE blocker_id = ${userId}
           AND blocked_id IN (conversations.owner_id, conversations.requester_id)
       )`.as('blocked_by_me'),
+      needsAnswer(userId, now).as('needs_answer'),
       requestJson.as('request'),
       parentJson('conversations.owner_id').as('owner'),
       parentJson('conversations.requester_id').as('requester'),
@@ -79,6 +83,7 @@ async function loadConversations(
   return rows.map((row) => {
     const {
       unread_count,
+      needs_answer,
       title,
       status,
       photo_paths,
@@ -100,28 +105,42 @@ async function loadConversations(
       request,
       last_message: last,
       unread_count,
+      needs_answer,
       read_only: other.id === null || !!blocked,
       blocked_by_me,
     };
   });
 }
 
-export async function getConversation(db: Db, userId: string, id: string): Promise<Conversation> {
-  const [conversation] = await loadConversations(db, userId, [sql`conversations.id = ${id}`], 1);
+export async function getConversation(
+  db: Db,
+  now: Date,
+  userId: string,
+  id: string,
+): Promise<Conversation> {
+  const [conversation] = await loadConversations(
+    db,
+    now,
+    userId,
+    [sql`conversations.id = ${id}`],
+    1,
+  );
   if (!conversation) throw chatNotFound();
   return conversation;
 }
 
 export async function listConversations(
   db: Db,
+  now: Date,
   userId: string,
-  query: PageQuery & { filter?: 'my_requests' },
+  query: PageQuery & { filter?: 'my_requests' | 'needs_answer' },
 ): Promise<Page<Conversation>> {
   const { after, rowsToFetch, toPage } = pager(timeKey, query);
   const conditions = [earlierThan(after, 'inbox.last_message_at', 'inbox.conversation_id')];
-  if (query.filter) conditions.push(countsTowardsRequestLimit(userId));
+  if (query.filter === 'my_requests') conditions.push(countsTowardsRequestLimit(userId));
+  if (query.filter === 'needs_answer') conditions.push(needsAnswer(userId, now));
   return toPage(
-    await loadConversations(db, userId, conditions, rowsToFetch),
+    await loadConversations(db, now, userId, conditions, rowsToFetch),
     ({ id, last_message }) => ({ at: last_message.created_at, id }),
     (conversation) => conversation,
   );
@@ -139,7 +158,7 @@ export async function countUnreadMessages(db: Db, userId: string): Promise<numbe
 
 export const conversationContent = {
   async snapshot(tx, reporterId, id) {
-    const { item, other } = await getConversation(tx.db, reporterId, id);
+    const { item, other } = await getConversation(tx.db, tx.now, reporterId, id);
     const { items: messages } = await readMessages(tx.db, id, {}, REPORTED_MESSAGES);
     return {
       userId: other.id,
@@ -150,7 +169,7 @@ export const conversationContent = {
         display_name: other.display_name,
         messages,
       },
-      photoPaths: [],
+      photoPaths: messages.flatMap(({ photo_path }) => photo_path ?? []).slice(-REPORTED_PHOTOS),
     };
   },
 
@@ -168,7 +187,7 @@ export const conversationContent = {
     },
   }),
 
-  /** Sent messages remain for the other parent. A chat with nobody left in it goes. */
+  /** Sent messages, but not photos, remain for the other parent. A chat with nobody left in it goes. */
   async erase(tx, userId) {
     const chats = await tx.db
       .selectFrom('conversations')
@@ -176,6 +195,12 @@ export const conversationContent = {
       .where((eb) => eb.or([eb('owner_id', '=', userId), eb('requester_id', '=', userId)]))
       .orderBy('id')
       .forNoKeyUpdate()
+      .execute();
+    await tx.db
+      .updateTable('messages')
+      .set(unsent)
+      .where('sender_id', '=', userId)
+      .where('kind', '=', 'photo')
       .execute();
     for (const chat of chats) {
       if (chat.owner_id && chat.requester_id) {

@@ -1,24 +1,31 @@
 import type { Routes } from '../../http/handlers';
 import { myConversation } from '../access';
 import { countUnreadNotices } from '../notices';
+import { sendPhoto, serveChatPhoto } from './chat-photos';
 import { countUnreadMessages, getConversation, listConversations } from './conversations';
-import { markRead, readMessages, sendMessage } from './messages';
+import { markRead, readMessages, sendMessage, unsendMessage, unsentSeqs } from './messages';
 
 export { conversationContent, openConversation } from './conversations';
 export { appendMessage } from './messages';
 export { relayToSockets } from './relay';
 
 export const conversationRoutes: Routes<'conversations'> = {
-  listConversations: ({ ctx, caller, query }) => listConversations(ctx.db, caller.id, query),
+  listConversations: ({ ctx, caller, query }) =>
+    listConversations(ctx.db, ctx.clock.now(), caller.id, query),
   countUnread: async ({ ctx, caller }) => ({
     unread_count: await countUnreadMessages(ctx.db, caller.id),
     unread_notices: await countUnreadNotices(ctx.db, caller.id),
   }),
-  getConversation: ({ ctx, caller, params }) => getConversation(ctx.db, caller.id, params.id),
+  getConversation: ({ ctx, caller, params }) =>
+    getConversation(ctx.db, ctx.clock.now(), caller.id, params.id),
   async listMessages({ ctx, caller, params, query }) {
     const chat = await myConversation(ctx.db, caller.id, params.id);
-    return readMessages(ctx.db, chat.id, query);
+    const page = await readMessages(ctx.db, chat.id, query);
+    return { ...page, unsent_seqs: await unsentSeqs(ctx.db, chat.id) };
   },
   sendMessage: ({ ctx, caller, params, body }) => sendMessage(ctx, caller, params.id, body),
+  sendPhoto: ({ ctx, caller, params, picture }) => sendPhoto(ctx, caller, params, picture),
+  getChatPhoto: ({ ctx, caller, params }) => serveChatPhoto(ctx, caller.id, params),
+  unsendMessage: ({ ctx, caller, params }) => unsendMessage(ctx, caller, params),
   markRead: ({ ctx, caller, params, body }) => markRead(ctx, caller, params.id, body.seq),
 };

@@ -1,4 +1,5 @@
 import {
+  chatPhotoPath,
   limits,
   Refusal,
   systemMessageBody,
@@ -11,10 +12,23 @@ import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
 import type { Db } from '../../db/tables';
 import { isChatOpen, myConversation, requireOpenChat } from '../access';
+import { discardPhotos } from '../photos';
 
-type NewMessage = { conversationId: string; senderId: string | null; notify?: boolean } & (
-  { kind: 'text'; body: string; id?: string } | { kind: SystemMessageKind }
-);
+type Content =
+  | { kind: 'text'; id?: string; body: string }
+  | { kind: 'photo'; id: string; photoPath: string }
+  | { kind: SystemMessageKind; detail?: string };
+
+type NewMessage = Content & { conversationId: string; senderId: string | null; notify?: boolean };
+
+function columnsOf(content: Content): Pick<Message, 'body'> & Partial<Message> {
+  if (content.kind === 'text') return { id: content.id, body: content.body };
+  if (content.kind === 'photo')
+    return { id: content.id, body: 'Photo', photo_path: content.photoPath };
+  return { body: systemMessageBody(content.kind, content.detail), detail: content.detail };
+}
+
+export const unsent = { kind: 'unsent', body: 'Message removed', photo_path: null } as const;
 
 /**
  * The one way into a chat. The conversation's row hands out `seq` and stays locked until commit, so
@@ -45,9 +59,7 @@ export async function appendMessage(tx: Tx, draft: NewMessage): Promise<Message>
       kind: draft.kind,
       sender_id: senderId,
       created_at: tx.now,
-      ...(draft.kind === 'text'
-        ? { id: draft.id, body: draft.body }
-        : { body: systemMessageBody(draft.kind) }),
+      ...columnsOf(draft),
     })
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -55,11 +67,13 @@ export async function appendMessage(tx: Tx, draft: NewMessage): Promise<Message>
   return message;
 }
 
-export function sendMessage(
+/** Runs `append` unless this id has been sent already, or the chat has closed. */
+export function sendOnce(
   ctx: Context,
   caller: Caller,
   conversationId: string,
-  { id, body }: Body<'sendMessage'>,
+  id: string,
+  append: (tx: Tx) => Promise<Message>,
 ): Promise<Message> {
   return command(ctx, caller, async (tx) => {
     const chat = await myConversation(tx.db, caller.id, conversationId, { lock: true });
@@ -71,8 +85,52 @@ export function sendMessage(
     if (earlier?.sender_id === caller.id && earlier.conversation_id === chat.id) return earlier;
     if (earlier) throw new Refusal('id_taken', 'Another message already has that id');
     await requireOpenChat(tx.db, chat);
-    return appendMessage(tx, { conversationId, senderId: caller.id, kind: 'text', id, body });
+    return append(tx);
   });
+}
+
+export function sendMessage(
+  ctx: Context,
+  caller: Caller,
+  conversationId: string,
+  { id, body }: Body<'sendMessage'>,
+): Promise<Message> {
+  return sendOnce(ctx, caller, conversationId, id, (tx) =>
+    appendMessage(tx, { conversationId, senderId: caller.id, kind: 'text', id, body }),
+  );
+}
+
+/** Works in a closed chat too: an address is most worth removing after a block. */
+export function unsendMessage(
+  ctx: Context,
+  caller: Caller,
+  { id, message_id }: { id: string; message_id: string },
+): Promise<Message> {
+  return command(ctx, caller, async (tx) => {
+    await myConversation(tx.db, caller.id, id, { lock: true });
+    const message = await tx.db
+      .updateTable('messages')
+      .set(unsent)
+      .where('id', '=', message_id)
+      .where('conversation_id', '=', id)
+      .where('sender_id', '=', caller.id)
+      .where('kind', 'in', ['text', 'photo', 'unsent'])
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This message can’t be found'));
+    await discardPhotos(tx, { paths: [chatPhotoPath(id, message_id)] });
+    tx.record({ type: 'message', messageId: message_id, notify: false });
+    return message;
+  });
+}
+
+export async function unsentSeqs(db: Db, conversationId: string): Promise<number[]> {
+  const rows = await db
+    .selectFrom('messages')
+    .select('seq')
+    .where('conversation_id', '=', conversationId)
+    .where('kind', '=', 'unsent')
+    .execute();
+  return rows.map(({ seq }) => seq);
 }
 
 export interface MessageRange {

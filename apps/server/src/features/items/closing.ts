@@ -36,9 +36,23 @@ async function findRecipient(
   const named = requests.find(({ id }) => id === requestId);
   if (!named) throw requestNotFound();
   if (!liveRequestStatuses.includes(named.status)) {
-    throw new Refusal('wrong_state', `That request has been ${named.status}`);
+    throw new Refusal('wrong_state', `That request is ${named.status}`);
   }
   return named;
+}
+
+export async function giveItem(tx: Tx, item: ItemRow, recipient?: ItemRequest): Promise<void> {
+  await settleRequests(tx, item, 'given_elsewhere', recipient);
+  await tx.db
+    .updateTable('items')
+    .set({
+      status: 'given',
+      reserved_for: recipient?.requester_id ?? null,
+      given_at: tx.now,
+      updated_at: tx.now,
+    })
+    .where('id', '=', item.id)
+    .execute();
 }
 
 export function markGiven(
@@ -50,17 +64,12 @@ export function markGiven(
   return command(ctx, caller, async (tx) => {
     const item = await ownItem(tx.db, caller.id, id, { lock: true });
     const recipient = await findRecipient(tx, item, requestId);
-    const reserved_for = recipient?.requester_id ?? null;
 
-    const isRepeat = item.status === 'given' && item.reserved_for === reserved_for;
+    const isRepeat =
+      item.status === 'given' && item.reserved_for === (recipient?.requester_id ?? null);
     if (!isRepeat) {
-      if (!isLiveItem(item.status)) throw noLongerListed(item.status);
-      await settleRequests(tx, item, 'given_elsewhere', recipient);
-      await tx.db
-        .updateTable('items')
-        .set({ status: 'given', reserved_for, given_at: tx.now, updated_at: tx.now })
-        .where('id', '=', id)
-        .execute();
+      if (!isLiveItem(item.status) && item.status !== 'paused') throw noLongerListed(item.status);
+      await giveItem(tx, item, recipient);
     }
     return getItem(tx.db, caller, id);
   });

@@ -1,9 +1,10 @@
 import type { Routes } from '../../http/handlers';
 import { deleteItem, markGiven } from './closing';
+import { confirmItems, relistItem } from './freshness';
 import { getItem, listMyItems } from './items.queries';
 import { editItem, publishItem, uploadItemPhoto } from './listing';
 
-export { itemContent } from './closing';
+export { giveItem, itemContent } from './closing';
 export { likedBy, selectItems, toItem, toItemCard, type CardRow } from './items.queries';
 export { moveLiveItems } from './listing';
 
@@ -15,5 +16,7 @@ export const itemRoutes: Routes<'items'> = {
   editItem: ({ ctx, caller, params, body }) => editItem(ctx, caller, params.id, body),
   markGiven: ({ ctx, caller, params, body }) => markGiven(ctx, caller, params.id, body.request_id),
   deleteItem: ({ ctx, caller, params }) => deleteItem(ctx, caller, params.id),
+  confirmItems: ({ ctx, caller, body }) => confirmItems(ctx, caller, body.ids),
+  relistItem: ({ ctx, caller, params }) => relistItem(ctx, caller, params.id),
   listMyItems: ({ ctx, caller, query }) => listMyItems(ctx.db, caller, query),
 };

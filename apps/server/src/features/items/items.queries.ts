@@ -16,6 +16,7 @@ import type { Caller } from '../../context';
 import { pager, timeKey } from '../../db/paging';
 import type { Db, Tables } from '../../db/tables';
 import {
+  givenCount,
   itemColumns,
   itemNotFound,
   maskUnviewable,
@@ -35,6 +36,9 @@ interface DetailRow extends ItemRow {
   liked: boolean;
   viewable: SqlBool;
   owner: Parent;
+  joined_at: string | null;
+  given_count: number;
+  awaits_confirmation: boolean;
   my_request: ItemRequest | null;
   request_count: number | null;
 }
@@ -70,12 +74,19 @@ export function toItem(unmasked: DetailRow, viewer: Viewer): Item {
     ...card,
     description: row.description,
     photo_paths: row.photo_paths,
-    owner: row.viewable ? row.owner : deletedParent,
+    owner: row.viewable
+      ? { ...row.owner, joined_at: row.joined_at, given_count: row.given_count }
+      : { ...deletedParent, joined_at: null, given_count: 0 },
     reserved_for: card.is_mine || card.reserved_for_me ? row.reserved_for : null,
     my_request: row.my_request,
     request_count: row.request_count,
+    needs_confirming: card.is_mine && row.awaits_confirmation,
   };
 }
+
+const awaitsConfirmation = sql<boolean>`(
+  items.status = 'available' AND items.confirmation_asked_at IS NOT NULL
+)`;
 
 /** Items with all that `toItem` needs. */
 export function selectItems(
@@ -89,6 +100,11 @@ export function selectItems(
       likedBy(viewerId).as('liked'),
       viewable(viewerId).as('viewable'),
       parentJson('items.owner_id').as('owner'),
+      sql<string | null>`(SELECT created_at FROM profiles WHERE id = items.owner_id)`.as(
+        'joined_at',
+      ),
+      givenCount('items.owner_id').as('given_count'),
+      awaitsConfirmation.as('awaits_confirmation'),
       sql<ItemRequest | null>`(
         SELECT ${requestJson} FROM requests JOIN conversations ON request_id = requests.id
         WHERE requests.item_id = items.id AND requests.requester_id = ${viewerId}
@@ -107,16 +123,21 @@ export async function getItem(db: Db, viewer: Viewer, id: string): Promise<Item>
 }
 
 /** What needs attention comes first, so a long history never pushes it off the first page. */
-const myItemsOrder: ItemStatus[] = ['reserved', 'available', 'hidden', 'given'];
+const myItemsOrder: ItemStatus[] = ['reserved', 'available', 'paused', 'hidden', 'given'];
 const myItemsKey = s.object({ group: s.integer(), ...timeKey.shape });
 
-export async function listMyItems(db: Db, owner: Viewer, query: PageQuery): Promise<Page<Item>> {
+export async function listMyItems(
+  db: Db,
+  owner: Viewer,
+  query: PageQuery & { filter?: 'needs_confirming' },
+): Promise<Page<Item>> {
   const { after, rowsToFetch, toPage } = pager(myItemsKey, query);
   const group = sql<number>`array_position(${myItemsOrder.toReversed()}::item_status[], items.status)`;
   const rows = await selectItems(db, owner.id)
     .select(group.as('group'))
     .where('items.owner_id', '=', owner.id)
     .where('items.status', '<>', 'deleted')
+    .$if(!!query.filter, (due) => due.where(awaitsConfirmation))
     .$if(!!after, (rest) =>
       rest.where(
         sql<SqlBool>`(${group}, items.created_at, items.id) < (${after?.group}, ${after?.at}, ${after?.id})`,

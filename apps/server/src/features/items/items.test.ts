@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { allPages, byId } from '../../../test/parents';
+import { allPages, byId, parentAt } from '../../../test/parents';
 import { onPostgres } from '../../../test/storage';
 import { refusal, startWorld } from '../../../test/world';
 
 const world = await startWorld();
+const secondUrl = await world.secondUrl();
 
 describe('publishing', () => {
   test('needs only a photo and a title, and puts the item at its district’s centre', async () => {
@@ -66,7 +67,9 @@ describe('publishing', () => {
     const [priya, sam] = [await world.parent(), await world.parent()];
     const reserved = await priya.list();
     await priya.api.chooseRequest(byId(await sam.request(reserved)));
-    const results = await Promise.allSettled(Array.from({ length: 60 }, () => priya.list()));
+    const results = await Promise.allSettled(
+      Array.from({ length: 60 }, (_, i) => (i % 2 ? priya : parentAt(secondUrl, priya)).list()),
+    );
 
     const refused = results.filter((result) => result.status === 'rejected');
     expect(refused.map(({ reason }) => reason.code)).toEqual(Array(11).fill('item_limit'));

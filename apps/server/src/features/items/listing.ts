@@ -14,7 +14,7 @@ import {
 import { sql } from 'kysely';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
-import { itemNotFound, ownItem } from '../access';
+import { confirmedAt, itemNotFound, ownItem } from '../access';
 import { attachPhotos, discardPhotos, processPicture, storePhoto } from '../photos';
 import { ageAfterEdit, ageColumns } from './age';
 import { getItem } from './items.queries';
@@ -75,7 +75,7 @@ async function attachOwnPhotos(
   await attachPhotos(tx, ownerId, paths);
 }
 
-async function checkItemLimit(tx: Tx, ownerId: string): Promise<void> {
+export async function checkItemLimit(tx: Tx, ownerId: string): Promise<void> {
   const { count } = await tx.db
     .selectFrom('items')
     .select(sql<number>`count(*)`.as('count'))
@@ -143,7 +143,7 @@ export function editItem(
         ...fields,
         ...ageColumns(age),
         ...(district_code && placeOf(district_code)),
-        updated_at: tx.now,
+        ...confirmedAt(tx.now),
       })
       .where('id', '=', id)
       .execute();

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { transact, type Tx } from '../../db/command';
 import type { Row } from '../../db/tables';
-import { itemColumns, lockItemsInvolving } from '../access';
+import { lockItem, lockItemsInvolving } from '../access';
 import { releaseReservation } from '../requests';
 
 /** With no calls coming in, this is how soon parents hear of a moderator's change. */
@@ -11,12 +11,7 @@ type FollowUp = (tx: Tx, subjectId: string) => Promise<void>;
 
 const followUps: Record<Row<'moderation_follow_ups'>['action'], FollowUp> = {
   async item_hidden(tx, itemId) {
-    const item = await tx.db
-      .selectFrom('items')
-      .select(itemColumns)
-      .where('id', '=', itemId)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
+    const item = await lockItem(tx, itemId);
     if (item) await releaseReservation(tx, item);
   },
   notice_added(tx, noticeId) {
@@ -25,7 +20,7 @@ const followUps: Record<Row<'moderation_follow_ups'>['action'], FollowUp> = {
   },
   async user_suspended(tx, userId) {
     for (const item of await lockItemsInvolving(tx, userId)) {
-      if ([item.owner_id, item.reserved_for].includes(userId)) await releaseReservation(tx, item);
+      await releaseReservation(tx, item, item.owner_id === userId ? undefined : userId);
     }
   },
 };

@@ -1,16 +1,23 @@
-import type { MessageKind, NotificationSettings } from '@hand-me-down/contract';
+import {
+  describeMessage,
+  type MessageKind,
+  type NotificationSettings,
+} from '@hand-me-down/contract';
 import type { Context } from '../../context';
 import type { Event } from '../../realtime/bus';
 import { parentJson, viewable } from '../access';
 
 interface Wording {
   setting: keyof NotificationSettings;
-  body: (sender: string) => string;
+  /** Without this, it is the line that the chat shows. */
+  body?: (sender: string) => string;
 }
 
 /** The title is the item's, so that a parent with several chats can tell them apart. */
 const wordings: Record<MessageKind, Wording> = {
   text: { setting: 'messages', body: (sender) => `New message from ${sender}` },
+  photo: { setting: 'messages', body: (sender) => `${sender} sent a photo` },
+  unsent: { setting: 'messages' },
   requested: { setting: 'requests', body: (sender) => `${sender} requested this` },
   withdrawn: { setting: 'requests', body: (sender) => `${sender} withdrew their request` },
   chosen: { setting: 'outcomes', body: (sender) => `${sender} chose you. Arrange the hand-over!` },
@@ -19,6 +26,13 @@ const wordings: Record<MessageKind, Wording> = {
   given: { setting: 'outcomes', body: (sender) => `${sender} marked this as given to you` },
   given_elsewhere: { setting: 'outcomes', body: () => 'This has gone to another parent' },
   removed: { setting: 'outcomes', body: () => 'This item was removed' },
+  paused: { setting: 'outcomes' },
+  lapsed: { setting: 'outcomes' },
+  pickup_proposed: { setting: 'messages' },
+  pickup_agreed: { setting: 'messages' },
+  pickup_cancelled: { setting: 'outcomes' },
+  pickup_missed: { setting: 'outcomes' },
+  thanked: { setting: 'messages' },
 };
 
 /** Notifies whoever did not send a new message, unless they have turned its kind off. */
@@ -37,6 +51,9 @@ export async function notifyOfMessage(ctx: Context, event: Event): Promise<void>
       'notify_messages as messages',
       'notify_outcomes as outcomes',
       'messages.kind',
+      'messages.sender_id',
+      'messages.body',
+      'messages.detail',
       'messages.conversation_id',
       'requests.item_id',
       'items.title',
@@ -58,7 +75,9 @@ export async function notifyOfMessage(ctx: Context, event: Event): Promise<void>
       conversation_id,
       item_id,
       title: recipient.viewable && recipient.title ? recipient.title : 'Item removed',
-      body: body(sender.display_name),
+      body:
+        body?.(sender.display_name) ??
+        describeMessage(recipient, { id: user_id, otherName: sender.display_name }),
     });
   }
 }

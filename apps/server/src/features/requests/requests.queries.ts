@@ -9,7 +9,15 @@ import {
 import { sql } from 'kysely';
 import { laterThan, pager, timeKey } from '../../db/paging';
 import type { Db } from '../../db/tables';
-import { countsTowardsRequestLimit, parentJson, requestJson, type ItemRow } from '../access';
+import {
+  countsTowardsRequestLimit,
+  givenCount,
+  parentJson,
+  receivedCount,
+  requestJson,
+  type ItemRow,
+} from '../access';
+import { missedPickups } from './missed-pickups';
 
 type RequestFilter = Partial<Record<'id' | 'item_id' | 'requester_id', string>>;
 
@@ -48,6 +56,7 @@ export async function listReceivedRequests(
   db: Db,
   item: ItemRow,
   query: PageQuery,
+  now: Date,
 ): Promise<Page<ReceivedRequest>> {
   const { after, rowsToFetch, toPage } = pager(timeKey, query);
   const rows = await db
@@ -57,13 +66,18 @@ export async function listReceivedRequests(
     .leftJoin('messages as note', (join) =>
       join
         .onRef('note.conversation_id', '=', 'conversations.id')
-        .onRef('note.seq', '=', 'requests.note_seq'),
+        .onRef('note.seq', '=', 'requests.note_seq')
+        .on('note.kind', '=', 'text'),
     )
     .select([
       requestJson.as('request'),
       parentJson('requests.requester_id').as('requester'),
       'note.body as note',
       'profiles.district_code',
+      'profiles.created_at as joined_at',
+      givenCount('profiles.id').as('given_count'),
+      receivedCount('profiles.id').as('received_count'),
+      missedPickups(sql.ref('profiles.id'), now).as('missed_pickups'),
     ])
     .where('requests.item_id', '=', item.id)
     .where(laterThan(after, 'requests.created_at', 'requests.id'))
@@ -74,10 +88,9 @@ export async function listReceivedRequests(
   return toPage(
     rows,
     ({ request }) => ({ at: request.created_at, id: request.id }),
-    ({ request, requester, note, district_code }) => ({
+    ({ request, district_code, ...requester }) => ({
       ...request,
-      requester,
-      note,
+      ...requester,
       distance_miles: roundedMiles(item.district_code, district_code),
     }),
   );

@@ -10,9 +10,9 @@ import {
 } from '@hand-me-down/contract';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
-import { viewableItem, type ItemRow } from '../access';
+import { lockItemsInvolving, viewableItem, type ItemRow } from '../access';
 import { appendMessage, openConversation } from '../conversations';
-import { countLiveRequests, findRequests } from './requests.queries';
+import { countLiveRequests, findLiveRequests, findRequests } from './requests.queries';
 import { moveRequest } from './transitions';
 
 const announcements: Record<RequestAction, SystemMessageKind> = {
@@ -60,7 +60,7 @@ export function requestItem(
 
     const request = await tx.db
       .insertInto('requests')
-      .values({ ...pair, note_seq: note ? 2 : null, created_at: tx.now })
+      .values({ ...pair, note_seq: note ? 2 : null, waiting_since: tx.now, created_at: tx.now })
       .returning(['id', 'item_id', 'requester_id', 'status', 'created_at'])
       .executeTakeFirstOrThrow();
     const conversationId = await openConversation(tx, {
@@ -107,28 +107,57 @@ async function checkCanBeChosen(tx: Tx, request: ItemRequest): Promise<void> {
 }
 
 /** Repeating an action succeeds, and tells nobody a second time. */
+async function act(
+  tx: Tx,
+  userId: string,
+  requestId: string,
+  action: RequestAction,
+): Promise<ItemRequest> {
+  const [request, item] = await myRequest(tx, userId, requestId);
+  const role = item.owner_id === userId ? 'owner' : 'requester';
+  const { by, from, to } = requestTransitions[action];
+
+  if (role !== by) {
+    const who = by === 'owner' ? 'the item’s owner' : 'the parent who asked';
+    throw new Refusal('not_allowed', `Only ${who} can do that`);
+  }
+  if (request.status === to) return request;
+  if (!canAct(action, { role, request: request.status, item: item.status })) {
+    if (from.includes(request.status)) throw notAvailable(item.status);
+    throw new Refusal('wrong_state', `This request is already ${request.status}`);
+  }
+  if (action === 'choose') await checkCanBeChosen(tx, request);
+  if (action === 'reopen') await checkRequestLimit(tx, userId);
+  return moveRequest(tx, request, { to, says: announcements[action], by: userId });
+}
+
 export function actOnRequest(
   ctx: Context,
   caller: Caller,
   requestId: string,
   action: RequestAction,
 ): Promise<ItemRequest> {
-  return command(ctx, caller, async (tx) => {
-    const [request, item] = await myRequest(tx, caller.id, requestId);
-    const role = item.owner_id === caller.id ? 'owner' : 'requester';
-    const { by, from, to } = requestTransitions[action];
+  return command(ctx, caller, (tx) => act(tx, caller.id, requestId, action));
+}
 
-    if (role !== by) {
-      const who = by === 'owner' ? 'the item’s owner' : 'the parent who asked';
-      throw new Refusal('not_allowed', `Only ${who} can do that`);
-    }
-    if (request.status === to) return request;
-    if (!canAct(action, { role, request: request.status, item: item.status })) {
-      if (from.includes(request.status)) throw notAvailable(item.status);
-      throw new Refusal('wrong_state', `This request has already been ${request.status}`);
-    }
-    if (action === 'choose') await checkCanBeChosen(tx, request);
-    if (action === 'reopen') await checkRequestLimit(tx, caller.id);
-    return moveRequest(tx, request, { to, says: announcements[action], by: caller.id });
+/** Also reserves the caller's other available items that the same parent is waiting for. */
+export function chooseWithLinked(
+  ctx: Context,
+  caller: Caller,
+  requestId: string,
+): Promise<ItemRequest> {
+  return command(ctx, caller, async (tx) => {
+    const items = await lockItemsInvolving(tx, caller.id);
+    const chosen = await act(tx, caller.id, requestId, 'choose');
+    const isFree = ({ item_id }: ItemRequest): boolean =>
+      items.some(
+        ({ id, owner_id, status }) =>
+          id === item_id && owner_id === caller.id && status === 'available',
+      );
+    const theirs = chosen.requester_id
+      ? await findLiveRequests(tx.db, { requester_id: chosen.requester_id })
+      : [];
+    for (const request of theirs.filter(isFree)) await act(tx, caller.id, request.id, 'choose');
+    return chosen;
   });
 }

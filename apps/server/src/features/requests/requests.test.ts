@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { allPages, byId } from '../../../test/parents';
+import { allPages, byId, parentAt } from '../../../test/parents';
 import { onPostgres } from '../../../test/storage';
 import { refusal, startWorld } from '../../../test/world';
 
 const world = await startWorld();
+const secondUrl = await world.secondUrl();
 
 async function twoRequests() {
   const [priya, sam, chloe] = await Promise.all([
@@ -179,11 +180,13 @@ describe('the limit of 10 open requests', () => {
 });
 
 // The embedded database runs one transaction at a time, so no race can show on it.
-describe.runIf(onPostgres)('in parallel', () => {
+describe.runIf(onPostgres)('in parallel, through two instances', () => {
   test('30 requests from one parent leave 10 open', async () => {
     const [priya, sam] = [await world.parent(), await world.parent()];
     const items = await Promise.all(Array.from({ length: 30 }, () => priya.list()));
-    const results = await Promise.allSettled(items.map((item) => sam.request(item)));
+    const results = await Promise.allSettled(
+      items.map((item, i) => (i % 2 ? sam : parentAt(secondUrl, sam)).request(item)),
+    );
 
     const refused = results.filter((result) => result.status === 'rejected');
     expect(refused.map(({ reason }) => reason.code)).toEqual(Array(20).fill('request_limit'));
@@ -194,9 +197,10 @@ describe.runIf(onPostgres)('in parallel', () => {
 
   test('two choices leave one chosen', async () => {
     const { priya, item, sams, chloes } = await twoRequests();
-    const results = await Promise.allSettled(
-      [sams, chloes].map((request) => priya.api.chooseRequest(byId(request))),
-    );
+    const results = await Promise.allSettled([
+      priya.api.chooseRequest(byId(sams)),
+      parentAt(secondUrl, priya).api.chooseRequest(byId(chloes)),
+    ]);
     expect(results.find((result) => result.status === 'rejected')?.reason.status).toBe(409);
     const { items } = await priya.api.listItemRequests(byId(item));
     expect(items.map(({ status }) => status).sort()).toEqual(['chosen', 'open']);

@@ -1,8 +1,9 @@
 import type { ItemRequest, RequestStatus, SystemMessageKind } from '@hand-me-down/contract';
 import type { Tx } from '../../db/command';
-import { lockItemsInvolving, type ItemRow } from '../access';
+import { confirmedAt, lockItemsInvolving, parentVisible, type ItemRow } from '../access';
 import { appendMessage } from '../conversations';
 import type { UserContent } from '../user-content';
+import { releasePickups } from './pickup-rows';
 import { findLiveRequests, findRequests } from './requests.queries';
 
 // Every function here expects its item to be locked, and the rules to have been checked.
@@ -21,7 +22,7 @@ async function setReservation(tx: Tx, itemId: string, forId: string | null): Pro
     .updateTable('items')
     .set((eb) => ({
       reserved_for: forId,
-      updated_at: tx.now,
+      ...confirmedAt(tx.now),
       status: eb
         .case()
         .when('status', 'in', ['available', 'reserved'])
@@ -31,19 +32,30 @@ async function setReservation(tx: Tx, itemId: string, forId: string | null): Pro
     }))
     .where('id', '=', itemId)
     .execute();
+  // Time spent behind another parent's reservation does not count towards lapsing.
+  await tx.db
+    .updateTable('requests')
+    .set({ waiting_since: tx.now })
+    .where('item_id', '=', itemId)
+    .where('status', '=', 'open')
+    .execute();
   // Everyone who is waiting has the item's state in their chat's header.
   for (const { conversation_id } of await findLiveRequests(tx.db, { item_id: itemId })) {
     tx.record({ type: 'conversation', conversationId: conversation_id });
   }
 }
 
-/** The one way a request changes state: with the reservation, and with a line in its chat. */
+/** The one way a request changes state: with its reservation, its pickup and a line in its chat. */
 export async function moveRequest(
   tx: Tx,
   request: ItemRequest,
   { to, says, by, notify }: Change,
 ): Promise<ItemRequest> {
-  await tx.db.updateTable('requests').set({ status: to }).where('id', '=', request.id).execute();
+  await tx.db
+    .updateTable('requests')
+    .set({ status: to, waiting_since: tx.now })
+    .where('id', '=', request.id)
+    .execute();
   if (to === 'chosen' || request.status === 'chosen') {
     await setReservation(tx, request.item_id, to === 'chosen' ? request.requester_id : null);
   }
@@ -53,6 +65,8 @@ export async function moveRequest(
     kind: says,
     notify,
   });
+  if (says === 'given') await releasePickups(tx, request, 'collected', by);
+  else if (to !== 'chosen') await releasePickups(tx, request, 'cancelled', by);
   return { ...request, status: to };
 }
 
@@ -69,25 +83,53 @@ async function unsettledRequests(
   });
 }
 
-/** Declines everyone but the recipient, if there is one. */
+/** Ends every request but that of the recipient, if there is one. */
 export async function settleRequests(
   tx: Tx,
   item: ItemRow,
-  outcome: 'given_elsewhere' | 'removed',
+  outcome: 'given_elsewhere' | 'removed' | 'paused',
   recipient?: ItemRequest,
 ): Promise<void> {
   for (const request of await unsettledRequests(tx, item)) {
     if (request.id === recipient?.id) continue;
-    await moveRequest(tx, request, { to: 'declined', says: outcome, by: item.owner_id });
+    await moveRequest(
+      tx,
+      request,
+      outcome === 'paused'
+        ? { to: 'lapsed', says: outcome, by: null }
+        : { to: 'declined', says: outcome, by: item.owner_id },
+    );
   }
   if (recipient)
     await moveRequest(tx, recipient, { to: 'chosen', says: 'given', by: item.owner_id });
 }
 
-/** For moderation: nobody is left expecting to meet over this item. */
-export async function releaseReservation(tx: Tx, item: ItemRow): Promise<void> {
-  const chosen = (await unsettledRequests(tx, item)).find(({ status }) => status === 'chosen');
-  if (chosen) await moveRequest(tx, chosen, { to: 'open', says: 'unreserved', by: null });
+/** For moderation: nobody, or else just `requesterId`, is left expecting to meet over this item. */
+export async function releaseReservation(
+  tx: Tx,
+  item: ItemRow,
+  requesterId?: string,
+): Promise<void> {
+  for (const request of await unsettledRequests(tx, item, requesterId)) {
+    if (request.status === 'chosen')
+      await moveRequest(tx, request, { to: 'open', says: 'unreserved', by: null });
+    else await releasePickups(tx, request, 'cancelled', null);
+  }
+}
+
+/** Reserves an available item for whoever has waited longest, if anyone has. */
+export async function chooseNextRequester(tx: Tx, item: ItemRow): Promise<void> {
+  const next = await tx.db
+    .selectFrom('requests')
+    .select('id')
+    .where('item_id', '=', item.id)
+    .where('status', '=', 'open')
+    .where(parentVisible(null, 'requests.requester_id'))
+    .orderBy('created_at')
+    .executeTakeFirst();
+  for (const request of next ? await findRequests(tx.db, next) : []) {
+    await moveRequest(tx, request, { to: 'chosen', says: 'chosen', by: item.owner_id });
+  }
 }
 
 /** For a block. Each request ends as the blocker could have ended it, so nothing shows why. */

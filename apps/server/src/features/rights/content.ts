@@ -4,7 +4,9 @@ import { conversationContent } from '../conversations';
 import { itemContent } from '../items';
 import { likeContent } from '../likes';
 import { noticeContent } from '../notices';
+import { thanksContent } from '../parents';
 import { photoContent } from '../photos';
+import { pickupContent } from '../pickups';
 import { profileContent } from '../profile';
 import { requestContent } from '../requests';
 import { supportContent } from '../support';
@@ -17,6 +19,8 @@ export const allContent: UserContent[] = [
   requestContent,
   itemContent,
   conversationContent,
+  pickupContent,
+  thanksContent,
   likeContent,
   blockContent,
   noticeContent,

@@ -4,12 +4,14 @@ import type { Caller, Context } from '../../context';
 import { command } from '../../db/command';
 import { conversationContent } from '../conversations';
 import { itemContent } from '../items';
+import { thanksContent } from '../parents';
 import { profileContent } from '../profile';
 import type { UserContent } from '../user-content';
 
 const reportable: Record<ReportSubject['kind'], Required<Pick<UserContent, 'snapshot'>>> = {
   item: itemContent,
   user: profileContent,
+  thanks: thanksContent,
   conversation: conversationContent,
 };
 

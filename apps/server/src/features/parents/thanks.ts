@@ -1,0 +1,134 @@
+import { limits, Refusal, type HandOver, type Thanks } from '@hand-me-down/contract';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Caller, Context } from '../../context';
+import { command } from '../../db/command';
+import type { Db } from '../../db/tables';
+import { blockedBetween, parentVisible } from '../access';
+import { appendMessage } from '../conversations';
+import { requestNotFound } from '../requests';
+import type { UserContent } from '../user-content';
+
+const notFound = (): Refusal => new Refusal('not_found', 'This thank-you can’t be found');
+
+function shownTo(viewerId: string): RawBuilder<SqlBool> {
+  return sql`(
+    thanks.text IS NOT NULL AND NOT thanks.hidden
+    AND ${parentVisible(viewerId, 'thanks.author_id')}
+    AND NOT ${blockedBetween(sql.ref('thanks.giver_id'), 'thanks.author_id')}
+  )`;
+}
+
+/** The latest, with nothing that would show who wrote one or what it was for. */
+export function listThanks(
+  db: Db,
+  viewerId: string,
+  about: { giver_id: string } | { request_id: string },
+): Promise<Thanks[]> {
+  return db
+    .selectFrom('thanks')
+    .select(['id', 'text', sql<boolean>`${viewerId} IN (giver_id, author_id)`.as('removable')])
+    .where((eb) => eb.and(about))
+    .where(shownTo(viewerId))
+    .orderBy('created_at', 'desc')
+    .limit(limits.page)
+    .$narrowType<{ text: string }>()
+    .execute();
+}
+
+interface Thankable {
+  conversation_id: string;
+  giver_id: string | null;
+  handed_over: boolean;
+  already: boolean;
+}
+
+/** Undefined unless the request is the parent's own. */
+function findThankable(db: Db, userId: string, requestId: string): Promise<Thankable | undefined> {
+  return db
+    .selectFrom('requests')
+    .innerJoin('items', 'items.id', 'requests.item_id')
+    .innerJoin('conversations', 'conversations.request_id', 'requests.id')
+    .select([
+      'conversations.id as conversation_id',
+      'items.owner_id as giver_id',
+      sql<boolean>`(
+        requests.status = 'chosen' AND items.given_at IS NOT NULL AND items.owner_id IS NOT NULL
+        AND ${parentVisible(userId, 'items.owner_id')}
+      )`.as('handed_over'),
+      sql<boolean>`EXISTS (SELECT FROM thanks WHERE thanks.request_id = requests.id)`.as('already'),
+    ])
+    .where('requests.id', '=', requestId)
+    .where('requests.requester_id', '=', userId)
+    .executeTakeFirst();
+}
+
+export async function thanksFor(
+  db: Db,
+  userId: string,
+  request_id: string,
+): Promise<Pick<HandOver, 'thanks' | 'can_thank'>> {
+  const [thanks = null] = await listThanks(db, userId, { request_id });
+  const thankable = await findThankable(db, userId, request_id);
+  return { thanks, can_thank: !!thankable?.handed_over && !thankable.already };
+}
+
+export function leaveThanks(
+  ctx: Context,
+  caller: Caller,
+  requestId: string,
+  text: string,
+): Promise<void> {
+  return command(ctx, caller, async (tx) => {
+    const thankable = await findThankable(tx.db, caller.id, requestId);
+    if (!thankable) throw requestNotFound();
+    const { already, handed_over, giver_id, conversation_id } = thankable;
+    if (already) return;
+    if (!handed_over || !giver_id) {
+      throw new Refusal('wrong_state', 'You can say thanks once an item has been given to you');
+    }
+    await appendMessage(tx, {
+      conversationId: conversation_id,
+      senderId: caller.id,
+      kind: 'thanked',
+    });
+    await tx.db
+      .insertInto('thanks')
+      .values({ request_id: requestId, giver_id, author_id: caller.id, text, created_at: tx.now })
+      .execute();
+  });
+}
+
+export async function removeThanks(db: Db, userId: string, id: string): Promise<void> {
+  await db
+    .updateTable('thanks')
+    .set({ text: null })
+    .where('id', '=', id)
+    .where(sql<SqlBool>`${userId} IN (giver_id, author_id)`)
+    .returning('id')
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export const thanksContent = {
+  async snapshot(tx, reporterId, id) {
+    const { author_id, text } = await tx.db
+      .selectFrom('thanks')
+      .select(['author_id', 'text'])
+      .where('id', '=', id)
+      .where(shownTo(reporterId))
+      .executeTakeFirstOrThrow(notFound);
+    return { userId: author_id, content: { text }, photoPaths: [] };
+  },
+
+  export: async (db, userId) => ({
+    records: {
+      thanks: await db
+        .selectFrom('thanks')
+        .select(['id', 'text', 'created_at', sql`author_id = ${userId}`.as('written_by_me')])
+        .where('text', 'is not', null)
+        .where((eb) =>
+          eb.or([eb('author_id', '=', userId), eb('giver_id', '=', userId).and(shownTo(userId))]),
+        )
+        .execute(),
+    },
+  }),
+} satisfies UserContent;
