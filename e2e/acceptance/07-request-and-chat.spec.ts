@@ -19,6 +19,7 @@ test('7. Request and chat', async ({ signUp }) => {
   await expectAccessible(a);
   await openChatWith(a, 'Sam');
   await expect(chatLog(a)).toContainText('Hello! My son would love this.');
+  await expect(banner(a)).toHaveCount(0);
   await expect(b.getByRole('img', { name: 'Read' })).toBeVisible();
 
   // With her own fetches blocked, the reply can only reach Sam by being pushed as it is sent.

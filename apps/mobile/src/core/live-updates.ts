@@ -4,7 +4,7 @@ import { watchForeground } from '@/platform/foreground';
 import { serverAddress } from '@/platform/server-address';
 import { refreshProfile } from './api';
 import { isOnline, onOnlineChanged, probeServer } from './connectivity';
-import { queryClient } from './query-client';
+import { refetch } from './query-client';
 import { queryKeys } from './query-keys';
 import { expireSession, type Session } from './session';
 import { RealtimeSocket } from './socket';
@@ -36,12 +36,6 @@ function outdatedBy(event: LiveEvent): QueryKey[] {
     default:
       return [];
   }
-}
-
-/** Invalidating alone would not restart a first fetch, whose answer may predate the event. */
-async function refetch(queryKey: QueryKey): Promise<void> {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
 }
 
 function publish(event: LiveEvent): void {

@@ -22,6 +22,6 @@ export { Text } from './Text';
 export { FieldNote, TextField, type TextFieldRef } from './TextField';
 export { makeStyles, useColours, useFontsReady } from './theme';
 export { Thumbnail } from './Thumbnail';
-export { toast, toastError, ToastHost } from './toast';
+export { dismissToast, toast, toastError, ToastHost } from './toast';
 export { radius, size, space, typeScale } from './tokens';
 export { Touchable } from './Touchable';

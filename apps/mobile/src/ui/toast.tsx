@@ -13,6 +13,8 @@ interface Toast {
   message: string;
   title?: string;
   icon?: IconName;
+  /** Lets `dismissToast` take it down early. */
+  id?: string;
   /** Makes the whole toast a button. Without it, taps pass through to the screen. */
   onPress?: () => void;
 }
@@ -25,6 +27,10 @@ const hide = (): void => useToast.setState({ shown: null });
 export function toast(message: string, options: Omit<Toast, 'message'> = {}): void {
   useToast.setState({ shown: { message, ...options } });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function dismissToast(id: string): void {
+  if (useToast.getState().shown?.id === id) hide();
 }
 
 /** For a failed action that has no form to show its error in. */

@@ -1,6 +1,6 @@
 import type { ItemCard, Page } from '@hand-me-down/contract';
 import { useMutation, type InfiniteData } from '@tanstack/react-query';
-import { api, failureMessage, queryClient, queryKeys } from '@/core';
+import { api, failureMessage, queryClient, queryKeys, refetch } from '@/core';
 import { toastError } from '@/ui';
 
 type CachedItems = ItemCard | InfiniteData<Page<ItemCard>>;
@@ -34,11 +34,7 @@ export function useLike(id: string): (liked: boolean) => void {
     onSettled(_answer, failure, liked) {
       if (queryClient.isMutating({ mutationKey }) > 1) return;
       showLiked(id, failure ? !liked : liked);
-      // Liked may be on its first fetch, which would be left to finish without this like.
-      const queryKey = failure ? queryKeys.items : queryKeys.likedItems;
-      void queryClient
-        .cancelQueries({ queryKey })
-        .then(() => queryClient.invalidateQueries({ queryKey }));
+      void refetch(failure ? queryKeys.items : queryKeys.likedItems);
     },
   }).mutate;
 }

@@ -3,7 +3,7 @@ import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { onAuthStateChanged, onLiveEvent, useInForeground } from '@/core';
 import { showSystemNotification, watchNotificationTaps } from '@/platform/notifications';
-import { toast } from '@/ui';
+import { dismissToast, toast } from '@/ui';
 import { registerDevice } from './permission';
 
 /** Shows the server's notifications, and hands `open` the route of one that is tapped. */
@@ -16,9 +16,12 @@ export function useNotifications(open: (path: string) => void): void {
     if (inForeground && pathname === path) return;
     if (await showSystemNotification(notification).catch(() => false)) return;
     const { title, body } = notification;
-    toast(body, { title, icon: 'chatbubble-ellipses', onPress: () => open(path) });
+    toast(body, { id: path, title, icon: 'chatbubble-ellipses', onPress: () => open(path) });
   });
   const onTap = useEffectEvent(open);
+
+  // Once its chat is open, a banner would only cover the header.
+  useEffect(() => dismissToast(pathname), [pathname]);
 
   useEffect(() => {
     const stops = [

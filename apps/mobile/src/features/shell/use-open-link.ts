@@ -1,6 +1,6 @@
-import { addEventListener } from 'expo-linking';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import { watchIncomingLinks } from '@/platform/incoming-links';
 
 /** The item or chat that a path, a web address or a `handmedown://` link leads to. */
 function targetOf(link: string): string | null {
@@ -17,10 +17,9 @@ export function useOpenLink(admitted: boolean): (path: string) => void {
 
   useEffect(() => {
     if (admitted) return;
-    const subscription = addEventListener('url', ({ url }) => {
+    return watchIncomingLinks((url) => {
       waiting.current = targetOf(url) ?? waiting.current;
     });
-    return () => subscription.remove();
   }, [admitted]);
 
   useEffect(() => {
