@@ -33,3 +33,14 @@ test('a failure or a change of mind leads back to Welcome', async ({ page, faceb
   await expect(failure).toBeHidden();
   expect(await server.sql('SELECT FROM profiles')).toEqual([]);
 });
+
+test('a shared link outlasts the trip to Facebook', async ({ page, facebook, signUp }) => {
+  const item = await (await signUp('Priya')).listItem({ title: 'Red scooter' });
+  facebook.expect({ id: '7', name: 'Sam' });
+  await page.goto(`/item/${item.id}`);
+  await press(page, 'Continue with Facebook');
+  await press(page, 'Continue to Hand-Me-Down');
+  await page.getByLabel('Postcode district').fill('LS6');
+  await press(page, 'Continue');
+  await expect(page.getByRole('heading', { name: 'Red scooter' })).toBeVisible();
+});

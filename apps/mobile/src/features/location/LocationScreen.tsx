@@ -10,7 +10,7 @@ import { useDistrictSearch } from './use-district-search';
 
 export function LocationScreen(): ReactElement {
   const profile = useProfile();
-  const [name, setName] = useState(profile.display_name);
+  const [name, setName] = useState<string>();
   const save = useMutation({
     mutationFn: (district_code: string) =>
       api.updateMe({ body: { district_code, display_name: name } }).then(setProfile),
@@ -37,7 +37,12 @@ export function LocationScreen(): ReactElement {
       </View>
       {/* A parent who came through Facebook has not yet chosen their name. */}
       {!profile.has_password && (
-        <TextField {...nameInput} value={name} onChangeText={setName} error={nameError} />
+        <TextField
+          {...nameInput}
+          value={name ?? profile.display_name}
+          onChangeText={setName}
+          error={nameError}
+        />
       )}
       <DistrictPicker search={search} onSuggestion={search.type} />
       <Button

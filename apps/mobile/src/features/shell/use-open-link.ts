@@ -1,6 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { watchIncomingLinks } from '@/platform/incoming-links';
+import { waitingLink } from '@/platform/waiting-link';
 
 /** The item or chat that a path, a web address or a `handmedown://` link leads to. */
 function targetOf(link: string): string | null {
@@ -13,24 +14,29 @@ function targetOf(link: string): string | null {
  */
 export function useOpenLink(admitted: boolean): (path: string) => void {
   const pathname = usePathname();
-  const waiting = useRef(admitted ? null : targetOf(pathname));
+  const arrivedBy = useRef(admitted ? null : targetOf(pathname));
+
+  useEffect(() => {
+    if (arrivedBy.current) waitingLink.keep(arrivedBy.current);
+  }, []);
 
   useEffect(() => {
     if (admitted) return;
     return watchIncomingLinks((url) => {
-      waiting.current = targetOf(url) ?? waiting.current;
+      waitingLink.keep(targetOf(url) ?? waitingLink.read());
     });
   }, [admitted]);
 
   useEffect(() => {
+    const waiting = waitingLink.read();
     // The guards first move from the sign-in screens to Browse, which Back then returns to.
-    if (!admitted || !waiting.current || pathname !== '/') return;
-    router.push(waiting.current);
-    waiting.current = null;
+    if (!admitted || !waiting || pathname !== '/') return;
+    router.push(waiting);
+    waitingLink.keep(null);
   }, [admitted, pathname]);
 
   return (path) => {
-    if (!admitted) waiting.current = path;
+    if (!admitted) waitingLink.keep(path);
     else if (path !== pathname) router.push(path);
   };
 }
