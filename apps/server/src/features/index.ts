@@ -17,7 +17,7 @@ import { pickupRoutes, pickupWorkers } from './pickups';
 import { profileRoutes } from './profile';
 import { requestRoutes } from './requests';
 import { rightsRoutes, rightsWorkers } from './rights';
-import { searchRoutes } from './search';
+import { searchRoutes, searchWorkers } from './search';
 import { serviceRoutes } from './service';
 import { supportRoutes, supportWorkers } from './support';
 import { upkeepWorkers } from './upkeep';
@@ -50,6 +50,7 @@ export function workers(ctx: Context): Workers {
     ...photoWorkers(ctx),
     ...pickupWorkers(ctx),
     ...upkeepWorkers(ctx),
+    ...searchWorkers(ctx),
     ...supportWorkers(ctx),
     ...rightsWorkers(ctx),
   };

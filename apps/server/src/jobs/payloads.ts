@@ -7,6 +7,7 @@ export interface JobPayloads {
   'mail-danger-report': { reportId: string };
   'mail-daily-digest': Scheduled;
   'remove-expired': Scheduled;
+  'refresh-search-words': Scheduled;
   'remove-photo-files': { paths: string[] };
   'sweep-facebook-attempts': Scheduled;
   'send-pickup-reminders': Scheduled;

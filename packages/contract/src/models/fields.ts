@@ -26,7 +26,7 @@ export const currentPassword = s.text({
 });
 
 export const pageQuery = {
-  cursor: s.optional(s.text({ name: 'a cursor', max: 500 })),
+  cursor: s.optional(s.text({ name: 'a cursor', max: 1000 })),
   limit: s.optional(s.integer(1, 100)),
 };
 

@@ -101,11 +101,12 @@ function isPossible({ from, to }: AgeRange): boolean {
   return [from, to].every(Number.isInteger) && from <= to && to <= oldestAge && from < oldestAge;
 }
 
-/** The age that some text mentions, and the text without it, in lower case. */
-export function splitAge(text: string): { age: AgeRange | null; rest: string } {
+/** The age that some text mentions, the phrases that give it, and the rest, in lower case. */
+export function splitAge(text: string): { age: AgeRange | null; phrases: string[]; rest: string } {
   const category = suggestCategory(text);
   const thing = { clothes: category === 'clothing' && !isFootwear(text), unknown: !category };
   const ages: AgeRange[] = [];
+  const phrases: string[] = [];
   let rest = text
     .toLowerCase()
     .replace(/\s+/g, ' ')
@@ -121,10 +122,11 @@ export function splitAge(text: string): { age: AgeRange | null; rest: string } {
       const age = read(others.slice(0, -2) as Parts, { ...thing, before, after });
       if (!age || !isPossible(age)) return match;
       ages.push(age);
+      phrases.push(match.slice(lead.length));
       return lead;
     });
   }
-  return { age: spanOfAges(ages), rest };
+  return { age: spanOfAges(ages), phrases, rest };
 }
 
 /** Reads "coat 2-3y", "12-18m", "newborn", "age 5", "104cm" or "3+". Several ages give their span. */

@@ -5,7 +5,14 @@ import { getItem, listMyItems } from './items.queries';
 import { editItem, publishItem, uploadItemPhoto } from './listing';
 
 export { giveItem, itemContent } from './closing';
-export { likedBy, selectItems, toItem, toItemCard, type CardRow } from './items.queries';
+export {
+  cardColumns,
+  likedBy,
+  selectItems,
+  toItem,
+  toItemCard,
+  type CardRow,
+} from './items.queries';
 export { moveLiveItems } from './listing';
 
 export const itemRoutes: Routes<'items'> = {

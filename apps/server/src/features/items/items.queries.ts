@@ -30,6 +30,10 @@ import { ageOf } from './age';
 
 type Viewer = Pick<Caller, 'id' | 'district_code'>;
 
+export const cardColumns = itemColumns.filter(
+  (column) => column !== 'items.description' && column !== 'items.given_at',
+);
+
 export type CardRow = Omit<ItemRow, 'description' | 'given_at'> & { liked: boolean };
 
 interface DetailRow extends ItemRow {

@@ -1,0 +1,88 @@
+import {
+  getDistrict,
+  listedWithinHours,
+  oldestAge,
+  Refusal,
+  splitAge,
+  type AgeRange,
+  type CategoryId,
+  type Condition,
+  type SearchFilters,
+} from '@hand-me-down/contract';
+import { readTerms, type Reading } from './read-terms';
+import { phraseOf, toTsquery, type Term } from './terms';
+import { hasWords, replaceWords, splitWords } from './words';
+
+/** All that decides whether a listing matches. It is plain JSON, so it can be stored. */
+export interface ParsedSearch {
+  terms: Term[];
+  /** `terms` as a tsquery. */
+  words?: string;
+  /** A tsquery for listings that say they are for someone else: "boys", in a search for "girls". */
+  unwanted?: string;
+  /** The age in the query. A listing that has no age matches by the `phrase` itself. */
+  typed_age?: AgeRange & { phrase: string[]; words: string };
+  /** "Baby" and "toddler" rule out listings whose ages start at or after this month. */
+  under?: number;
+  age?: AgeRange;
+  category_id?: CategoryId;
+  shoe_size?: number;
+  worst_condition?: Condition;
+  can_drop_off?: true;
+  within_hours?: number;
+  area?: { lat: number; lng: number; miles: number };
+}
+
+export type PlacedFilters = SearchFilters & { from_district: string };
+
+export const asTyped: Reading = { corrections: [], unfinished: false };
+
+const MOST_WORDS = 16;
+
+/** No listing holds this word. */
+const NOTHING: Term = [phraseOf(['#nothing'])];
+
+/** The words of a query apart from its age, and the words that gave the age. */
+export function splitQuery(query: string): { words: string[]; age?: AgeRange; ageWords: string[] } {
+  const { age, rest, phrases } = splitAge(query);
+  const words = splitWords(rest);
+  if (words.length > MOST_WORDS) {
+    throw Refusal.ofField('invalid_input', 'query', `Search for at most ${MOST_WORDS} words`);
+  }
+  return { words, age: age ?? undefined, ageWords: splitWords(phrases[0] ?? '') };
+}
+
+export function correctedQuery(query: string, { corrections }: Reading): string {
+  return replaceWords(query, new Map(corrections.map(({ typed, meant }) => [typed, meant])));
+}
+
+function ageFilter({ age_from, age_to }: SearchFilters): AgeRange | undefined {
+  if (age_from === undefined && age_to === undefined) return undefined;
+  const age = { from: age_from ?? 0, to: age_to ?? oldestAge };
+  if (age.from <= age.to) return age;
+  throw Refusal.ofField('invalid_input', 'age_to', 'Put the younger age first');
+}
+
+/** Pure. `reading` says which words to correct, and whether the last one is still being typed. */
+export function parseSearch(filters: PlacedFilters, reading = asTyped): ParsedSearch {
+  const { query = '', listed_within, radius_miles: miles } = filters;
+  const { lat, lng } = getDistrict(filters.from_district);
+  const { words, age, ageWords } = splitQuery(correctedQuery(query, reading));
+  const { terms, unwanted, under } = readTerms(words, reading, age !== undefined);
+  if (query && !hasWords(query)) terms.push(NOTHING);
+
+  return {
+    terms,
+    words: toTsquery(terms) || undefined,
+    unwanted,
+    typed_age: age && { ...age, phrase: ageWords, words: toTsquery([[phraseOf(ageWords)]]) },
+    under,
+    age: ageFilter(filters),
+    category_id: filters.category_id,
+    shoe_size: filters.shoe_size,
+    worst_condition: filters.condition,
+    can_drop_off: filters.can_drop_off || undefined,
+    within_hours: listed_within && listedWithinHours[listed_within],
+    area: miles === undefined ? undefined : { lat, lng, miles },
+  };
+}

@@ -1,0 +1,51 @@
+import { isEnglish } from './english';
+import { vocabulary } from './vocabulary';
+import { isPlainWord } from './words';
+
+const SHORTEST_TYPO = 3;
+/** A word this long is still recognisable after two slips. */
+const LONG_WORD = 7;
+
+const targets = [...vocabulary.words].filter((word) => isPlainWord(word) && word.length > 2);
+
+export const isRealWord = (word: string): boolean => vocabulary.words.has(word) || isEnglish(word);
+
+export function mayBeTypo(word: string): boolean {
+  return isPlainWord(word) && word.length >= SHORTEST_TYPO && !isRealWord(word);
+}
+
+/** A slip adds, drops or changes a letter, or swaps two neighbours. */
+export function withinSlips(a: string, b: string, slips: number, i = 0, j = 0): boolean {
+  if (Math.abs(a.length - i - (b.length - j)) > slips) return false;
+  while (i < a.length && a[i] === b[j]) [i, j] = [i + 1, j + 1];
+  if (i >= a.length || j >= b.length) return true;
+  if (slips === 0) return false;
+  const after = (skipA: number, skipB: number): boolean =>
+    withinSlips(a, b, slips - 1, i + skipA, j + skipB);
+  const swapped = a[i] === b[j + 1] && a[i + 1] === b[j];
+  return after(1, 1) || after(1, 0) || after(0, 1) || (swapped && after(2, 2));
+}
+
+const lettersOf = (word: string): string => [...new Set(word)].sort().join('');
+
+/** Lower is likelier. Swapped or doubled letters are the commonest slips, a wrong first the rarest. */
+function unlikeliness(typed: string, word: string): number {
+  return (
+    (withinSlips(typed, word, 1) ? 0 : 8) +
+    (lettersOf(typed) === lettersOf(word) ? 0 : 2) +
+    (typed[0] === word[0] ? 0 : 3) +
+    (vocabulary.words.has(word) ? 0 : 1)
+  );
+}
+
+/** What a word may have been meant as, likeliest first. `listed` counts listings by their words. */
+export function spellingsLike(typed: string, listed: Map<string, number>): string[] {
+  const isNear = (word: string): boolean =>
+    withinSlips(typed, word, typed.length >= LONG_WORD && typed[0] === word[0] ? 2 : 1);
+  const near = new Set([...targets.filter(isNear), ...[...listed.keys()].filter(isNear)]);
+  return [...near]
+    .filter((word) => word !== typed && isPlainWord(word))
+    .map((word) => ({ word, odds: unlikeliness(typed, word), listings: listed.get(word) ?? 0 }))
+    .sort((a, b) => a.odds - b.odds || b.listings - a.listings || a.word.length - b.word.length)
+    .map(({ word }) => word);
+}

@@ -1,0 +1,35 @@
+/** The ways that one word may be spelt. "scoo*" is any word that starts so; "#toys" is a facet. */
+export type Spellings = string[];
+
+/** One way of saying something. It needs all of its words: side by side, if `adjacent`. */
+export interface Wording {
+  words: Spellings[];
+  adjacent: boolean;
+}
+
+/** One thing that a listing must mention, in any of these wordings. */
+export type Term = Wording[];
+
+export const anyOf = (spellings: Spellings): Wording => ({ words: [spellings], adjacent: false });
+
+export const phraseOf = (words: string[]): Wording => ({
+  words: words.map((word) => [word]),
+  adjacent: true,
+});
+
+export const isPrefix = (spelling: string): boolean => spelling.endsWith('*');
+
+export function spellingsIn(terms: Term[]): string[] {
+  return [...new Set(terms.flat().flatMap(({ words }) => words.flat()))];
+}
+
+/** A tsquery for all of these terms. Weight A confines it to the title and facets. */
+export function toTsquery(terms: Term[], weight: 'A' | '' = ''): string {
+  const lexeme = (spelling: string): string => {
+    const flags = (isPrefix(spelling) ? '*' : '') + weight;
+    return `'${spelling.replace('*', '')}'${flags && `:${flags}`}`;
+  };
+  const wording = ({ words, adjacent }: Wording): string =>
+    words.map((word) => `(${word.map(lexeme).join('|')})`).join(adjacent ? '<->' : '&');
+  return terms.map((term) => `(${term.map(wording).join('|')})`).join('&');
+}

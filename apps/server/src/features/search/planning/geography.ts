@@ -1,0 +1,123 @@
+import { districts, getDistrict, type District } from '@hand-me-down/contract';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+// Distances are whole centimetres, so that this file and Postgres put districts in the same order.
+
+export const CENTIMETRES_PER_MILE = 160_934.4;
+/** The figure behind the contract's `milesBetween`. */
+const EARTH_DIAMETER = 2 * 637_100_880;
+const RADIANS = Math.PI / 180;
+
+/** Puts a parent's own district before others that share its centroid. */
+const OWN_DISTRICT = -1;
+
+/** Haversine, from a point to the row named `items`. */
+export function centimetresFrom(
+  lat: Expression<unknown>,
+  lng: Expression<unknown>,
+): RawBuilder<number> {
+  return sql`round(${sql.lit(EARTH_DIAMETER)} * asin(sqrt(
+    sin(radians(items.lat - ${lat}) / 2) ^ 2
+    + cos(radians(${lat})) * cos(radians(items.lat)) * sin(radians(items.lng - ${lng}) / 2) ^ 2
+  )))`;
+}
+
+/** The sort key of the row named `items`. Its twin is `distanceBetween`. */
+export function distanceFrom({ code, lat, lng }: District): RawBuilder<number> {
+  return sql`CASE items.district_code WHEN ${code} THEN ${sql.lit(OWN_DISTRICT)}
+    ELSE ${centimetresFrom(sql`${lat}::float8`, sql`${lng}::float8`)} END`;
+}
+
+function distanceBetween(from: District, to: District): number {
+  if (from === to) return OWN_DISTRICT;
+  const half = (degrees: number): number => Math.sin((degrees * RADIANS) / 2) ** 2;
+  const across = Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS);
+  const haversine = half(to.lat - from.lat) + across * half(to.lng - from.lng);
+  return Math.round(EARTH_DIAMETER * Math.asin(Math.sqrt(haversine)));
+}
+
+/** A district or a postcode area, as a search key names it. */
+export interface Place {
+  key: string;
+  /** Its likely share of all listings. */
+  share: number;
+}
+
+export interface DistrictPlace extends Place {
+  district: District;
+  area: Place;
+}
+
+const TYPICAL_POSTCODES = 600;
+const sizeOf = ({ postcodes }: District): number => postcodes ?? TYPICAL_POSTCODES;
+const country = districts.reduce((sum, district) => sum + sizeOf(district), 0);
+
+const areas = new Map<string, Place>();
+const places = districts.map((district): DistrictPlace => {
+  const key = `${district.code.replace(/\d.*/, '')}/`;
+  const area = areas.get(key) ?? { key, share: 0 };
+  const share = sizeOf(district) / country;
+  areas.set(key, area);
+  area.share += share;
+  return { key: key + district.code, share, district, area };
+});
+
+/** Two bytes a district, so all 2,816 origins together come to 16 MB. */
+const orders = new Map<District, Uint16Array>();
+
+function nearestFirst(origin: District): Uint16Array {
+  let order = orders.get(origin);
+  if (!order) {
+    const distances = districts.map((district) => distanceBetween(origin, district));
+    order = Uint16Array.from(districts.keys());
+    order.sort((a, b) => (distances[a] ?? 0) - (distances[b] ?? 0));
+    orders.set(origin, order);
+  }
+  return order;
+}
+
+/** The districts from one distance to another, both included. */
+export interface Ring {
+  origin: District;
+  inner: number;
+  outer: number;
+  places: DistrictPlace[];
+  share: number;
+}
+
+export function wholeCountry(originCode: string): Pick<Ring, 'origin' | 'inner' | 'outer'> {
+  return { origin: getDistrict(originCode), inner: OWN_DISTRICT, outer: Infinity };
+}
+
+/** Grows outwards from `inner` until it holds `wantedShare` of all listings, or reaches `outer`. */
+export function growRing(
+  { origin, inner, outer }: Pick<Ring, 'origin' | 'inner' | 'outer'>,
+  wantedShare = Infinity,
+): Ring {
+  const order = nearestFirst(origin);
+  const placeAt = (rank: number): DistrictPlace => places[order[rank] ?? 0] as DistrictPlace;
+  const distanceAt = (rank: number): number => distanceBetween(origin, placeAt(rank).district);
+  const countWithin = (distance: number): number => {
+    let [low, high] = [0, order.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (distanceAt(middle) <= distance) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  };
+
+  const ring: Ring = { origin, inner, outer, places: [], share: 0 };
+  let end = countWithin(outer);
+  for (let rank = countWithin(inner - 1); rank < end; rank++) {
+    ring.places.push(placeAt(rank));
+    ring.share += placeAt(rank).share;
+    if (ring.share >= wantedShare && rank + 1 < end) {
+      ring.outer = distanceAt(rank);
+      end = countWithin(ring.outer);
+    }
+  }
+  return ring;
+}
+
+export const isEverywhere = (ring: Ring): boolean => ring.places.length === places.length;

@@ -1,0 +1,109 @@
+import { sql } from 'kysely';
+import type { Db } from '../../../db/tables';
+import { isPrefix, spellingsIn, type Term } from '../language/terms';
+
+/** A prefix with more completions than this is left as a prefix. */
+const MOST_COMPLETIONS = 400;
+
+/** A missing count means that no live listing has the word there. The counts are only estimates. */
+interface Counts {
+  title?: number;
+  description?: number;
+}
+
+/** What the database holds, as far as one search has asked. */
+export interface KnownWords {
+  counts: Map<string, Counts>;
+  /** Null where there are too many to list. */
+  completions: Map<string, string[] | null>;
+  asked: Set<string>;
+  census: Census;
+}
+
+export interface Census {
+  /** How many listings the counts were taken from. */
+  counted: number;
+  listings: number;
+  perDay: number;
+  newest: number;
+}
+
+interface Answer {
+  counted: number;
+  perDay: number;
+  indexed: number;
+  newest: string | null;
+  rows: [word: string, inTitle: boolean, listings: number][];
+}
+
+const TYPICAL_DAYS_LISTED = 30;
+
+function censusOf({ counted, perDay, indexed, newest }: Answer): Census {
+  const listings = Math.max(counted, indexed, 1);
+  return {
+    counted: counted || listings,
+    listings,
+    perDay: perDay || listings / TYPICAL_DAYS_LISTED,
+    newest: newest ? Date.parse(newest) : 0,
+  };
+}
+
+/** Looks up these terms' words, and those one slip from a `doubtful` word, adding to `known`. */
+export async function lookUp(
+  db: Db,
+  terms: Term[],
+  { doubtful = [], known }: { doubtful?: string[]; known?: KnownWords } = {},
+): Promise<KnownWords> {
+  const spellings = spellingsIn(terms).filter((spelling) => !known?.asked.has(spelling));
+  if (known && spellings.length + doubtful.length === 0) return known;
+
+  const prefixes = spellings.filter(isPrefix).map((prefix) => prefix.slice(0, -1));
+  const { rows } = await sql<{ answer: Answer }>`
+    SELECT look_up_words(${spellings}, ${prefixes}, ${MOST_COMPLETIONS}, ${doubtful}) AS answer
+  `.execute(db);
+  const [{ answer }] = rows as [{ answer: Answer }];
+
+  const counts = new Map(known?.counts);
+  for (const [word, inTitle, listings] of answer.rows) {
+    const field = inTitle ? 'title' : 'description';
+    const before = counts.get(word);
+    counts.set(word, { ...before, [field]: Math.max(listings, before?.[field] ?? 0) });
+  }
+  const completions = new Map(known?.completions);
+  for (const prefix of prefixes) {
+    const words = answer.rows.map(([word]) => word).filter((word) => word.startsWith(prefix));
+    completions.set(`${prefix}*`, words.length < MOST_COMPLETIONS ? [...new Set(words)] : null);
+  }
+  const asked = new Set([...(known?.asked ?? []), ...spellings]);
+  return { counts, completions, asked, census: censusOf(answer) };
+}
+
+/**
+ * Recounts the words. A word that no listing holds is first retired and dropped only by a later
+ * refresh, since a listing that this one cannot see yet may be relying on its row.
+ */
+export async function refreshSearchWords(db: Db): Promise<void> {
+  await sql`
+    WITH live AS NOT MATERIALIZED (SELECT * FROM items WHERE status IN ('available', 'reserved')),
+    held AS (
+      SELECT lexeme COLLATE "C" AS word, weights[1] = 'A' AS in_title, count(*) AS listings
+      FROM live, unnest(live.words) GROUP BY 1, 2
+    ),
+    removed AS (DELETE FROM search_words RETURNING *),
+    unheld AS (
+      SELECT word, in_title, max(coalesce(retired_at, now())) AS retired_at FROM removed
+      WHERE NOT EXISTS (SELECT FROM held WHERE (word, in_title) = (removed.word, removed.in_title))
+      GROUP BY 1, 2
+    ),
+    census AS (
+      UPDATE search_census SET (listings, per_day) = (
+        SELECT count(*), count(*) FILTER (WHERE created_at > now() - interval '7 days') / 7.0 FROM live
+      )
+    )
+    INSERT INTO search_words
+    SELECT word, in_title, listings, NULL FROM held
+    UNION ALL
+    SELECT word, in_title, 0, retired_at FROM unheld WHERE retired_at > now() - interval '12 hours'
+  `.execute(db);
+  await sql`VACUUM ANALYZE search_words`.execute(db);
+}

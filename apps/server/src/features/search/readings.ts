@@ -1,0 +1,135 @@
+import { parseSearch, splitQuery, type PlacedFilters } from './language/parse';
+import {
+  chunksOf,
+  completionsOf,
+  isInVocabulary,
+  type Correction,
+  type Reading,
+} from './language/read-terms';
+import { isRealWord, mayBeTypo, spellingsLike } from './language/spelling';
+import { anyOf } from './language/terms';
+import { inflections, splitWords } from './language/words';
+import { filterTerms } from './planning/estimate';
+import { lookUp, type KnownWords } from './planning/known-words';
+import { findBeyond, type Hunt } from './planning/sweep';
+
+// What a parent meant depends on what is listed, and only on listings that they may see.
+
+export type Seeker = Pick<Hunt, 'db' | 'now' | 'viewerId' | 'from'>;
+
+export const MOST_CORRECTIONS = 3;
+const GUESSES_PER_TYPO = 3;
+/** One listing may be misspelt. Two make a word, unless the likely word is this much commoner. */
+const OUTNUMBERED = 20;
+
+export async function prepare(
+  seeker: Seeker,
+  filters: PlacedFilters,
+  reading: Reading,
+  options: Parameters<typeof lookUp>[2] = {},
+): Promise<Hunt> {
+  const search = parseSearch(filters, reading);
+  const known = await lookUp(seeker.db, [...search.terms, ...filterTerms(search)], options);
+  return { ...seeker, search, known };
+}
+
+/** How many visible listings hold a word, counting no further than `most`. */
+async function holders(hunt: Hunt, word: string, most: number): Promise<number> {
+  return (await findBeyond({ ...hunt, search: { terms: [[anyOf(inflections(word))]] } }, most))
+    .length;
+}
+
+function listingsByWord({ counts }: KnownWords): Map<string, number> {
+  return new Map(
+    [...counts].map(([word, { title = 0, description = 0 }]) => [word, title + description]),
+  );
+}
+
+async function isUnfinished(hunt: Hunt, word: string): Promise<boolean> {
+  const whole = inflections(word);
+  const listed = hunt.known.completions.get(`${word}*`);
+  const joined = hunt.known.completions.size > 1 && !hunt.known.counts.has(word);
+  const goesOn = !listed || [...listed, ...completionsOf(word)].some((w) => !whole.includes(w));
+  return (goesOn || joined) && (await holders(hunt, word, 1)) === 0;
+}
+
+/** The likeliest corrections of one word. None if listings show it to be a word after all. */
+async function guessesFor(hunt: Hunt, typed: string): Promise<Correction[]> {
+  const listed = listingsByWord(hunt.known);
+  const whole = inflections(typed);
+  const guesses = spellingsLike(typed, listed).filter((word) => !whole.includes(word));
+  const real = guesses.filter(isRealWord);
+  const as = (words: string[], keep: boolean): Correction[] =>
+    words.map((meant) => ({ typed, meant, keep }));
+
+  const held = guesses.length > 0 ? await holders(hunt, typed, 2) : 0;
+  if (held === 0) return as(guesses, false);
+  const dwarfs = (word: string): boolean =>
+    (listed.get(word) ?? 0) >= OUTNUMBERED * (listed.get(typed) ?? Infinity);
+  return as(held === 1 ? real : real.filter(dwarfs), true);
+}
+
+/** Each word's first guess, then each word's second, and so on. */
+function combine(guesses: Correction[][]): Correction[][] {
+  const rounds = Math.min(GUESSES_PER_TYPO, Math.max(0, ...guesses.map(({ length }) => length)));
+  return Array.from({ length: rounds }, (_, round) =>
+    guesses.flatMap((own) => own[round] ?? own[0] ?? []),
+  );
+}
+
+/** Whether the corrected words find anything by themselves, without the spellings as typed. */
+async function earnsItsPlace(
+  hunt: Hunt,
+  filters: PlacedFilters,
+  reading: Reading,
+): Promise<boolean> {
+  if (!reading.corrections.some(({ keep }) => keep)) return true;
+  const corrections = reading.corrections.map((correction) => ({ ...correction, keep: false }));
+  const anywhere = { ...filters, radius_miles: undefined };
+  const bare = await prepare(hunt, anywhere, { ...reading, corrections }, { known: hunt.known });
+  return (await findBeyond(bare, 1)).length > 0;
+}
+
+/** Guesses at what was meant, best first. The first that finds anything is the one to use. */
+export async function* readingsOf(
+  seeker: Seeker,
+  filters: PlacedFilters,
+): AsyncGenerator<{ reading: Reading; hunt: Hunt }> {
+  const chunks = chunksOf(splitQuery(filters.query ?? '').words);
+  const loose = chunks.flatMap((chunk) => (chunk.length === 1 ? chunk : []));
+  const typos = filters.exact
+    ? []
+    : [...new Set(loose.filter(mayBeTypo))].slice(0, MOST_CORRECTIONS);
+  const last = unfinishedCandidate(filters.query ?? '', chunks);
+
+  const open = { corrections: [], unfinished: last !== undefined };
+  const first = await prepare(seeker, filters, open, { doubtful: typos });
+  const unfinished = last !== undefined && (await isUnfinished(first, last));
+  let { known } = first;
+
+  async function* attempts(words: string[], isOpen: boolean): ReturnType<typeof readingsOf> {
+    const guesses = [];
+    for (const word of words) guesses.push(await guessesFor(first, word));
+    for (const corrections of combine(guesses)) yield* attempt({ corrections, unfinished: isOpen });
+  }
+  async function* attempt(reading: Reading): ReturnType<typeof readingsOf> {
+    const hunt = await prepare(seeker, filters, reading, { known });
+    known = hunt.known;
+    if (await earnsItsPlace(hunt, filters, reading)) yield { reading, hunt };
+  }
+
+  // A half-typed word is completed before it is ever corrected.
+  yield* attempts(
+    typos.filter((word) => !unfinished || word !== last),
+    unfinished,
+  );
+  yield* attempt({ corrections: [], unfinished });
+  if (unfinished && typos.includes(last)) yield* attempts(typos, false);
+}
+
+/** The last word, if the parent may still be typing it. Numbers and curated words are whole. */
+function unfinishedCandidate(query: string, chunks: string[][]): string | undefined {
+  const [word, more] = chunks.at(-1) ?? [];
+  const isOpen = word && !more && !/^\d/.test(word) && !isInVocabulary(word);
+  return isOpen && splitWords(query).at(-1) === word ? word : undefined;
+}
