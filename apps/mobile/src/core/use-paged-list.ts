@@ -1,5 +1,5 @@
 import type { Page } from '@hand-me-down/contract';
-import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { failureMessage } from './api';
 import { isOnline, probeServer } from './connectivity';
@@ -17,16 +17,21 @@ export interface PagedList<P extends Page<{ id: string }>> {
   refresh: () => Promise<void>;
 }
 
-/** A list that the server gives a page at a time. */
+/**
+ * A list that the server gives a page at a time.
+ * `keepPrevious` leaves the last key's rows up while a new key's load.
+ */
 export function usePagedList<P extends Page<{ id: string }>>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<P>,
+  { keepPrevious = false } = {},
 ): PagedList<P> {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next_cursor,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
   const pages = query.data?.pages;
 

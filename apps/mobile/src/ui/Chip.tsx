@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { makeStyles } from './theme';
@@ -12,12 +12,14 @@ interface ChipProps {
   selected?: boolean;
   /** Without it the chip is a plain tag. */
   onPress?: () => void;
-  role?: 'button' | 'radio';
+  role?: 'button' | 'radio' | 'checkbox';
+  /** Ends with a cross, for a chip that a tap takes away. */
+  removable?: boolean;
   'aria-label'?: string;
 }
 
 export function Chip(props: ChipProps): ReactElement {
-  const { label, icon, selected = false, onPress, role = 'button' } = props;
+  const { label, icon, selected = false, onPress, removable, role = 'button' } = props;
   const styles = useStyles();
   const ink = selected ? 'primary' : 'text';
   const pill = (
@@ -26,6 +28,7 @@ export function Chip(props: ChipProps): ReactElement {
       <Text variant="label" colour={ink}>
         {label}
       </Text>
+      {removable && <Icon name="close" size={16} colour={ink} />}
     </View>
   );
   if (!onPress) return pill;
@@ -33,11 +36,11 @@ export function Chip(props: ChipProps): ReactElement {
     <Touchable
       role={role}
       aria-label={props['aria-label'] ?? label}
-      aria-checked={role === 'radio' ? selected : undefined}
+      aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
       // The web build gives the space bar only to buttons.
       onKeyDown={(event) => {
-        if (role !== 'radio' || event.nativeEvent.key !== ' ') return;
+        if (role === 'button' || event.nativeEvent.key !== ' ') return;
         event.preventDefault();
         onPress();
       }}
@@ -45,47 +48,6 @@ export function Chip(props: ChipProps): ReactElement {
     >
       {pill}
     </Touchable>
-  );
-}
-
-interface ChipRowProps<T> {
-  /** Names the group for a screen reader. */
-  label: string;
-  options: readonly { value: T; label: string }[];
-  value: T;
-  onChange: (value: T) => void;
-  /** One line that scrolls to the screen's edges, in place of wrapping. */
-  scroll?: boolean;
-}
-
-/** A choice of one from a few. */
-export function ChipRow<T>(props: ChipRowProps<T>): ReactElement {
-  const { label, options, value, onChange, scroll } = props;
-  const styles = useStyles();
-  const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.row, !scroll && styles.wrapped]}>
-      {options.map((option) => (
-        <Chip
-          key={option.label}
-          role="radio"
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </View>
-  );
-  if (!scroll) return group;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bleed}
-      contentContainerStyle={styles.inset}
-    >
-      {group}
-    </ScrollView>
   );
 }
 
@@ -109,8 +71,4 @@ const useStyles = makeStyles((colours) => ({
     borderColor: colours.primary,
     backgroundColor: colours.soft,
   },
-  row: { flexDirection: 'row', columnGap: space.sm, rowGap: 2 },
-  wrapped: { flexWrap: 'wrap' },
-  bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  inset: { paddingHorizontal: space.lg },
 }));

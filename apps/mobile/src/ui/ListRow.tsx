@@ -3,7 +3,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useColours } from './theme';
-import { radius, space } from './tokens';
+import { palettes, radius, space } from './tokens';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -54,6 +54,7 @@ interface SwitchRowProps extends Pick<Props, 'title' | 'subtitle' | 'icon'> {
 
 export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactElement {
   const colours = useColours();
+  const thumb = palettes.light.surface;
   const control = (
     <Switch
       aria-label={row.title}
@@ -62,7 +63,9 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
       disabled={disabled}
       hitSlop={space.md}
       trackColor={{ true: colours.primary, false: colours.fieldBorder }}
-      thumbColor={colours.surface}
+      thumbColor={thumb}
+      // The web build takes the thumb's colour when on from a prop of its own.
+      {...{ activeThumbColor: thumb }}
     />
   );
   return <ListRow {...row} trailing={control} />;

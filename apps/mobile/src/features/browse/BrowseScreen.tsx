@@ -6,15 +6,15 @@ import { categoryOptions, ItemGrid, useLargeText } from '@/features/items';
 import {
   Chip,
   ChipRow,
-  CountBadge,
   Header,
-  IconButton,
   Notice,
   OfflineNotice,
   Screen,
   space,
   type PagedListRef,
 } from '@/ui';
+import { Correction } from './Correction';
+import { ActiveFilters, FiltersButton } from './FilterControls';
 import { chooseFilters, useFilters } from './filters';
 import { FiltersSheet } from './FiltersSheet';
 import { NoMatches } from './NoMatches';
@@ -32,20 +32,19 @@ function Browse({ district }: { district: string }): ReactElement {
   const online = useIsOnline();
   const largeText = useLargeText();
   const [words, setWords] = useState('');
+  const [insistedOn, setInsistedOn] = useState<string>();
   const [filtering, setFiltering] = useState(false);
   const { filters, defaults } = useFilters(district);
-  const { list, key, substituted, limited } = useSearch(words, district, filters);
+  const exact = words === insistedOn;
+  const { list, answer, substituted, limited } = useSearch({ words, exact, district, filters });
 
   const grid = useRef<PagedListRef>(null);
   useScrollToTop(grid);
-  useEffect(() => void grid.current?.scrollToOffset({ offset: 0, animated: false }), [key]);
+  const shown = JSON.stringify(answer?.question);
+  useEffect(() => void grid.current?.scrollToOffset({ offset: 0, animated: false }), [shown]);
 
   const openFilters = (): void => setFiltering(true);
   const reach = `${district} · ${filters.radius === null ? 'All UK' : `${filters.radius} mi`}`;
-  // The distance and the category show on the screen. These two would otherwise act unseen.
-  const unseen = [filters.listedWithin !== null, filters.sort !== defaults.sort].filter(
-    Boolean,
-  ).length;
 
   const place = (
     <Chip
@@ -61,22 +60,12 @@ function Browse({ district }: { district: string }): ReactElement {
       <Header title="Near you" leading="none" trailing={!largeText && place} />
       <View style={styles.controls}>
         {largeText && place}
-        <View style={styles.searchRow}>
-          <View style={styles.fill}>
-            <SearchBar searched={words} onSearch={setWords} onRepeat={() => void list.refresh()} />
-          </View>
-          <View>
-            <IconButton
-              icon="options-outline"
-              label={unseen > 0 ? `Filters, ${unseen} on` : 'Filters'}
-              variant="outlined"
-              onPress={openFilters}
-            />
-            <View aria-hidden pointerEvents="none" style={styles.badge}>
-              <CountBadge count={unseen} />
-            </View>
-          </View>
-        </View>
+        <SearchBar
+          searched={words}
+          onSearch={setWords}
+          onRepeat={() => void list.refresh()}
+          beside={<FiltersButton filters={filters} onPress={openFilters} />}
+        />
         <ChipRow
           scroll
           label="Category"
@@ -99,14 +88,31 @@ function Browse({ district }: { district: string }): ReactElement {
       </View>
     </View>
   );
+  const aboveResults = (
+    <>
+      {largeText && controls}
+      <ActiveFilters filters={filters} />
+      {answer?.corrected_query ? (
+        <Correction
+          typed={answer.question.words}
+          corrected={answer.corrected_query}
+          onInsist={() => setInsistedOn(answer.question.words)}
+        />
+      ) : null}
+    </>
+  );
 
   return (
     <Screen wide header={!largeText && controls}>
       <ItemGrid
         ref={grid}
         list={list}
-        header={largeText ? controls : undefined}
-        empty={<NoMatches filters={filters} />}
+        header={aboveResults}
+        empty={
+          answer ? (
+            <NoMatches filters={answer.question.filters} nearest={answer.nearest_match} />
+          ) : null
+        }
       />
       {filtering && (
         <FiltersSheet {...{ district, filters, defaults }} onClose={() => setFiltering(false)} />
@@ -123,7 +129,4 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.sm,
   },
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  fill: { flex: 1 },
-  badge: { position: 'absolute', top: -6, right: -6 },
 });

@@ -1,17 +1,30 @@
 import { districtLabel, radiusChoices } from '@hand-me-down/contract';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ChipRow, Sheet, space, Text } from '@/ui';
-import { chooseFilters, radiusLabel, type Filters } from './filters';
+import { AgeField, ShoeSizeField } from '@/features/items';
+import { Button, Card, ChipRow, Labelled, Sheet, space, SwitchRow } from '@/ui';
+import {
+  chooseFilters,
+  minimumConditionLabels,
+  periodLabels,
+  radiusLabel,
+  type Filters,
+} from './filters';
 
 const radii = [...radiusChoices, null].map((value) => ({ value, label: radiusLabel(value) }));
 
 const periods = [
-  { value: '24h', label: '24 h' },
-  { value: '7d', label: '7 days' },
-  { value: '30d', label: '30 days' },
+  ...(['24h', '7d', '30d'] as const).map((value) => ({ value, label: periodLabels[value] })),
   { value: null, label: 'Any' },
-] as const;
+];
+
+const conditions = [
+  { value: null, label: 'Any condition' },
+  ...(['good', 'like_new'] as const).map((value) => ({
+    value,
+    label: minimumConditionLabels[value],
+  })),
+];
 
 const orders = [
   { value: 'nearest', label: 'Nearest' },
@@ -20,10 +33,9 @@ const orders = [
 
 function Choice<T>(props: ComponentProps<typeof ChipRow<T>>): ReactElement {
   return (
-    <View style={styles.choice}>
-      <Text variant="strong">{props.label}</Text>
+    <Labelled label={props.label}>
       <ChipRow {...props} />
-    </View>
+    </Labelled>
   );
 }
 
@@ -74,12 +86,28 @@ export function FiltersSheet({ district, filters, defaults, onClose }: Props): R
         value={pending.sort}
         onChange={(sort) => change({ sort })}
       />
+      <AgeField value={pending.age} onChange={(age) => change({ age })} />
+      <ShoeSizeField value={pending.shoeSize} onChange={(shoeSize) => change({ shoeSize })} />
+      <Choice
+        scroll
+        label="Condition"
+        options={conditions}
+        value={pending.condition}
+        onChange={(condition) => change({ condition })}
+      />
+      <Card list>
+        <SwitchRow
+          icon="car-outline"
+          title="Can drop off"
+          value={pending.canDropOff}
+          onChange={(canDropOff) => change({ canDropOff })}
+        />
+      </Card>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  choice: { gap: space.xs },
   actions: { flexDirection: 'row', gap: space.sm },
   reset: { flexGrow: 1 },
   apply: { flexGrow: 3 },

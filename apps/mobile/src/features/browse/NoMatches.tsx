@@ -1,39 +1,59 @@
+import { districtLabel, type SearchResults } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { EmptyState } from '@/ui';
-import { chooseFilters, radiusLabel, widerRadius, type Filters } from './filters';
+import {
+  chooseFilters,
+  isNarrowed,
+  radiusLabel,
+  unfiltered,
+  widerRadius,
+  type Filters,
+} from './filters';
 
-/** Loosens the distance first, then the other filters; with none left, it invites a listing. */
-function nextStep({
-  radius,
-  listedWithin,
-  category,
-}: Filters): ComponentProps<typeof EmptyState>['action'] {
-  if (radius !== null) {
-    const wider = widerRadius(radius);
-    return {
-      label: wider === null ? 'Look across the UK' : `Widen to ${radiusLabel(wider)}`,
-      onPress: () => chooseFilters({ radius: wider }),
-    };
-  }
-  if (listedWithin ?? category) {
-    return {
-      label: 'Show any date and category',
-      onPress: () => chooseFilters({ listedWithin: null, category: null }),
-    };
-  }
-  return { label: 'List something of yours', onPress: () => router.push('/give') };
+type Advice = Pick<ComponentProps<typeof EmptyState>, 'message' | 'action'>;
+
+interface Props {
+  /** Those that the empty answer was for. */
+  filters: Filters;
+  nearest: SearchResults['nearest_match'];
 }
 
-export function NoMatches({ filters }: { filters: Filters }): ReactElement {
-  const everywhere = filters.radius === null;
+function widenTo(radius: number | null): Advice['action'] {
+  return {
+    label: radius === null ? 'Look across the UK' : `Widen to ${radiusLabel(radius)}`,
+    onPress: () => chooseFilters({ radius }),
+  };
+}
+
+/** Offers the one step most likely to find something. With none left, it invites a listing. */
+function advice({ filters, nearest }: Props): Advice {
+  if (nearest) {
+    const place = districtLabel(nearest.district_code);
+    return {
+      message: `The nearest match is in ${place}, ${radiusLabel(nearest.distance_miles)} away.`,
+      action: widenTo(nearest.radius_miles),
+    };
+  }
+  if (isNarrowed(filters)) {
+    return {
+      message: 'Your filters may be hiding something.',
+      action: { label: 'Clear filters', onPress: () => chooseFilters(unfiltered) },
+    };
+  }
+  if (filters.radius !== null) return { action: widenTo(widerRadius(filters.radius)) };
+  return { action: { label: 'List something of yours', onPress: () => router.push('/give') } };
+}
+
+export function NoMatches(props: Props): ReactElement {
+  const everywhere = props.filters.radius === null;
   return (
     <EmptyState
       illustration="search"
       title={
         everywhere ? 'No items match anywhere in the UK.' : 'No items match – try a wider distance.'
       }
-      action={nextStep(filters)}
+      {...advice(props)}
     />
   );
 }

@@ -1,42 +1,61 @@
 import type { SearchFilters, SearchResults } from '@hand-me-down/contract';
+import type { InfiniteData } from '@tanstack/react-query';
 import { api, queryClient, queryKeys, useIsOnline, usePagedList, type PagedList } from '@/core';
-import type { Filters } from './filters';
+import { searchFiltersOf, type Filters } from './filters';
+
+interface Question {
+  words: string;
+  /** Turns correction off. */
+  exact: boolean;
+  district: string;
+  filters: Filters;
+}
+
+/** An answer stays up while the next one loads, so it carries the question that it is for. */
+type Answer = SearchResults & { question: Question };
 
 interface Search {
-  list: PagedList<SearchResults>;
-  /** Changes whenever the list is of a different search. */
-  key: string;
+  list: PagedList<Answer>;
+  /** The first page of what is showing. */
+  answer: Answer | undefined;
   /** Offline, with nothing saved for this search, the list is of the last one that loaded. */
   substituted: boolean;
   limited: boolean;
 }
 
-function lastLoaded(): SearchFilters | undefined {
+function queryOf({ words, exact, district, filters }: Question): SearchFilters {
+  return {
+    query: words || undefined,
+    exact: exact || undefined,
+    from_district: district,
+    ...searchFiltersOf(filters),
+  };
+}
+
+function lastAnswered(): Question | undefined {
   const [latest] = queryClient
     .getQueryCache()
     .findAll({ queryKey: queryKeys.searches, predicate: ({ state }) => state.data !== undefined })
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  return latest?.queryKey.at(-1) as SearchFilters | undefined;
+  return (latest?.state.data as InfiniteData<Answer> | undefined)?.pages[0]?.question;
 }
 
-export function useSearch(words: string, district: string, filters: Filters): Search {
-  const wanted: SearchFilters = {
-    query: words || undefined,
-    from_district: district,
-    radius_miles: filters.radius ?? undefined,
-    listed_within: filters.listedWithin ?? undefined,
-    category_id: filters.category ?? undefined,
-    sort: filters.sort,
-  };
-  const obtainable = useIsOnline() || queryClient.getQueryData(queryKeys.search(wanted));
-  const shown = obtainable ? wanted : (lastLoaded() ?? wanted);
-  const list = usePagedList(queryKeys.search(shown), (cursor, signal) =>
-    api.searchItems({ query: { ...shown, cursor }, signal }),
+export function useSearch(wanted: Question): Search {
+  const obtainable = useIsOnline() || queryClient.getQueryData(queryKeys.search(queryOf(wanted)));
+  const question = obtainable ? wanted : (lastAnswered() ?? wanted);
+  const query = queryOf(question);
+  const list = usePagedList(
+    queryKeys.search(query),
+    async (cursor, signal) => ({
+      ...(await api.searchItems({ query: { ...query, cursor }, signal })),
+      question,
+    }),
+    { keepPrevious: true },
   );
   return {
     list,
-    key: JSON.stringify(shown),
-    substituted: shown !== wanted,
+    answer: list.pages[0],
+    substituted: question !== wanted,
     limited: list.pages.some((page) => page.limited),
   };
 }

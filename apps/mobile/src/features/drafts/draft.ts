@@ -1,4 +1,5 @@
-import type { CategoryId, Item } from '@hand-me-down/contract';
+import type { Body, Condition, Item, ItemCard } from '@hand-me-down/contract';
+import { settle, type Guesses } from './suggestions';
 
 export interface DraftPhoto {
   /** Also the name of its file on this device, if it was added here. */
@@ -11,12 +12,12 @@ export interface DraftPhoto {
 }
 
 /** A listing that is being written, or changes to a published one that are not yet saved. */
-export interface Draft {
+export interface Draft extends Guesses {
   id: string;
   published: boolean;
-  title: string;
   description: string;
-  category_id: CategoryId;
+  condition: Condition | null;
+  can_drop_off: boolean;
   /** Null follows the profile's district. */
   district_code: string | null;
   photos: DraftPhoto[];
@@ -24,21 +25,26 @@ export interface Draft {
   lastNumber: number;
 }
 
-export function blankDraft(id: string): Draft {
+/** The next thing in a pile starts from the `last` one's category, age and district. */
+export function blankDraft(id: string, last?: ItemCard): Draft {
   return {
     id,
     published: false,
     title: '',
     description: '',
-    category_id: 'other',
-    district_code: null,
+    chosen: {},
+    kept: { category_id: last?.category_id, age: last?.age },
+    condition: null,
+    can_drop_off: false,
+    district_code: last?.district_code ?? null,
     photos: [],
     lastNumber: 0,
   };
 }
 
 export function draftOfItem(item: Item): Draft {
-  const { id, title, description, category_id, district_code } = item;
+  const { id, title, description, condition, can_drop_off, district_code } = item;
+  const { category_id, age, shoe_size } = item;
   const photos = item.photo_paths.map((path) => ({
     id: path,
     n: Number(/(\d+)\.jpg$/.exec(path)?.[1]),
@@ -51,23 +57,35 @@ export function draftOfItem(item: Item): Draft {
     published: true,
     title,
     description,
-    category_id,
+    chosen: { category_id, age, shoe_size },
+    kept: {},
+    condition,
+    can_drop_off,
     district_code,
     photos,
     lastNumber,
   };
 }
 
+/** All that the draft would publish but its id and photos. */
+export function draftFields(draft: Draft): Omit<Body<'publishItem'>, 'id' | 'photo_paths'> {
+  const { category_id, age, shoe_size } = settle(draft);
+  return {
+    title: draft.title.trim(),
+    description: draft.description.trim(),
+    category_id: category_id.value,
+    age: age.value,
+    shoe_size: shoe_size.value,
+    condition: draft.condition,
+    can_drop_off: draft.can_drop_off,
+    district_code: draft.district_code ?? undefined,
+  };
+}
+
 /** Whether two drafts would make the same listing. */
 export function sameListing(a: Draft, b: Draft): boolean {
   const content = (draft: Draft): string =>
-    JSON.stringify([
-      draft.title.trim(),
-      draft.description.trim(),
-      draft.category_id,
-      draft.district_code,
-      draft.photos.map(({ id, path }) => path ?? id),
-    ]);
+    JSON.stringify([draftFields(draft), draft.photos.map(({ id, path }) => path ?? id)]);
   return content(a) === content(b);
 }
 

@@ -1,4 +1,4 @@
-export { blankDraft, draftHref, draftOfItem, sameListing } from './draft';
+export { blankDraft, draftFields, draftHref, draftOfItem, sameListing } from './draft';
 export type { Draft, DraftPhoto } from './draft';
 export {
   addDraftPhotos,
@@ -10,3 +10,4 @@ export {
 } from './draft-store';
 export { DraftRow } from './DraftRow';
 export { DraftThumbnail } from './DraftThumbnail';
+export { settle, type Guessable, type Source } from './suggestions';

@@ -1,19 +1,14 @@
-import { districtLabel, mentionsPrice } from '@hand-me-down/contract';
-import { useRef, useState, type ReactElement } from 'react';
+import { mentionsPrice } from '@hand-me-down/contract';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useProfile } from '@/core';
-import { categoryOptions } from '@/features/items';
-import { DistrictSheet } from '@/features/location';
-import { Button, ChipRow, Icon, Notice, space, Text, TextField, type TextFieldRef } from '@/ui';
+import { Notice, TextField, type TextFieldRef } from '@/ui';
+import { ListingDetails } from './ListingDetails';
 import { PhotoField } from './PhotoField';
 import type { Editor } from './use-editor';
 
 export function ItemForm({ editor }: { editor: Editor }): ReactElement {
   const { draft, errors, change } = editor;
-  const home = useProfile().district_code;
-  const district = draft.district_code ?? home;
   const description = useRef<TextFieldRef>(null);
-  const [choosingDistrict, setChoosingDistrict] = useState(false);
   return (
     <>
       <PhotoField editor={editor} />
@@ -45,38 +40,11 @@ export function ItemForm({ editor }: { editor: Editor }): ReactElement {
         onChangeText={(text) => change({ description: text })}
         error={errors.description}
       />
-      <View style={styles.group}>
-        <Text variant="strong">Category</Text>
-        <ChipRow
-          label="Category"
-          options={categoryOptions}
-          value={draft.category_id}
-          onChange={(category_id) => change({ category_id })}
-        />
-      </View>
-      <View style={styles.place}>
-        <Icon name="location-outline" colour="muted" />
-        <Text style={styles.fill}>{district && districtLabel(district)}</Text>
-        <Button
-          label="Change"
-          aria-label="Change location"
-          variant="plain"
-          compact
-          onPress={() => setChoosingDistrict(true)}
-        />
-      </View>
-      <DistrictSheet
-        title="Where is it?"
-        visible={choosingDistrict}
-        onClose={() => setChoosingDistrict(false)}
-        onPick={(district_code) => change({ district_code })}
-      />
+      <ListingDetails editor={editor} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: 6 },
-  place: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  fill: { flex: 1 },
 });

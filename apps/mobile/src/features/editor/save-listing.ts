@@ -7,19 +7,17 @@ import {
   type Item,
 } from '@hand-me-down/contract';
 import { api } from '@/core';
-import { latestDraft, type Draft, type DraftPhoto } from '@/features/drafts';
+import { draftFields, latestDraft, type Draft, type DraftPhoto } from '@/features/drafts';
 import { changePhoto } from './upload-photo';
 
 type Listing = Body<'publishItem'>;
 
 /** Photos that are still to go up count by the paths that they will have. */
-function listingOf({ id, title, description, category_id, district_code, photos }: Draft): Listing {
+function listingOf(draft: Draft): Listing {
+  const { id, photos } = draft;
   const checked = validate(endpoints.publishItem.body, {
     id,
-    title,
-    description,
-    category_id,
-    district_code: district_code ?? undefined,
+    ...draftFields(draft),
     photo_paths: photos.map(({ path, n }) => path ?? itemPhotoPath(id, n)),
   });
   if (!checked.ok) throw new Refusal('invalid_input', checked.message, checked.fields);
@@ -63,7 +61,6 @@ export async function saveListing(
   } catch (failure) {
     if (!(failure instanceof Refusal) || failure.code !== 'photo_missing') throw failure;
     // The server sweeps away uploads that have waited a day.
-
     for (const { id, path } of latestDraft(start).photos) {
       if (path && failure.fields?.[path]) changePhoto(start, id, { path: null });
     }

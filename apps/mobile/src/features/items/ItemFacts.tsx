@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { avatarUrl, timeAgo } from '@/core';
 import { Avatar, Card, Chip, ListRow, Notice, space, Text } from '@/ui';
-import { askedLabel, dotted, GONE, milesLabel } from './labels';
+import { askedLabel, conditionLabel, dotted, fitLabels, GONE, milesLabel } from './labels';
 
 function StatusNotice({ item }: { item: ItemCard }): ReactElement | null {
   if (item.status === 'available') return null;
@@ -62,6 +62,7 @@ function Details({ item, place }: { item: Item; place: string | null }): ReactEl
 /** A search result knows only the first few facts. The rest follow when the item has loaded. */
 export function ItemFacts({ item }: { item: Item | ItemCard }): ReactElement {
   const place = item.district_code && districtLabel(item.district_code);
+  const tags = [categoryLabels[item.category_id], ...fitLabels(item), conditionLabel(item)];
   return (
     <>
       <View>
@@ -74,7 +75,8 @@ export function ItemFacts({ item }: { item: Item | ItemCard }): ReactElement {
       </View>
       <StatusNotice item={item} />
       <View style={styles.tags}>
-        <Chip label={categoryLabels[item.category_id]} />
+        {tags.map((tag) => tag && <Chip key={tag} label={tag} />)}
+        {item.can_drop_off && <Chip icon="car-outline" label="Can drop off" />}
       </View>
       {'owner' in item && <Details item={item} place={place} />}
     </>

@@ -1,24 +1,32 @@
-import { isLiveItem, type ItemCard } from '@hand-me-down/contract';
+import { conditionLabels, isLiveItem, type ItemCard } from '@hand-me-down/contract';
 import { Link } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { mediaUrl, timeAgo } from '@/core';
 import { LikeButton } from '@/features/likes';
 import { makeStyles, radius, Skeleton, space, Text, Thumbnail, Touchable } from '@/ui';
-import { cardLabel, dotted, milesLabel } from './labels';
+import { cardLabel, dotted, fitLabels, milesLabel } from './labels';
 
 export function ItemTile({ item }: { item: ItemCard }): ReactElement {
   const styles = useStyles();
   const gone = !isLiveItem(item.status);
-  const label = cardLabel(item);
+  const labels = [cardLabel(item), ...(gone ? [] : fitLabels(item))].filter(
+    (label) => label !== null,
+  );
   const title = item.title || 'Item removed';
   const facts = dotted(milesLabel(item), timeAgo(item.created_at));
+  const extras = gone
+    ? ''
+    : dotted(
+        item.condition && conditionLabels[item.condition],
+        item.can_drop_off && 'Can drop off',
+      );
   return (
     <View>
       <Link href={`/item/${item.id}`} asChild push>
         <Touchable
           role="link"
-          aria-label={[title, facts, label].filter(Boolean).join(', ')}
+          aria-label={[title, facts, extras, ...labels].filter(Boolean).join(', ')}
           style={styles.tile}
         >
           <View style={styles.photo}>
@@ -30,13 +38,18 @@ export function ItemTile({ item }: { item: ItemCard }): ReactElement {
           <Text variant="small" colour="muted">
             {facts}
           </Text>
-          {label && (
-            <View style={styles.overPhoto}>
-              <View style={styles.label}>
+          {extras !== '' && (
+            <Text variant="caption" colour="primary">
+              {extras}
+            </Text>
+          )}
+          <View style={styles.overPhoto}>
+            {labels.map((label) => (
+              <View key={label} style={styles.label}>
                 <Text variant="caption">{label}</Text>
               </View>
-            </View>
-          )}
+            ))}
+          </View>
         </Touchable>
       </Link>
       {!item.is_mine && <LikeButton item={item} variant="corner" style={styles.heart} />}
@@ -62,11 +75,13 @@ const useStyles = makeStyles((colours) => ({
     top: 0,
     width: '100%',
     aspectRatio: 1,
-    justifyContent: 'flex-end',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-end',
+    gap: space.xs,
     padding: space.sm,
   },
   label: {
-    alignSelf: 'flex-start',
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.md,

@@ -1,3 +1,4 @@
+export { AgeField, ShoeSizeField } from './DetailFields';
 export { rememberItem, useItem } from './item-queries';
 export { ItemGrid, useLargeText } from './ItemGrid';
 export { ItemScreen } from './ItemScreen';

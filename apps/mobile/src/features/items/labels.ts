@@ -1,8 +1,11 @@
 import {
+  ageLabel,
   categoryIds,
   categoryLabels,
+  conditionLabels,
   distanceLabel,
   isLiveItem,
+  shoeSizeLabel,
   type ItemCard,
 } from '@hand-me-down/contract';
 
@@ -21,8 +24,21 @@ export function dotted(...parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Who it fits. */
+export function fitLabels({ age, shoe_size }: ItemCard): string[] {
+  return [age && ageLabel(age), shoe_size !== null && shoeSizeLabel(shoe_size)].filter(
+    (label) => typeof label === 'string',
+  );
+}
+
+export function conditionLabel({ condition }: ItemCard): string | null {
+  if (!condition) return null;
+  return condition === 'good' ? 'Good condition' : conditionLabels[condition];
+}
+
 /** What to say on an item's photo, if anything. */
 export function cardLabel(item: ItemCard): string | null {
+  if (item.status === 'paused') return 'Paused';
   if (!isLiveItem(item.status)) return GONE;
   if (item.status === 'reserved') return item.reserved_for_me ? 'Reserved for you' : 'Reserved';
   return item.is_mine ? 'Yours' : null;
