@@ -41,6 +41,20 @@ export const drawings: Record<string, string> = {
     <rect x="11.5" y="4" width="9" height="11.5" rx="2.5" fill="#FF6DC6"/>
     <rect x="15" y="12" width="2" height="5" fill="#D3883E"/>
     <rect x="6.5" y="10.5" width="19" height="2.6" rx="1.3" fill="#FFF"/>`,
+  'car-seat': `
+    <rect x="5" y="25" width="22" height="4.5" rx="2" fill="#321B41"/>
+    <rect x="7.5" y="6" width="17" height="20" rx="5" fill="#635994"/>
+    <rect x="10.5" y="9" width="11" height="15" rx="3" fill="#B4ACBC"/>
+    <rect x="9" y="2" width="14" height="7.5" rx="3.5" fill="#00A6ED"/>
+    <rect x="5.5" y="20.5" width="21" height="6" rx="3" fill="#00A6ED"/>
+    <path d="M12.8 10l3.2 8 3.2-8M10 20l6-2 6 2M16 18v5" fill="none" stroke="#321B41" stroke-width="1.2"/>
+    <circle cx="16" cy="18" r="1.7" fill="#F8312F"/>`,
+  helmet: `
+    <path d="M9 18l7 9.5 5-9.5" fill="none" stroke="#321B41" stroke-width="1.3" stroke-linejoin="round"/>
+    <path d="M3 18C3 10 9 5.5 16 5.5S28 10 28.5 16l2 2z" fill="#00D26A"/>
+    <rect x="2.5" y="17" width="28" height="2.6" rx="1.3" fill="#321B41"/>
+    <path d="M8.5 13.5l2-3M15.5 12.5V9M22.5 13.5l-2-3" stroke="#FFF" stroke-width="2" stroke-linecap="round"/>
+    <rect x="14.2" y="26" width="3.6" height="2.4" rx=".8" fill="#F8312F"/>`,
   drawers: `
     <path d="M7.5 26v3M24.5 26v3" stroke="#A56953" stroke-width="2" stroke-linecap="round"/>
     <rect x="5" y="5" width="22" height="22" rx="1.5" fill="#F3AD61"/>

@@ -44,6 +44,6 @@ The password for both is ${password}
 To start afresh, delete ${folder}
 `);
 
-// The demo never touches a real database or mail server, whatever `.env` says.
-Object.assign(process.env, { DATA_DIR: folder, DATABASE_URL: '', SMTP_URL: '' });
+// The demo never touches a real database or service, whatever `.env` says.
+Object.assign(process.env, { DATA_DIR: folder, DATABASE_URL: '', SMTP_URL: '', RECALLS_URL: '' });
 await import('../../apps/server/src/main');

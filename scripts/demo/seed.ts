@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { createClient, type Client } from '@hand-me-down/contract';
-import type { Server } from '../../apps/server/src';
+import { recordRecalls, type Server } from '../../apps/server/src';
 import { backdateChat, backdateItem, backdateProfiles } from './backdate';
 import { illustrate } from './illustrate';
 import { listings, type Listing } from './listings';
 import { districtOf, emailOf, parentNames, password, type ParentName } from './parents';
 import { likes, stories, type Story } from './stories';
+
+/** The brand does not exist, so the link is to GOV.UK's whole list. */
+const inventedRecall = {
+  title: 'Product Recall: Tuckaby Glide Pushchair (2601-0001)',
+  url: 'https://www.gov.uk/product-safety-alerts-reports-recalls',
+  published_at: new Date(),
+};
 
 async function signUp(baseUrl: string, name: ParentName): Promise<Client> {
   const { token } = await createClient({ baseUrl }).signUp({
@@ -26,9 +33,16 @@ async function publish(owner: Client, listing: Listing, shade: number): Promise<
       }),
     ),
   );
-  const { title, description, category: category_id } = listing;
+  const {
+    title,
+    description,
+    category: category_id,
+    historyConfirmed: history_confirmed,
+  } = listing;
   const photo_paths = uploads.map(({ path }) => path);
-  await owner.publishItem({ body: { id, title, description, category_id, photo_paths } });
+  await owner.publishItem({
+    body: { id, title, description, category_id, history_confirmed, photo_paths },
+  });
   return id;
 }
 
@@ -70,7 +84,9 @@ function lookUp<Value>(map: Map<string, Value>, key: string): Value {
 }
 
 /** Does everything as a parent would, through the API. Only the dates are then moved by SQL. */
-export async function seed({ url, context: { db } }: Server): Promise<void> {
+export async function seed({ url, context }: Server): Promise<void> {
+  const { db } = context;
+  await recordRecalls(context, [inventedRecall]);
   const parents = new Map<string, Client>();
   for (const name of parentNames) parents.set(name, await signUp(url, name));
   await backdateProfiles(db);

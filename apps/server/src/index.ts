@@ -1,2 +1,3 @@
 export { startServer, type Server } from './server';
 export { readSettings } from './settings';
+export { recordRecalls } from './features/recalls';

@@ -22,6 +22,8 @@ interface Environment {
   FACEBOOK_DIALOG_URL: string;
   FACEBOOK_GRAPH_URL: string;
   FACEBOOK_TIMEOUT_MS: number;
+  RECALLS_URL?: string;
+  RECALLS_TIMEOUT_MS: number;
   LOG_LEVEL: string;
   RATE_LIMITS: 'on' | 'off';
 }
@@ -74,6 +76,8 @@ const environment = Joi.object<Environment>({
   FACEBOOK_DIALOG_URL: address(FACEBOOK_DIALOG, ORIGIN).default(FACEBOOK_DIALOG),
   FACEBOOK_GRAPH_URL: address(FACEBOOK_GRAPH, ORIGIN).default(FACEBOOK_GRAPH),
   FACEBOOK_TIMEOUT_MS: Joi.number().integer().min(1).default(8000),
+  RECALLS_URL: address('https://www.gov.uk/api/search.json', /^https?:\/\/[\w.:[\]-]+\/\S/),
+  RECALLS_TIMEOUT_MS: Joi.number().integer().min(1).default(30_000),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
   RATE_LIMITS: Joi.string().lowercase().valid('on', 'off').default('on'),
 })

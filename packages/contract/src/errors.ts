@@ -5,6 +5,8 @@ export const errorStatuses = {
   invalid_input: 400,
   invalid_cursor: 400,
   invalid_code: 400,
+  unsafe_goods: 400,
+  objectionable_text: 400,
   unauthenticated: 401,
   wrong_credentials: 401,
   wrong_password: 403,

@@ -10,4 +10,5 @@ export interface Listing {
   /** One illustration for each photo. A `:flipped` ending shows its other side. */
   pictures: string[];
   description: string;
+  historyConfirmed?: true;
 }

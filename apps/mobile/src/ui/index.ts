@@ -12,7 +12,7 @@ export { IconButton } from './IconButton';
 export { Illustration } from './Illustration';
 export { Labelled } from './Labelled';
 export { ListRow, SwitchRow } from './ListRow';
-export { Notice, OfflineNotice } from './Notice';
+export { Notice, OfflineNotice, tones, type Tone } from './Notice';
 export { Overlay } from './Overlay';
 export { PagedList, type PagedListRef } from './PagedList';
 export { RadioList } from './RadioList';

@@ -87,6 +87,7 @@ export interface Tables {
     shoe_size: number | null;
     condition: Condition | null;
     can_drop_off: Generated<boolean>;
+    history_confirmed: Generated<boolean>;
     photo_paths: string[];
     district_code: string | null;
     lat: number | null;
@@ -99,6 +100,14 @@ export interface Tables {
     created_at: Time;
     updated_at: Time;
   };
+  recalls: {
+    url: string;
+    title: string;
+    brand: string | null;
+    published_at: Time;
+    swept: Generated<boolean>;
+  };
+  item_recalls: { item_id: string; recall_url: string };
   likes: { user_id: string; item_id: string; created_at: Time };
   requests: {
     id: Generated<string>;

@@ -15,6 +15,7 @@ import { parentRoutes } from './parents';
 import { mediaRoutes, photoWorkers } from './photos';
 import { pickupRoutes, pickupWorkers } from './pickups';
 import { profileRoutes } from './profile';
+import { recallWorkers } from './recalls';
 import { requestRoutes } from './requests';
 import { rightsRoutes, rightsWorkers } from './rights';
 import { searchRoutes, searchWorkers } from './search';
@@ -53,6 +54,7 @@ export function workers(ctx: Context): Workers {
     ...searchWorkers(ctx),
     ...supportWorkers(ctx),
     ...rightsWorkers(ctx),
+    ...recallWorkers(ctx),
   };
 }
 

@@ -13,6 +13,7 @@ export interface JobPayloads {
   'send-pickup-reminders': Scheduled;
   'tidy-stale': Scheduled;
   'sweep-unattached-photos': Scheduled;
+  'sync-recalls': Scheduled;
 }
 
 export type JobName = keyof JobPayloads;

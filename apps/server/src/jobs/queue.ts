@@ -10,6 +10,8 @@ export interface Worker<Name extends JobName> {
   run: (payload: JobPayloads[Name]) => Promise<void>;
   /** A cron line, in UK time. */
   schedule?: string;
+  /** Also runs each time the server starts, without holding it up. */
+  runAtStart?: boolean;
 }
 
 export type Workers = { [Name in JobName]: Worker<Name> };
@@ -37,6 +39,7 @@ export function createJobQueue({ pool, embedded }: Database, log: Logger): JobQu
     // This also caches the queue, without which `enqueue` would need a second connection.
     await boss.findJobs(name, { queued: true, key: 'none' });
     if (worker.schedule) await boss.schedule(name, worker.schedule, {}, { tz: 'Europe/London' });
+    if (worker.runAtStart) await boss.send(name, {});
     // `enqueue` has already matched each payload to its queue.
     const run = worker.run as (payload: unknown) => Promise<void>;
     const id = await boss.work(name, async (jobs) => {

@@ -22,6 +22,7 @@ const details = s.partial({
   description: s.text({ name: 'a description', min: 0, max: limits.description, multiline: true }),
   category_id: s.oneOf(categoryIds),
   district_code: districtCode,
+  history_confirmed: s.boolean(),
   ...listingDetails,
 });
 

@@ -30,10 +30,18 @@ export const itemCard = s.object({
 });
 export type ItemCard = s.Infer<typeof itemCard>;
 
+/** A product safety notice. Its address is always on www.gov.uk. */
+const recall = s.object({ title: s.string(), url: s.string() });
+export type Recall = s.Infer<typeof recall>;
+
 export const item = s.object({
   ...itemCard.shape,
   description: s.string(),
   photo_paths: s.array(s.string()),
+  /** Whether the giver vouches for its history, as they must for a car seat. */
+  history_confirmed: s.boolean(),
+  /** Possible matches, latest first. */
+  recalls: s.array(recall),
   owner: s.object({
     ...parent.shape,
     joined_at: s.nullable(s.timestamp()),

@@ -7,6 +7,7 @@ export const noticeKinds = [
   'missed_pickups',
   'still_available',
   'paused',
+  'recall',
 ] as const;
 export type NoticeKind = (typeof noticeKinds)[number];
 

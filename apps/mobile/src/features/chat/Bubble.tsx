@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { failureMessage } from '@/core';
+import { ScamWarning } from '@/features/safety';
 import { Button, confirm, Icon, makeStyles, space, Text, toastError, type IconName } from '@/ui';
 import { useChats } from './chat-session';
 import type { PendingMessage } from './outbox';
@@ -12,7 +13,11 @@ const marks: Record<Exclude<Delivery, 'refused'>, { name: IconName; label: strin
   read: { name: 'checkmark-done', label: 'Read' },
 };
 
-export function Bubble({ text, time, delivery, pending }: BubbleRow): ReactElement {
+interface Props extends BubbleRow {
+  onReport: () => void;
+}
+
+export function Bubble({ text, time, delivery, pending, onReport }: Props): ReactElement {
   const styles = useStyles();
   const filled = delivery !== null && delivery !== 'refused';
   return (
@@ -34,6 +39,7 @@ export function Bubble({ text, time, delivery, pending }: BubbleRow): ReactEleme
           {filled && <Icon {...marks[delivery]} size={15} colour="onPrimary" />}
         </View>
       </View>
+      {delivery === null && <ScamWarning text={text} onReport={onReport} />}
       {pending?.refusal && <NotSent message={pending} />}
     </View>
   );

@@ -20,6 +20,7 @@ export interface Draft extends Guesses {
   can_drop_off: boolean;
   /** Null follows the profile's district. */
   district_code: string | null;
+  history_confirmed: boolean;
   photos: DraftPhoto[];
   /** The highest upload number used, so that a removed photo's is never given to another. */
   lastNumber: number;
@@ -37,6 +38,7 @@ export function blankDraft(id: string, last?: ItemCard): Draft {
     condition: null,
     can_drop_off: false,
     district_code: last?.district_code ?? null,
+    history_confirmed: false,
     photos: [],
     lastNumber: 0,
   };
@@ -62,6 +64,7 @@ export function draftOfItem(item: Item): Draft {
     condition,
     can_drop_off,
     district_code,
+    history_confirmed: item.history_confirmed,
     photos,
     lastNumber,
   };
@@ -78,6 +81,7 @@ export function draftFields(draft: Draft): Omit<Body<'publishItem'>, 'id' | 'pho
     shoe_size: shoe_size.value,
     condition: draft.condition,
     can_drop_off: draft.can_drop_off,
+    history_confirmed: draft.history_confirmed,
     district_code: draft.district_code ?? undefined,
   };
 }

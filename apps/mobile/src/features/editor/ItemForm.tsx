@@ -1,6 +1,7 @@
 import { mentionsPrice } from '@hand-me-down/contract';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ContactWarning, GoodsCheck } from '@/features/safety';
 import { Notice, TextField, type TextFieldRef } from '@/ui';
 import { ListingDetails } from './ListingDetails';
 import { PhotoField } from './PhotoField';
@@ -39,6 +40,11 @@ export function ItemForm({ editor }: { editor: Editor }): ReactElement {
         value={draft.description}
         onChangeText={(text) => change({ description: text })}
         error={errors.description}
+      />
+      <ContactWarning text={`${draft.title}\n${draft.description}`} />
+      <GoodsCheck
+        listing={draft}
+        onConfirm={(history_confirmed) => change({ history_confirmed })}
       />
       <ListingDetails editor={editor} />
     </>

@@ -2,6 +2,7 @@ import {
   endpoints,
   itemPhotoPath,
   Refusal,
+  refuseUnsafeGoods,
   validate,
   type Body,
   type Item,
@@ -21,6 +22,7 @@ function listingOf(draft: Draft): Listing {
     photo_paths: photos.map(({ path, n }) => path ?? itemPhotoPath(id, n)),
   });
   if (!checked.ok) throw new Refusal('invalid_input', checked.message, checked.fields);
+  refuseUnsafeGoods(draft);
   return checked.value;
 }
 

@@ -69,6 +69,7 @@ export function useEditor({ start, onSaved, onInvalid }: Options): Editor {
   function change(fields: Partial<Draft>): void {
     if (busy.current) return;
     changeDraft(start, () => fields);
+    setFailure(null);
     const untouched = Object.entries(errors).filter(([name]) => !(name in fields));
     setErrors(Object.fromEntries(untouched));
   }

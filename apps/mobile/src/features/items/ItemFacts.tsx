@@ -10,6 +10,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { avatarUrl, timeAgo } from '@/core';
+import { ItemSafety } from '@/features/safety';
 import { Avatar, Card, Chip, ListRow, Notice, space, Text } from '@/ui';
 import { askedLabel, conditionLabel, dotted, fitLabels, GONE, milesLabel } from './labels';
 
@@ -74,6 +75,7 @@ export function ItemFacts({ item }: { item: Item | ItemCard }): ReactElement {
         </Text>
       </View>
       <StatusNotice item={item} />
+      {'owner' in item && <ItemSafety item={item} />}
       <View style={styles.tags}>
         {tags.map((tag) => tag && <Chip key={tag} label={tag} />)}
         {item.can_drop_off && <Chip icon="car-outline" label="Can drop off" />}

@@ -3,6 +3,7 @@ import { facebook } from './002-facebook';
 import { search } from './003-search';
 import { safety } from './004-safety';
 import { moderationConsole } from './005-moderation-console';
+import { recalls } from './006-recalls';
 import { handOvers } from './007-hand-overs';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
@@ -12,5 +13,6 @@ export const migrations: Record<string, string> = {
   '003-search': search,
   '004-safety': safety,
   '005-moderation-console': moderationConsole,
+  '006-recalls': recalls,
   '007-hand-overs': handOvers,
 };

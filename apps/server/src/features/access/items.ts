@@ -17,6 +17,7 @@ export const itemColumns = [
   'items.shoe_size',
   'items.condition',
   'items.can_drop_off',
+  'items.history_confirmed',
   'items.photo_paths',
   'items.district_code',
   'items.lat',

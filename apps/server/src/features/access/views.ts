@@ -44,6 +44,7 @@ export const stubFields = {
   shoe_size: null,
   condition: null,
   can_drop_off: false,
+  history_confirmed: false,
   photo_paths: [] as string[],
   district_code: null,
   lat: null,

@@ -2,6 +2,7 @@ import { Refusal, type Body, type Profile, type SignedIn } from '@hand-me-down/c
 import type { Caller, Context } from '../../context';
 import { command, isUniqueViolation, lockProfile, transact, type Tx } from '../../db/command';
 import type { Db } from '../../db/tables';
+import { refuseObjectionable } from '../public-text';
 import { endSessions, loadProfile, startSession } from '../sessions';
 import type { UserContent } from '../user-content';
 import { barIdentity, refuseIfBarred, type Identity } from './barred';
@@ -36,6 +37,7 @@ export async function createAccount(
 }
 
 export async function signUp(ctx: Context, form: Body<'signUp'>): Promise<SignedIn> {
+  refuseObjectionable({ display_name: form.display_name });
   const password_hash = await hashNewPassword(form.password, 'password');
   return transact(ctx, async (tx) => {
     const userId = await createAccount(tx, form.display_name, { email: form.email, password_hash });

@@ -16,6 +16,7 @@ import {
   type ItemRow,
 } from '../access';
 import { discardPhotos } from '../photos';
+import { forgetRecalls } from '../recalls';
 import { findRequests, requestNotFound, settleRequests } from '../requests';
 import type { UserContent } from '../user-content';
 import { getItem } from './items.queries';
@@ -85,6 +86,7 @@ async function removeItem(tx: Tx, item: ItemRow): Promise<void> {
     .where('id', '=', item.id)
     .execute();
   await discardPhotos(tx, { itemId: item.id });
+  await forgetRecalls(tx, item.id);
 }
 
 export function deleteItem(ctx: Context, caller: Caller, id: string): Promise<void> {

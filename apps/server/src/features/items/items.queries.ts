@@ -10,6 +10,7 @@ import {
   type Page,
   type PageQuery,
   type Parent,
+  type Recall,
 } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Caller } from '../../context';
@@ -26,6 +27,7 @@ import {
   viewable,
   type ItemRow,
 } from '../access';
+import { recallsJson } from '../recalls';
 import { ageOf } from './age';
 
 type Viewer = Pick<Caller, 'id' | 'district_code'>;
@@ -39,6 +41,7 @@ export type CardRow = Omit<ItemRow, 'description' | 'given_at'> & { liked: boole
 interface DetailRow extends ItemRow {
   liked: boolean;
   viewable: SqlBool;
+  recalls: Recall[];
   owner: Parent;
   joined_at: string | null;
   given_count: number;
@@ -78,6 +81,8 @@ export function toItem(unmasked: DetailRow, viewer: Viewer): Item {
     ...card,
     description: row.description,
     photo_paths: row.photo_paths,
+    history_confirmed: row.history_confirmed,
+    recalls: row.viewable ? row.recalls : [],
     owner: row.viewable
       ? { ...row.owner, joined_at: row.joined_at, given_count: row.given_count }
       : { ...deletedParent, joined_at: null, given_count: 0 },
@@ -103,6 +108,7 @@ export function selectItems(
     .select([
       likedBy(viewerId).as('liked'),
       viewable(viewerId).as('viewable'),
+      recallsJson.as('recalls'),
       parentJson('items.owner_id').as('owner'),
       sql<string | null>`(SELECT created_at FROM profiles WHERE id = items.owner_id)`.as(
         'joined_at',

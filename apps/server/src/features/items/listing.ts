@@ -6,9 +6,11 @@ import {
   liveItemStatuses,
   readAge,
   Refusal,
+  refuseUnsafeGoods,
   type Body,
   type Item,
   type ItemStatus,
+  type ListingText,
   type Picture,
 } from '@hand-me-down/contract';
 import { sql } from 'kysely';
@@ -16,6 +18,8 @@ import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
 import { confirmedAt, itemNotFound, ownItem } from '../access';
 import { attachPhotos, discardPhotos, processPicture, storePhoto } from '../photos';
+import { refuseObjectionable } from '../public-text';
+import { matchRecalls } from '../recalls';
 import { ageAfterEdit, ageColumns } from './age';
 import { getItem } from './items.queries';
 
@@ -90,6 +94,11 @@ export async function checkItemLimit(tx: Tx, ownerId: string): Promise<void> {
   }
 }
 
+function checkWording(listing: ListingText & { history_confirmed?: boolean }): void {
+  refuseObjectionable({ title: listing.title, description: listing.description });
+  refuseUnsafeGoods(listing);
+}
+
 export function publishItem(
   ctx: Context,
   caller: Caller,
@@ -103,6 +112,8 @@ export function publishItem(
   return command(ctx, caller, async (tx) => {
     const isRepeat = (await claimItemId(tx, caller.id, form.id)) !== null;
     if (!isRepeat) {
+      const listing = { ...form, description: form.description ?? '' };
+      checkWording(listing);
       await checkItemLimit(tx, caller.id);
       await attachOwnPhotos(tx, caller.id, form.id, form.photo_paths);
       await tx.db
@@ -116,6 +127,7 @@ export function publishItem(
           updated_at: tx.now,
         })
         .execute();
+      await matchRecalls(tx, listing, caller.id);
     }
     return getItem(tx.db, caller, form.id);
   });
@@ -132,6 +144,8 @@ export function editItem(
     if (!isLiveItem(item.status)) throw noLongerListed(item.status);
 
     const { age = ageAfterEdit(item, changes.title), ...fields } = changes;
+    const listing = { ...item, ...fields };
+    checkWording(listing);
     const { photo_paths: kept, district_code } = fields;
     if (kept) {
       await attachOwnPhotos(tx, caller.id, id, kept);
@@ -147,6 +161,7 @@ export function editItem(
       })
       .where('id', '=', id)
       .execute();
+    await matchRecalls(tx, listing, caller.id);
     return getItem(tx.db, caller, id);
   });
 }

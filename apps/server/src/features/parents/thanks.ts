@@ -5,6 +5,7 @@ import { command } from '../../db/command';
 import type { Db } from '../../db/tables';
 import { blockedBetween, parentVisible } from '../access';
 import { appendMessage } from '../conversations';
+import { refuseObjectionable } from '../public-text';
 import { requestNotFound } from '../requests';
 import type { UserContent } from '../user-content';
 
@@ -86,6 +87,7 @@ export function leaveThanks(
     if (!handed_over || !giver_id) {
       throw new Refusal('wrong_state', 'You can say thanks once an item has been given to you');
     }
+    refuseObjectionable({ text });
     await appendMessage(tx, {
       conversationId: conversation_id,
       senderId: caller.id,

@@ -5,6 +5,7 @@ import { command, type Tx } from '../../db/command';
 import { existingParent } from '../access';
 import { moveLiveItems } from '../items';
 import { attachPhotos, discardPhotos, processPicture, storePhoto } from '../photos';
+import { refuseObjectionable } from '../public-text';
 import { loadProfile } from '../sessions';
 import type { UserContent } from '../user-content';
 
@@ -16,6 +17,8 @@ export function updateProfile(
   return command(ctx, caller, async (tx) => {
     const current = await loadProfile(tx.db, caller.id);
     const { display_name, district_code } = { ...current, ...form };
+    // A name that came from Facebook was never checked, and must not hold up Location setup.
+    if (display_name !== current.display_name) refuseObjectionable({ display_name });
     const notifications = { ...current.notifications, ...form.notifications };
     await tx.db
       .updateTable('profiles')
