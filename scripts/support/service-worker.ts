@@ -39,7 +39,9 @@ export async function writeServiceWorker(webFolder: string): Promise<void> {
     runtimeCaching: [
       {
         urlPattern: ({ request, url }) =>
-          request.mode === 'navigate' && !/^\/(auth|media|share)\//.test(url.pathname),
+          request.mode === 'navigate' &&
+          // The server's own pages are not the app's, so its shell cannot stand in for them.
+          !/^\/(auth|media|share|pages|terms|privacy|delete-account)(\/|$)/.test(url.pathname),
         handler: 'NetworkOnly',
         options: { plugins: [giveUpQuickly], precacheFallback: { fallbackURL: '/index.html' } },
       },

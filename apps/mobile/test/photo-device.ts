@@ -88,4 +88,8 @@ class Entry {
   }
 }
 
-export const fileSystem = { File: Entry, Directory: Entry, Paths: { document: 'documents' } };
+export const fileSystem = {
+  File: Entry,
+  Directory: Entry,
+  Paths: { document: 'documents', cache: 'cache' },
+};

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSession } from '@/core';
 import { Button, Illustration, Notice, Screen, space, Text } from '@/ui';
 import { FacebookButton } from './FacebookButton';
+import { LegalLinks } from './LegalLinks';
 
 export function WelcomeScreen(): ReactElement {
   const expired = useSession((state) => state.expired);
@@ -31,9 +32,13 @@ export function WelcomeScreen(): ReactElement {
           icon="mail-outline"
           onPress={() => router.push(expired ? '/sign-in' : '/sign-up')}
         />
-        <Text variant="small" colour="muted" centred>
-          By continuing you confirm that you’re 18 or over and accept the terms of use.
-        </Text>
+        <View>
+          {' '}
+          <Text variant="small" colour="muted" centred>
+            By continuing you confirm that you’re 18 or over and accept the terms of use.
+          </Text>
+          <LegalLinks />
+        </View>
       </View>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { confirmSignOut } from '@/features/auth';
 import { DistrictSheet } from '@/features/location';
 import { Card, Header, ListRow, OfflineNotice, Screen, Spinner } from '@/ui';
 import { changeDistrict } from './change-district';
+import { ExportRow } from './ExportRow';
 import { confirmDeleteAccount, confirmSignOutEverywhere } from './leave-account';
 import { ProfilePhoto } from './ProfilePhoto';
 import { Section } from './Section';
@@ -21,6 +22,12 @@ export function SettingsScreen(): ReactElement {
       <ProfilePhoto />
       <PublicDetails />
       <SignInDetails />
+      <Section title="Safety and privacy">
+        <Card list>
+          <ListRow title="Blocked parents" icon="ban-outline" onPress={open('/settings/blocked')} />
+          <ExportRow />
+        </Card>
+      </Section>
       <Card list>
         <ListRow
           title="Notifications"

@@ -1,5 +1,6 @@
 export { AboutScreen } from './AboutScreen';
 export { ConfirmEmailScreen } from './ConfirmEmailScreen';
+export { DeleteAccountScreen } from './DeleteAccountScreen';
 export { EmailScreen } from './EmailScreen';
 export { ForgotPasswordScreen } from './ForgotPasswordScreen';
 export { HelpScreen } from './HelpScreen';

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { queryClient, startCore, useSession } from '@/core';
 import { startChats } from '@/features/chat';
+import { discardOutgoingFiles } from '@/platform/save-file';
 import { DialogHost, ToastHost, useFontsReady } from '@/ui';
 import { Routes } from './Routes';
 
@@ -15,6 +16,7 @@ export function RootLayout(): ReactElement | null {
 
   useEffect(() => startCore(), []);
   useEffect(() => startChats(), []);
+  useEffect(() => discardOutgoingFiles(), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

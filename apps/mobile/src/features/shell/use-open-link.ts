@@ -3,9 +3,9 @@ import { useEffect, useRef } from 'react';
 import { watchIncomingLinks } from '@/platform/incoming-links';
 import { waitingLink } from '@/platform/waiting-link';
 
-/** The item or chat that a path, a web address or a `handmedown://` link leads to. */
+/** The screen that a path, a web address or a `handmedown://` link leads to, if worth waiting for. */
 function targetOf(link: string): string | null {
-  return /\/(item|chat)\/[\w/-]+/.exec(link)?.[0] ?? null;
+  return /\/((item|chat|parent)\/[\w/-]+|updates|settings\/delete-account)/.exec(link)?.[0] ?? null;
 }
 
 /**
