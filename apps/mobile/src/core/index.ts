@@ -2,7 +2,7 @@ export { api, avatarUrl, failureMessage, mediaUrl } from './api';
 export { backoffMs } from './backoff';
 export { probeServer, useIsOnline } from './connectivity';
 export { onLiveEvent, type LiveEvent } from './live-updates';
-export { queryClient, refetch } from './query-client';
+export { isMissing, queryClient, refetch } from './query-client';
 export { queryKeys } from './query-keys';
 export {
   currentSession,
@@ -19,6 +19,7 @@ export { onSignOut, signOut, unsentWork } from './sign-out';
 export { startCore } from './start';
 export { useForm, type Form } from './use-form';
 export { usePagedList, type PagedList } from './use-paged-list';
+export { useUnread } from './use-unread';
 export { createUserStore } from './user-store';
 export { useInForeground } from './use-in-foreground';
 export { timeAgo } from './time-ago';

@@ -22,7 +22,13 @@ export function onLiveEvent(listener: (event: LiveEvent) => void): () => void {
 function outdatedBy(event: LiveEvent): QueryKey[] {
   switch (event.type) {
     case 'stale':
-      return [queryKeys.chats, queryKeys.itemDetails, queryKeys.myItems, queryKeys.likedItems];
+      return [
+        queryKeys.chats,
+        queryKeys.itemDetails,
+        queryKeys.myItems,
+        queryKeys.likedItems,
+        queryKeys.notices,
+      ];
     case 'conversation':
       return [
         queryKeys.conversations,
@@ -33,6 +39,11 @@ function outdatedBy(event: LiveEvent): QueryKey[] {
       ];
     case 'message':
       return event.message.kind === 'text' ? [] : [queryKeys.items];
+    case 'notification':
+      // A notice may also say that one of the parent's items was hidden or paused.
+      return event.conversation_id
+        ? []
+        : [queryKeys.notices, queryKeys.unreadCount, queryKeys.myItems, queryKeys.itemDetails];
     default:
       return [];
   }

@@ -1,5 +1,5 @@
-import { Unreachable } from '@hand-me-down/contract';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { Refusal, Unreachable } from '@hand-me-down/contract';
+import { QueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -21,4 +21,9 @@ export const queryClient = new QueryClient({
 export async function refetch(queryKey: QueryKey): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+/** A mistyped link is refused as bad input, and means the same to a parent. */
+export function isMissing({ error }: UseQueryResult): boolean {
+  return error instanceof Refusal && ['not_found', 'invalid_input'].includes(error.code);
 }

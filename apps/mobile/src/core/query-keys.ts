@@ -9,6 +9,7 @@ export const queryKeys = {
   item: (id: string) => ['items', 'detail', id] as const,
   myItems: ['items', 'mine'],
   likedItems: ['items', 'liked'],
+  parentItems: (id: string) => ['items', 'parent', id] as const,
 
   chats: ['chats'],
   conversations: ['chats', 'list'],
@@ -16,4 +17,9 @@ export const queryKeys = {
   unreadCount: ['chats', 'unread'],
   conversation: (id: string) => ['chats', 'detail', id] as const,
   itemRequests: (itemId: string) => ['chats', 'requests', itemId] as const,
+
+  parents: ['parents'],
+  parent: (id: string) => ['parents', 'card', id] as const,
+  blocks: ['blocks'],
+  notices: ['notices'],
 } as const;

@@ -24,6 +24,6 @@ export const blockEndpoints = {
     summary: 'Parents whom the caller has blocked, latest first',
     access: 'signed-in',
     query: s.object(pageQuery),
-    response: pageOf(parent),
+    response: pageOf(s.object({ ...parent.shape, id: s.uuid() })),
   },
 } satisfies Record<string, Endpoint>;

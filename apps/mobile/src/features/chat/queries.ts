@@ -1,7 +1,7 @@
 import type { Conversation, Page } from '@hand-me-down/contract';
 import { useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { api, queryClient, queryKeys, usePagedList, type PagedList } from '@/core';
+import { api, queryClient, queryKeys, usePagedList, useUnread, type PagedList } from '@/core';
 import { setAppBadge } from '@/platform/notifications';
 import { useChats } from './chat-session';
 import { SAVED_CHATS } from './threads';
@@ -34,11 +34,8 @@ export function useConversation(id: string): UseQueryResult<Conversation> {
 
 /** For the tab's badge. The app icon's badge follows it. */
 export function useUnreadCount(): number {
-  const { data } = useQuery({
-    queryKey: queryKeys.unreadCount,
-    queryFn: ({ signal }) => api.countUnread({ signal }),
-  });
-  const count = data?.unread_count ?? 0;
+  const { messages, notices } = useUnread();
+  const count = messages + notices;
   useEffect(() => {
     void setAppBadge(count);
     return () => void setAppBadge(0);

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { failureMessage } from '@/core';
+import { failureMessage, isMissing } from '@/core';
 import { ReportSheet } from '@/features/reports';
 import {
   goBack,
@@ -19,7 +19,7 @@ import {
 import { searchedCard, useItem } from './item-queries';
 import { OwnerActions, SeekerActions } from './ItemActions';
 import { ItemFacts } from './ItemFacts';
-import { isMissing, ItemGone, ItemUnloaded } from './ItemUnloaded';
+import { ItemGone, ItemUnloaded } from './ItemUnloaded';
 import { PhotoCarousel, photoPathsOf } from './PhotoCarousel';
 
 type Reporting = Pick<ComponentProps<typeof ReportSheet>, 'subject' | 'name'>;

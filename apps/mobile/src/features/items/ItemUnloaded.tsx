@@ -1,16 +1,10 @@
-import { Refusal } from '@hand-me-down/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { failureMessage } from '@/core';
+import { failureMessage, isMissing } from '@/core';
 import { EmptyState, ErrorState, Header, Screen, Skeleton, space } from '@/ui';
 import { GONE } from './labels';
-
-/** A mistyped link is refused as bad input, and means the same to a parent. */
-export function isMissing({ error }: UseQueryResult): boolean {
-  return error instanceof Refusal && ['not_found', 'invalid_input'].includes(error.code);
-}
 
 export function ItemGone(): ReactElement {
   return (

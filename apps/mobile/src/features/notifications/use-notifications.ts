@@ -2,6 +2,7 @@ import type { AppNotification } from '@hand-me-down/contract';
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { onAuthStateChanged, onLiveEvent, useInForeground } from '@/core';
+import { UPDATES_PATH } from '@/features/updates';
 import { showSystemNotification, watchNotificationTaps } from '@/platform/notifications';
 import { dismissToast, toast } from '@/ui';
 import { registerDevice } from './permission';
@@ -13,10 +14,13 @@ export function useNotifications(open: (path: string) => void): void {
 
   const show = useEffectEvent(async (notification: AppNotification) => {
     const path = notification.link;
-    if (inForeground && pathname === path) return;
+    const isNotice = notification.conversation_id === null;
+    const shownAt = isNotice ? UPDATES_PATH : path;
+    if (inForeground && pathname === shownAt) return;
     if (await showSystemNotification(notification).catch(() => false)) return;
     const { title, body } = notification;
-    toast(body, { id: path, title, icon: 'chatbubble-ellipses', onPress: () => open(path) });
+    const icon = isNotice ? 'notifications' : 'chatbubble-ellipses';
+    toast(body, { id: shownAt, title, icon, onPress: () => open(path) });
   });
   const onTap = useEffectEvent(open);
 

@@ -11,6 +11,7 @@ import {
   Avatar,
   Card,
   Header,
+  Icon,
   IconButton,
   ListRow,
   Notice,
@@ -18,6 +19,7 @@ import {
   Screen,
   space,
   Text,
+  Touchable,
 } from '@/ui';
 
 const openSettings = (): void => router.push('/settings');
@@ -47,16 +49,22 @@ function AboutMe(): ReactElement {
         />
       )}
       <UnconfirmedEmail />
-      <Card style={styles.card}>
-        <Avatar name={profile.display_name} uri={avatarUrl(profile)} size={64} />
-        <View style={styles.words}>
-          <Text variant="heading">{profile.display_name}</Text>
-          <Text variant="small" colour="muted">
-            {profile.district_code && `${districtLabel(profile.district_code)}\n`}
-            Joined {format(profile.created_at, 'MMMM yyyy')}
-          </Text>
-        </View>
-      </Card>
+      <Touchable onPress={() => router.push(`/parent/${profile.id}`)}>
+        <Card style={styles.card}>
+          <Avatar name={profile.display_name} uri={avatarUrl(profile)} size={64} />
+          <View style={styles.words}>
+            <Text variant="heading">{profile.display_name}</Text>
+            <Text variant="small" colour="muted">
+              {profile.district_code && `${districtLabel(profile.district_code)}\n`}
+              Joined {format(profile.created_at, 'MMMM yyyy')}
+            </Text>
+            <Text variant="label" colour="primary">
+              See your card
+            </Text>
+          </View>
+          <Icon name="chevron-forward" size={20} colour="muted" />
+        </Card>
+      </Touchable>
     </View>
   );
 }

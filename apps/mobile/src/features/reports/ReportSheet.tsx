@@ -2,6 +2,7 @@ import { endpoints, validate, type Body, type ReportSubject } from '@hand-me-dow
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { api, failureMessage } from '@/core';
+import { offerBlock, type Blockable } from '@/features/blocks';
 import { newId } from '@/platform/ids';
 import { Button, Notice, RadioList, Sheet, Text, TextField, toast } from '@/ui';
 import { OTHER_REASON, reasonsFor } from './reasons';
@@ -10,6 +11,9 @@ interface Props {
   subject: ReportSubject;
   /** The item's title or the parent's name. */
   name: string;
+  /** Whose it is. They are offered for blocking once the report has gone. */
+  parent?: Blockable;
+  onBlocked?: () => void;
   visible: boolean;
   onClose: () => void;
 }
@@ -21,9 +25,12 @@ interface Draft {
   details: string;
 }
 
+const SENT = 'Thank you. A moderator will take a look.';
+
 const blankDraft = (): Draft => ({ id: newId(), details: '' });
 
-export function ReportSheet({ subject, name, visible, onClose }: Props): ReactElement {
+export function ReportSheet(props: Props): ReactElement {
+  const { subject, name, parent, onBlocked, visible, onClose } = props;
   const [draft, setDraft] = useState(blankDraft);
   const [problem, setProblem] = useState<string>();
   const send = useMutation({
@@ -32,7 +39,8 @@ export function ReportSheet({ subject, name, visible, onClose }: Props): ReactEl
     onSuccess: () => {
       setDraft(blankDraft());
       onClose();
-      toast('Thank you. A moderator will take a look.');
+      if (parent) offerBlock(parent, SENT, onBlocked);
+      else toast(SENT);
     },
   });
   const needsDetails = draft.reason === OTHER_REASON;

@@ -30,6 +30,8 @@ export function Routes(): ReactElement {
         <Stack.Screen name="item/[id]/requests" />
         <Stack.Screen name="chat/[id]" />
         <Stack.Screen name="open-requests" />
+        <Stack.Screen name="parent/[id]" />
+        <Stack.Screen name="updates" />
         <Stack.Screen name="settings" />
       </Stack.Protected>
       <Stack.Protected guard={stage === 'location'} redirectTo={stage}>

@@ -63,7 +63,7 @@ export const blockRoutes: Routes<'blocks'> = {
     return toPage(
       rows,
       ({ created_at, blocked_id }) => ({ at: created_at, id: blocked_id }),
-      ({ parent }) => parent,
+      ({ parent, blocked_id }) => ({ ...parent, id: blocked_id }),
     );
   },
 };

@@ -1,0 +1,1 @@
+export { BlockedParentsScreen as default } from '@/features/blocks';

@@ -1,0 +1,2 @@
+export { blockAction, offerBlock, unblock, type Blockable } from './block';
+export { BlockedParentsScreen } from './BlockedParentsScreen';

@@ -1,0 +1,1 @@
+export { ParentScreen } from './ParentScreen';

@@ -1,0 +1,2 @@
+export { ThanksNote } from './ThanksNote';
+export { ThanksPrompt } from './ThanksPrompt';

@@ -1,0 +1,73 @@
+import type { Notice, NoticeKind } from '@hand-me-down/contract';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { timeAgo } from '@/core';
+import { Badge, Card, Icon, radius, space, Text, Touchable, useColours, type IconName } from '@/ui';
+import { UPDATES_PATH } from './notices';
+
+type Look = [icon: IconName, ground: 'soft' | 'lilac' | 'butter' | 'peach'];
+
+const looks: Partial<Record<NoticeKind, Look>> = {
+  moderation: ['shield-checkmark-outline', 'lilac'],
+  pickup_reminder: ['alarm-outline', 'soft'],
+  pickup_check: ['checkmark-done-outline', 'soft'],
+  missed_pickups: ['calendar-outline', 'peach'],
+  still_available: ['time-outline', 'butter'],
+  paused: ['pause-outline', 'butter'],
+};
+
+/** The server may be newer than the app, and send a kind that it has not heard of. */
+const plainLook: Look = ['notifications-outline', 'soft'];
+
+export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
+  const { kind, title, body, link, created_at, read_at } = notice;
+  const [icon, ground] = looks[kind] ?? plainLook;
+  // Seeing it marks it read, but it stays picked out for this visit.
+  const [isNew] = useState(read_at === null);
+  const leadsOn = link !== UPDATES_PATH;
+
+  const card = (
+    <Card style={styles.card}>
+      <View style={[styles.disc, { backgroundColor: useColours()[ground] }]}>
+        <Icon name={icon} />
+      </View>
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        <Text selectable={!leadsOn}>{body}</Text>
+        <View style={styles.when}>
+          {isNew && <Badge label="New" tone="good" />}
+          <Text variant="small" colour="muted">
+            {timeAgo(created_at)}
+          </Text>
+        </View>
+      </View>
+      {leadsOn && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={20} colour="muted" />
+        </View>
+      )}
+    </Card>
+  );
+  if (!leadsOn) return card;
+  return (
+    <Touchable onPress={() => router.navigate(link)} style={styles.pressable}>
+      {card}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressable: { borderRadius: radius.md },
+  card: { flexDirection: 'row' },
+  disc: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  words: { flex: 1, gap: 2 },
+  when: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.xs },
+  chevron: { alignSelf: 'center', marginLeft: -space.sm },
+});

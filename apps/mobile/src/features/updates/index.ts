@@ -1,0 +1,3 @@
+export { UPDATES_PATH } from './notices';
+export { UpdatesRow } from './UpdatesRow';
+export { UpdatesScreen } from './UpdatesScreen';
