@@ -18,12 +18,11 @@ test('a category and the filters narrow the results, and are remembered', async 
 });
 
 test('the countryside starts at 25 miles, and the empty state widens it', async ({ signUp }) => {
-  await (await signUp('Priya')).listItem({ title: 'Red scooter' });
   const { page } = await (await signUp('Morag', { district: 'IV27' })).open();
   await expect(page.getByText('IV27 · 25 mi')).toBeVisible();
   await button(page, 'Widen to 50 miles').click();
   await button(page, 'Look across the UK').click();
-  await expect(tile(page, 'Red scooter')).toBeVisible();
+  await expect(page.getByText('No items match anywhere in the UK.')).toBeVisible();
 });
 
 test('going back from result 45 returns to the same place', async ({ signUp }) => {
@@ -74,16 +73,22 @@ test('a cold start without the server shows the last results', async ({ signUp }
   await expect(button(page, 'Request')).toBeEnabled({ timeout: 20_000 });
 });
 
-test('results from the fallback search say that they are limited', async ({ signUp }) => {
+test('when the ranked search fails, the results say that they are limited', async ({
+  signUp,
+  server,
+}) => {
   await (await signUp('Priya')).listItem({ title: 'Red scooter' });
   const { page } = await (await signUp('Sam')).open();
-  // The server's own tests make the ranked query fail. This one is about the banner.
-  await page.route('**/items/search*', async (route) => {
-    await route.fulfill({ json: { ...(await (await route.fetch()).json()), limited: true } });
-  });
-  await page.getByRole('searchbox').fill('scooter');
-  await expect(page.getByText('Limited results')).toBeVisible();
-  await expect(tile(page, 'Red scooter')).toBeVisible();
+  await server.sql('ALTER TABLE search_words RENAME TO lost_words');
+  try {
+    await page.getByRole('searchbox').fill('scooter');
+    await expect(page.getByText('Limited results')).toBeVisible();
+    await expect(tile(page, 'Red scooter')).toBeVisible();
+  } finally {
+    await server.sql('ALTER TABLE lost_words RENAME TO search_words');
+  }
+  await page.getByRole('searchbox').press('Enter');
+  await expect(page.getByText('Limited results')).toBeHidden();
 });
 
 test('the keyboard alone can choose a category and open an item', async ({ signUp }) => {

@@ -6,13 +6,24 @@ test('an item shows its facts, and its photos open full screen', async ({ signUp
   const { id } = await priya.listItem({
     photos: 3,
     category_id: 'toys',
+    age: { from: 36, to: 60 },
+    condition: 'good',
+    can_drop_off: true,
     description: 'The brake works <b>well</b>.',
   });
   const { page } = await (await signUp('Sam')).open(`/item/${id}`);
-  for (const fact of ['Red scooter', 'Toys', 'The brake works <b>well</b>.', 'Priya']) {
+  for (const fact of [
+    'Red scooter',
+    'Toys',
+    '3–5 years',
+    'Good condition',
+    'Can drop off',
+    'The brake works <b>well</b>.',
+    'Priya',
+  ]) {
     await expect(page.getByText(fact, { exact: true })).toBeVisible();
   }
-  await expect(page.getByText(/^LS6 Leeds · listed \d+ \w+ \d{4}$/)).toBeVisible();
+  await expect(page.getByText(/^Listed on \d+ \w+ \d{4}$/)).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'View photo 2 full screen').click();
@@ -77,4 +88,88 @@ test('deleting asks first, and a link to the item then says that it has gone', a
     await page.goto(`/item/${link}`);
     await expect(page.getByText('No longer available')).toBeVisible();
   }
+});
+
+test('the giver’s row gives their district, count and joining, and opens their card', async ({
+  signUp,
+}) => {
+  const priya = await signUp('Priya');
+  await priya.api.markGiven({ params: { id: (await priya.listItem({ title: 'Kite' })).id } });
+  const { page } = await (await signUp('Sam')).open(`/item/${(await priya.listItem()).id}`);
+  await page
+    .getByRole('button', { name: /Priya.*LS6 Leeds · 1 given · joined [A-Z][a-z]+/ })
+    .click();
+  await expect(page).toHaveURL(`/parent/${priya.id}`);
+  await expect(tile(page, 'Red scooter')).toBeVisible();
+});
+
+test('a shared link leads a signed-out parent through sign-in to the item', async ({
+  page,
+  signUp,
+  server,
+}) => {
+  const [priya, sam] = [await signUp('Priya'), await signUp('Sam')];
+  const { id } = await priya.listItem();
+  const { page: sharer } = await priya.open(`/item/${id}`);
+  await sharer.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(sharer, 'Share').click();
+  await expect(sharer.getByText('Link copied')).toBeVisible();
+  const link = await sharer.evaluate(() => navigator.clipboard.readText());
+  expect(link).toBe(`${server.url}/share/${id}`);
+
+  await page.goto(link);
+  await expectAccessible(page);
+  await page.getByRole('link', { name: 'See it on Hand-Me-Down' }).click();
+  await button(page, 'Email sign-up / sign-in').click();
+  await page.getByRole('button', { name: /sign in$/i }).click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(sam.email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(sam.password);
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('heading', { name: 'Red scooter' })).toBeVisible();
+  await expect(button(page, 'Request')).toBeEnabled();
+});
+
+test('a browser’s own share sheet is used, and the link is shown if it refuses', async ({
+  signUp,
+  server,
+}) => {
+  const priya = await signUp('Priya');
+  const { id } = await priya.listItem();
+  const url = `${server.url}/share/${id}`;
+  const { page } = await priya.open(`/item/${id}`);
+  const shared: unknown[] = [];
+  await page.exposeFunction('offer', (data: unknown) => {
+    if (shared.push(data) > 1) throw new Error('Not allowed');
+  });
+  await page.evaluate('navigator.share = (data) => offer(data), null');
+
+  await button(page, 'Share').click();
+  await expect.poll(() => shared).toEqual([{ text: 'Red scooter, free on Hand-Me-Down', url }]);
+  await button(page, 'Share').click();
+  await expect(page.getByRole('dialog').getByText(url)).toBeVisible();
+});
+
+test('an owner sees that an item was hidden, and appeals', async ({ signUp, server }) => {
+  const priya = await signUp('Priya');
+  const { id } = await priya.listItem();
+  await server.sql(`SELECT moderation.hide('item', $1, 'Looks like a shop')`, [id]);
+  const { page } = await priya.open('/profile');
+  await expect(page.getByRole('heading', { name: 'Hidden by a moderator' })).toBeVisible();
+  await expect(button(page, 'Appeal about Red scooter')).toBeVisible();
+  await page.getByRole('button', { name: /^Red scooter/ }).click();
+  await expect(page.getByText('A moderator has hidden this item')).toBeVisible();
+  await expect(button(page, 'Share')).toBeHidden();
+
+  await button(page, 'Appeal about Red scooter').click();
+  await button(page, 'Send appeal').click();
+  await expect(page.getByRole('alert')).toContainText('Enter a message');
+  await expectAccessible(page);
+  await page.getByLabel('Why should it be shown?').fill('It was my son’s.');
+  await button(page, 'Close').click();
+  await button(page, 'Appeal about Red scooter').click();
+  await button(page, 'Send appeal').click();
+  await expect(page.getByText('Appeal sent')).toBeVisible();
+  expect(await server.sql('SELECT text, appeal_kind, appeal_id FROM feedback')).toEqual([
+    { text: 'It was my son’s.', appeal_kind: 'item', appeal_id: id },
+  ]);
 });

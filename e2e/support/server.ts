@@ -56,6 +56,15 @@ export async function startTestServer(settings: Record<string, string>) {
       await expect.poll(find, { message: `mail to ${address} about ${subject}` }).toBeDefined();
       return (await find())!;
     },
+    /** Queues a scheduled job as its timer would, and waits until the real worker has run it. */
+    async runJob(name: string) {
+      const [{ id }] = await sql(
+        `INSERT INTO pgboss.job (name, data) VALUES ($1, '{}') RETURNING id`,
+        [name],
+      );
+      const job = () => sql('SELECT state FROM pgboss.job WHERE id = $1', [id]);
+      await expect.poll(job, { message: name, timeout: 20_000 }).toEqual([{ state: 'completed' }]);
+    },
     async reset() {
       await sql(`TRUNCATE ${parentsTables.join(', ')}`);
       for (const name of await readdir(mailFolder).catch(() => [])) {

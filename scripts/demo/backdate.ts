@@ -1,5 +1,6 @@
+import { limits } from '@hand-me-down/contract';
 import { sql } from 'kysely';
-import type { Server } from '../../apps/server/src';
+import { tidyStale, type Server } from '../../apps/server/src';
 
 type Database = Server['context']['db'];
 
@@ -11,6 +12,16 @@ export async function backdateItem(db: Database, id: string, hoursAgo: number): 
   await sql`
     UPDATE items SET created_at = created_at - ${hoursAgo} * interval '1 hour' WHERE id = ${id}
   `.execute(db);
+}
+
+/** Runs the daily job as if each question had been asked when due, which pauses the oldest. */
+export async function askAboutOldItems(context: Server['context']): Promise<void> {
+  await tidyStale(context);
+  await sql`
+    UPDATE items SET confirmation_asked_at = created_at + ${limits.confirmAfterDays} * interval '1 day'
+    WHERE confirmation_asked_at IS NOT NULL
+  `.execute(context.db);
+  await tidyStale(context);
 }
 
 /** Starts the chat `hoursAgo`, with a few minutes between its messages. */

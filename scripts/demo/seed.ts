@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createClient, type Client } from '@hand-me-down/contract';
+import { createClient, suggestShoeSize, type Client } from '@hand-me-down/contract';
 import { recordRecalls, type Server } from '../../apps/server/src';
-import { backdateChat, backdateItem, backdateProfiles } from './backdate';
+import { askAboutOldItems, backdateChat, backdateItem, backdateProfiles } from './backdate';
 import { illustrate } from './illustrate';
 import { listings, type Listing } from './listings';
 import { districtOf, emailOf, parentNames, password, type ParentName } from './parents';
@@ -38,10 +38,21 @@ async function publish(owner: Client, listing: Listing, shade: number): Promise<
     description,
     category: category_id,
     historyConfirmed: history_confirmed,
+    details,
   } = listing;
   const photo_paths = uploads.map(({ path }) => path);
+  const shoe_size = suggestShoeSize(title);
   await owner.publishItem({
-    body: { id, title, description, category_id, history_confirmed, photo_paths },
+    body: {
+      id,
+      title,
+      description,
+      category_id,
+      history_confirmed,
+      photo_paths,
+      shoe_size,
+      ...details,
+    },
   });
   return id;
 }
@@ -98,6 +109,8 @@ export async function seed({ url, context }: Server): Promise<void> {
     await backdateItem(db, id, listing.hoursAgo);
     items.set(listing.title, { id, owner });
   }
+
+  await askAboutOldItems(context);
 
   for (const [name, titles] of Object.entries(likes)) {
     for (const title of titles) {

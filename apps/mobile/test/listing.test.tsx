@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { signOut, unsentWork } from '@/core';
 import { openApp, press, see, setConnected, type } from './app';
 import { signUp, unique } from './parents';
@@ -97,9 +97,9 @@ test('an offline draft keeps its photo in documents until its parent signs out',
   expect(photos.files.size).toBe(0);
 });
 
-test('a parent searches, filters, likes, and views the photos', async () => {
+test('a parent searches, filters, likes, shares, and views the photos', async () => {
   const title = `Scooter ${unique()}`;
-  await (await signUp('Priya', 'TR1')).listItem({ title });
+  const { id } = await (await signUp('Priya', 'TR1')).listItem({ title });
   await openApp({ as: await signUp('Sam', 'AB10') });
   await type('Search', title);
   await see('No items match – try a wider distance.');
@@ -110,6 +110,11 @@ test('a parent searches, filters, likes, and views the photos', async () => {
   await press(`Like ${title}`);
   await press('Liked', 'tab');
   await press(new RegExp(title), 'link');
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await press('Share');
+  expect(Object.values(share.mock.calls[0]![0]).join(' ')).toMatch(
+    new RegExp(`^${title}, free on Hand-Me-Down http.+/share/${id}$`),
+  );
   await press('View photo 1 full screen');
   expect(await screen.findByLabelText(`${title}, photo 1`)).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ export const babyAndNursery: Listing[] = [
     pictures: ['pram', 'pram:flipped'],
     description:
       'Lies flat for a newborn and folds with one hand. The brake and harness work as they should.',
+    details: { condition: 'good', can_drop_off: true },
   },
   {
     owner: 'Owen',
@@ -17,6 +18,7 @@ export const babyAndNursery: Listing[] = [
     hoursAgo: 31,
     pictures: ['high-chair'],
     description: 'With its tray and five-point harness. Scrubbed in every corner.',
+    details: { age: { from: 6, to: 36 }, condition: 'good' },
   },
   {
     owner: 'Sam',
@@ -41,6 +43,7 @@ export const babyAndNursery: Listing[] = [
     hoursAgo: 432,
     pictures: ['baby-bottle'],
     description: 'Descaled, with its instructions. No bottles or teats.',
+    details: { condition: 'like_new' },
   },
   {
     owner: 'Hannah',
@@ -83,6 +86,7 @@ export const babyAndNursery: Listing[] = [
     pictures: ['cot'],
     description:
       'Three heights, with all its bolts and the instructions. You will need a new 120 × 60 cm mattress.',
+    details: { condition: 'good', can_drop_off: true },
   },
   {
     owner: 'Hannah',
@@ -104,7 +108,7 @@ export const babyAndNursery: Listing[] = [
     owner: 'Priya',
     title: 'Moon night light',
     category: 'nursery_furniture',
-    hoursAgo: 288,
+    hoursAgo: 41 * 24,
     pictures: ['crescent-moon', 'star'],
     description: 'A soft, warm glow, with a 30-minute timer.',
   },

@@ -8,6 +8,7 @@ export const clothesAndKit: Listing[] = [
     hoursAgo: 4,
     pictures: ['coat'],
     description: 'Fleece lined, with all its buttons. Only worn for one winter.',
+    details: { condition: 'like_new' },
   },
   {
     owner: 'Priya',
@@ -16,6 +17,7 @@ export const clothesAndKit: Listing[] = [
     hoursAgo: 26,
     pictures: ['dress'],
     description: 'Worn to one wedding. Very good for twirling.',
+    details: { condition: 'like_new' },
   },
   {
     owner: 'Grace',
@@ -24,6 +26,7 @@ export const clothesAndKit: Listing[] = [
     hoursAgo: 20,
     pictures: ['sleepsuit', 'socks'],
     description: 'Nine sleepsuits and a handful of tiny socks, washed in non-bio.',
+    details: { condition: 'good', can_drop_off: true },
   },
   {
     owner: 'Hannah',
@@ -32,6 +35,7 @@ export const clothesAndKit: Listing[] = [
     hoursAgo: 48,
     pictures: ['wellies'],
     description: 'No leaks, and they have been tested thoroughly.',
+    details: { condition: 'good' },
   },
   {
     owner: 'Sam',
@@ -41,6 +45,7 @@ export const clothesAndKit: Listing[] = [
     pictures: ['t-shirt', 'shorts', 'billed-cap'],
     description:
       'Eight tops, four pairs of shorts and a cap. Fine for nursery; one has a paint mark.',
+    details: { condition: 'worn' },
   },
   {
     owner: 'Marta',
@@ -57,6 +62,7 @@ export const clothesAndKit: Listing[] = [
     hoursAgo: 288,
     pictures: ['hiking-boot'],
     description: 'Waterproof, with plenty of tread. They have been up the Chevin a few times.',
+    details: { condition: 'good' },
   },
   {
     owner: 'Mei',
@@ -73,6 +79,7 @@ export const clothesAndKit: Listing[] = [
     hoursAgo: 552,
     pictures: ['running-shoe'],
     description: 'Outgrown in about six weeks.',
+    details: { condition: 'like_new', can_drop_off: true },
   },
   {
     owner: 'Amara',
@@ -97,6 +104,7 @@ export const clothesAndKit: Listing[] = [
     hoursAgo: 336,
     pictures: ['crown', 'magic-wand', 'dress'],
     description: 'Crowns, capes, a wand and two dresses, for about 3 to 6.',
+    details: { age: { from: 36, to: 72 }, condition: 'worn' },
   },
   {
     owner: 'Owen',
@@ -105,6 +113,7 @@ export const clothesAndKit: Listing[] = [
     hoursAgo: 11,
     pictures: ['bicycle', 'bicycle:flipped'],
     description: 'For about 4 to 6. New brake pads, and the stabilisers are in a bag somewhere.',
+    details: { age: { from: 48, to: 72 }, condition: 'good' },
   },
   {
     owner: 'Aisha',

@@ -1,4 +1,4 @@
-import type { CategoryId } from '@hand-me-down/contract';
+import type { Body, CategoryId } from '@hand-me-down/contract';
 import type { ParentName } from '../parents';
 
 export interface Listing {
@@ -10,5 +10,7 @@ export interface Listing {
   /** One illustration for each photo. A `:flipped` ending shows its other side. */
   pictures: string[];
   description: string;
+  /** The shoe size is read from the title, and so is the age if it is left out. */
+  details?: Pick<Body<'publishItem'>, 'age' | 'condition' | 'can_drop_off'>;
   historyConfirmed?: true;
 }

@@ -9,6 +9,7 @@ export const toysAndBooks: Listing[] = [
     pictures: ['kick-scooter', 'kick-scooter:flipped'],
     description:
       'Adjustable handlebar, suits about 3 to 6. A few scuffs on the deck, but the brake works well.',
+    details: { age: { from: 36, to: 60 }, condition: 'good' },
   },
   {
     owner: 'Hannah',
@@ -18,6 +19,7 @@ export const toysAndBooks: Listing[] = [
     pictures: ['teddy-bear'],
     description:
       'Nearly as tall as a toddler. Freshly washed and ready for someone new to love him.',
+    details: { condition: 'worn', can_drop_off: true },
   },
   {
     owner: 'Tom',
@@ -27,6 +29,7 @@ export const toysAndBooks: Listing[] = [
     pictures: ['locomotive', 'railway-car'],
     description:
       'About 40 pieces of track, a bridge and two engines. Fits the other wooden sets that we’ve tried.',
+    details: { age: { from: 24, to: 72 }, condition: 'good' },
   },
   {
     owner: 'Sam',
@@ -35,6 +38,7 @@ export const toysAndBooks: Listing[] = [
     hoursAgo: 27,
     pictures: ['t-rex', 'sauropod'],
     description: 'Fourteen of them. We have moved on to space, apparently.',
+    details: { age: { from: 36, to: 96 }, condition: 'worn' },
   },
   {
     owner: 'Aisha',
@@ -43,6 +47,7 @@ export const toysAndBooks: Listing[] = [
     hoursAgo: 50,
     pictures: ['fire-engine'],
     description: 'The siren works. I’m sorry in advance.',
+    details: { age: { from: 36, to: 72 }, condition: 'good', can_drop_off: true },
   },
   {
     owner: 'Marta',
@@ -51,6 +56,7 @@ export const toysAndBooks: Listing[] = [
     hoursAgo: 76,
     pictures: ['house-with-garden', 'chair', 'bed'],
     description: 'Wooden, three floors, with most of its furniture. Needs a car to collect.',
+    details: { age: { from: 48, to: 96 }, condition: 'good' },
   },
   {
     owner: 'Grace',
@@ -59,12 +65,13 @@ export const toysAndBooks: Listing[] = [
     hoursAgo: 120,
     pictures: ['playground-slide'],
     description: 'A bit faded by the sun but very sturdy. Comes apart to fit in a boot.',
+    details: { age: { from: 12, to: 36 }, condition: 'worn', can_drop_off: true },
   },
   {
     owner: 'Priya',
     title: 'Wooden abacus',
     category: 'toys',
-    hoursAgo: 216,
+    hoursAgo: 32 * 24,
     pictures: ['abacus'],
     description: 'All hundred beads present and correct.',
   },
@@ -76,6 +83,7 @@ export const toysAndBooks: Listing[] = [
     pictures: ['tractor'],
     description:
       'Pedal tractor for ages 2 to 4. It has lived in the shed, so it could do with a wipe.',
+    details: { age: { from: 24, to: 48 }, condition: 'good' },
   },
   {
     owner: 'Hannah',
@@ -84,6 +92,7 @@ export const toysAndBooks: Listing[] = [
     hoursAgo: 264,
     pictures: ['puzzle-piece'],
     description: 'Farm, jungle, seaside and two of diggers. We counted every piece last night.',
+    details: { age: { from: 36, to: 72 }, condition: 'like_new' },
   },
   {
     owner: 'Mei',
@@ -164,6 +173,7 @@ export const toysAndBooks: Listing[] = [
     hoursAgo: 6,
     pictures: ['books', 'open-book'],
     description: 'Bedtime favourites that we can now recite. One has a taped page.',
+    details: { age: { from: 24, to: 60 }, condition: 'good', can_drop_off: true },
   },
   {
     owner: 'Hannah',
@@ -172,6 +182,7 @@ export const toysAndBooks: Listing[] = [
     hoursAgo: 96,
     pictures: ['orange-book', 'green-book'],
     description: 'Eight touch-and-feel and lift-the-flap books. Lightly chewed.',
+    details: { age: { from: 0, to: 24 }, condition: 'worn' },
   },
   {
     owner: 'Grace',
@@ -204,6 +215,7 @@ export const toysAndBooks: Listing[] = [
     hoursAgo: 432,
     pictures: ['open-book'],
     description: 'Fifteen paperbacks for a newly confident reader.',
+    details: { age: { from: 72, to: 108 }, condition: 'like_new' },
   },
   {
     owner: 'Daniel',

@@ -88,7 +88,7 @@ export function DialogHost(): ReactElement | null {
   );
   return (
     <Sheet key={title} title={title} onClose={dismiss} footer={answers}>
-      <Text>{message}</Text>
+      <Text selectable>{message}</Text>
     </Sheet>
   );
 }

@@ -2,23 +2,24 @@ import type { Item } from '@hand-me-down/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { blankDraft, useDrafts } from '@/features/drafts';
+import { cachedItem } from '@/features/items';
 import { offerNotifications } from '@/features/notifications';
 import { newId } from '@/platform/ids';
 import { toast } from '@/ui';
 import { EditorScreen } from './EditorScreen';
 
 function showPublished(item: Item): void {
-  router.replace(`/item/${item.id}`);
+  router.replace(`/item/${item.id}?published=1`);
   toast('Published for parents nearby');
   offerNotifications();
 }
 
 export function GiveScreen(): ReactElement {
-  const { draft: linked } = useLocalSearchParams<{ draft?: string }>();
+  const { draft: linked, after = '' } = useLocalSearchParams<{ draft?: string; after?: string }>();
   const storedId = (id: string | undefined): string | undefined =>
     useDrafts.getState().drafts.find((draft) => draft.id === id && !draft.published)?.id;
   // A link to a draft that has gone starts afresh, because an item's id is never reused.
-  const [start] = useState(() => blankDraft(storedId(linked) ?? newId()));
+  const [start] = useState(() => blankDraft(storedId(linked) ?? newId(), cachedItem(after)));
   const stored = useDrafts(({ drafts }) => drafts.some(({ id }) => id === start.id));
 
   // With the draft in the address, a browser that reloads comes back to it.

@@ -11,29 +11,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { avatarUrl, timeAgo } from '@/core';
 import { ItemSafety } from '@/features/safety';
-import { Avatar, Card, Chip, ListRow, Notice, space, Text } from '@/ui';
-import { askedLabel, conditionLabel, dotted, fitLabels, GONE, milesLabel } from './labels';
-
-function StatusNotice({ item }: { item: ItemCard }): ReactElement | null {
-  if (item.status === 'available') return null;
-  if (item.status === 'reserved') {
-    return item.reserved_for_me ? (
-      <Notice tone="good" icon="bookmark" message="Reserved for you" />
-    ) : (
-      <Notice icon="bookmark-outline" message="Reserved" />
-    );
-  }
-  if (!item.is_mine || item.status === 'deleted') return <Notice tone="neutral" message={GONE} />;
-  return item.status === 'given' ? (
-    <Notice tone="good" icon="gift-outline" message="Given. Thank you for passing it on." />
-  ) : (
-    <Notice message="A moderator has hidden this item, so other parents can’t see it." />
-  );
-}
+import { Avatar, Card, Chip, ListRow, space, Text } from '@/ui';
+import { askedLabel, conditionLabel, dotted, fitLabels, joinedLabel, milesLabel } from './labels';
+import { StatusNotice } from './StatusNotice';
 
 function Details({ item, place }: { item: Item; place: string | null }): ReactElement {
   const { owner, request_count: asked } = item;
-  const listed = `listed ${format(item.created_at, 'd MMM yyyy')}`;
   return (
     <>
       {item.description !== '' && <Text selectable>{item.description}</Text>}
@@ -53,9 +36,17 @@ function Details({ item, place }: { item: Item; place: string | null }): ReactEl
         <ListRow
           leading={<Avatar name={owner.display_name} uri={avatarUrl(owner)} />}
           title={item.is_mine ? `${owner.display_name} (you)` : owner.display_name}
-          subtitle={dotted(place, listed)}
+          subtitle={dotted(
+            place,
+            owner.given_count > 0 && `${owner.given_count} given`,
+            owner.joined_at && joinedLabel(owner.joined_at),
+          )}
+          onPress={owner.id ? () => router.push(`/parent/${owner.id}`) : undefined}
         />
       </Card>
+      <Text variant="small" colour="muted" centred>
+        Listed on {format(item.created_at, 'd MMMM yyyy')}
+      </Text>
     </>
   );
 }
@@ -71,7 +62,7 @@ export function ItemFacts({ item }: { item: Item | ItemCard }): ReactElement {
           {item.title}
         </Text>
         <Text variant="small" colour="muted">
-          {dotted(milesLabel(item), place, timeAgo(item.created_at))}
+          {dotted(milesLabel(item), place, `listed ${timeAgo(item.created_at)}`)}
         </Text>
       </View>
       <StatusNotice item={item} />

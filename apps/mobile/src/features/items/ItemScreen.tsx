@@ -1,10 +1,12 @@
-import type { Item } from '@hand-me-down/contract';
+import { isLiveItem, type Item } from '@hand-me-down/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { failureMessage, isMissing } from '@/core';
+import { blockAction } from '@/features/blocks';
 import { ReportSheet } from '@/features/reports';
+import { shareLink } from '@/features/sharing';
 import {
   goBack,
   IconButton,
@@ -15,25 +17,29 @@ import {
   showMenu,
   size,
   space,
+  type MenuAction,
 } from '@/ui';
 import { searchedCard, useItem } from './item-queries';
-import { OwnerActions, SeekerActions } from './ItemActions';
 import { ItemFacts } from './ItemFacts';
 import { ItemGone, ItemUnloaded } from './ItemUnloaded';
+import { OwnerActions } from './OwnerActions';
 import { PhotoCarousel, photoPathsOf } from './PhotoCarousel';
+import { SeekerActions } from './SeekerActions';
 
 type Reporting = Pick<ComponentProps<typeof ReportSheet>, 'subject' | 'name'>;
 
-function ReportButton({ item }: { item: Item }): ReactElement {
+function MoreOptions({ item }: { item: Item }): ReactElement {
   const [reporting, setReporting] = useState<Reporting | null>(null);
   const { id: ownerId, display_name: ownerName } = item.owner;
   const choices: Reporting[] = [{ subject: { kind: 'item', id: item.id }, name: 'this item' }];
+  const giver = ownerId ? { id: ownerId, display_name: ownerName } : undefined;
   if (ownerId) choices.push({ subject: { kind: 'user', id: ownerId }, name: ownerName });
-  const actions = choices.map((choice) => ({
+  const actions: MenuAction[] = choices.map((choice) => ({
     label: `Report ${choice.name}`,
-    icon: 'flag-outline' as const,
+    icon: 'flag-outline',
     onPress: () => setReporting(choice),
   }));
+  if (giver) actions.push(blockAction(giver, goBack));
   return (
     <>
       <IconButton
@@ -42,7 +48,15 @@ function ReportButton({ item }: { item: Item }): ReactElement {
         variant="floating"
         onPress={() => showMenu({ title: item.title, actions })}
       />
-      {reporting && <ReportSheet {...reporting} visible onClose={() => setReporting(null)} />}
+      {reporting && (
+        <ReportSheet
+          {...reporting}
+          parent={giver}
+          onBlocked={goBack}
+          visible
+          onClose={() => setReporting(null)}
+        />
+      )}
     </>
   );
 }
@@ -64,8 +78,27 @@ export function ItemScreen(): ReactElement {
       footer={item.is_mine ? <OwnerActions item={item} /> : <SeekerActions item={item} />}
     >
       <View pointerEvents="box-none" style={[styles.controls, { top: top + space.md }]}>
-        <IconButton icon="chevron-back" label="Back" variant="floating" onPress={goBack} />
-        {query.data && !item.is_mine && <ReportButton item={query.data} />}
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          variant="floating"
+          onPress={goBack}
+          style={styles.back}
+        />
+        {isLiveItem(item.status) && (
+          <IconButton
+            icon="share-outline"
+            label="Share"
+            variant="floating"
+            onPress={() =>
+              void shareLink({
+                text: `${item.title}, free on Hand-Me-Down`,
+                path: `/share/${item.id}`,
+              })
+            }
+          />
+        )}
+        {query.data && !item.is_mine && <MoreOptions item={query.data} />}
       </View>
       <ScrollView>
         {paths.length > 0 ? (
@@ -97,8 +130,9 @@ const useStyles = makeStyles((colours) => ({
     left: space.lg,
     right: space.lg,
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    gap: space.sm,
   },
+  back: { marginRight: 'auto' },
   facts: { gap: space.md, padding: space.lg, paddingBottom: space.xl },
   // Keeps the clock readable over any photo.
   statusBar: {

@@ -1,12 +1,12 @@
-import { isLiveItem, type Item, type ItemStatus } from '@hand-me-down/contract';
+import type { Item, ItemStatus } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { api, mediaUrl, queryKeys, usePagedList, timeAgo } from '@/core';
+import { api, queryKeys, usePagedList } from '@/core';
 import { DraftRow, useDrafts } from '@/features/drafts';
-import { Card, EmptyState, ListRow, PagedList, space, Text, Thumbnail } from '@/ui';
-import { useRefreshOnFocus } from './item-queries';
-import { askedLabel } from './labels';
+import { Card, EmptyState, Notice, PagedList, space, Text } from '@/ui';
+import { useItemsToConfirm, useRefreshOnFocus } from './item-queries';
+import { MyItemRow } from './MyItemRow';
 
 const groups: Record<ItemStatus, string> = {
   reserved: 'Reserved',
@@ -27,19 +27,25 @@ function GroupHeading({ title }: { title: string }): ReactElement {
 
 /** The server lists items state by state, so a change of state starts a group. */
 function renderRow(item: Item, previous: Item | undefined): ReactElement {
-  const asked = isLiveItem(item.status) ? item.request_count : null;
   return (
     <View style={styles.stack}>
       {item.status !== previous?.status && <GroupHeading title={groups[item.status]} />}
       <Card list>
-        <ListRow
-          title={item.title}
-          subtitle={asked ? askedLabel(asked) : `Listed ${timeAgo(item.created_at)}`}
-          leading={<Thumbnail uri={mediaUrl(item.thumbnail_path)} size={56} />}
-          onPress={() => router.push(`/item/${item.id}`)}
-        />
+        <MyItemRow item={item} />
       </Card>
     </View>
+  );
+}
+
+function ConfirmPrompt(): ReactElement | null {
+  const due = useItemsToConfirm().items.length;
+  if (due === 0) return null;
+  return (
+    <Notice
+      icon="time-outline"
+      message={due === 1 ? 'Is 1 item still available?' : `Are ${due} items still available?`}
+      action={{ label: 'Check now', onPress: () => router.push('/still-available') }}
+    />
   );
 }
 
@@ -62,6 +68,7 @@ export function MyItems({ header, footer }: Props): ReactElement {
       <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
         My items
       </Text>
+      <ConfirmPrompt />
       {drafts.length > 0 && <GroupHeading title="Drafts" />}
       {drafts.map((draft) => (
         <DraftRow key={draft.id} draft={draft} />

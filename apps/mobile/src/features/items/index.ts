@@ -1,8 +1,9 @@
 export { AgeField, ShoeSizeField } from './DetailFields';
-export { rememberItem, useItem } from './item-queries';
+export { cachedItem, rememberItem, useItem } from './item-queries';
 export { ItemGrid, useLargeText } from './ItemGrid';
 export { ItemScreen } from './ItemScreen';
 export { ItemUnloaded } from './ItemUnloaded';
 export { categoryOptions } from './labels';
 export { LikedScreen } from './LikedScreen';
 export { MyItems } from './MyItems';
+export { StillAvailableScreen } from './StillAvailableScreen';

@@ -1,4 +1,4 @@
-import type { Item, ItemCard, Page } from '@hand-me-down/contract';
+import { limits, type Item, type ItemCard, type Page } from '@hand-me-down/contract';
 import {
   useQuery,
   type InfiniteData,
@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { api, queryClient, queryKeys } from '@/core';
+import { api, queryClient, queryKeys, refetch, usePagedList, type PagedList } from '@/core';
 
 function cachedRows<Row>(queryKey: QueryKey): Row[] {
   return queryClient
@@ -33,9 +33,26 @@ export function searchedCard(id: string): ItemCard | undefined {
   return cachedRows<ItemCard>(queryKeys.searches).find((item) => item.id === id);
 }
 
+const toConfirm = [...queryKeys.myItems, 'to-confirm'];
+
+/** Those that their owner has been asked "Still available?" about. One page holds them all. */
+export function useItemsToConfirm(): PagedList<Page<Item>> {
+  useRefreshOnFocus(toConfirm);
+  return usePagedList(toConfirm, (cursor, signal) =>
+    api.listMyItems({
+      query: { filter: 'needs_confirming', limit: limits.liveItems, cursor },
+      signal,
+    }),
+  );
+}
+
+export function cachedItem(id: string): Item | undefined {
+  return queryClient.getQueryData(queryKeys.item(id));
+}
+
 export function refreshItemLists(): void {
   for (const queryKey of [queryKeys.searches, queryKeys.myItems, queryKeys.conversations]) {
-    void queryClient.invalidateQueries({ queryKey });
+    void refetch(queryKey);
   }
 }
 

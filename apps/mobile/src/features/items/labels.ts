@@ -8,6 +8,8 @@ import {
   shoeSizeLabel,
   type ItemCard,
 } from '@hand-me-down/contract';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { format } from 'date-fns/format';
 
 export const categoryOptions = categoryIds.map((value) => ({
   value,
@@ -42,6 +44,11 @@ export function cardLabel(item: ItemCard): string | null {
   if (!isLiveItem(item.status)) return GONE;
   if (item.status === 'reserved') return item.reserved_for_me ? 'Reserved for you' : 'Reserved';
   return item.is_mine ? 'Yours' : null;
+}
+
+/** "joined March", or the year once the month alone could mean two. */
+export function joinedLabel(time: string): string {
+  return `joined ${format(time, differenceInCalendarMonths(new Date(), time) < 12 ? 'MMMM' : 'yyyy')}`;
 }
 
 export function askedLabel(count: number): string {

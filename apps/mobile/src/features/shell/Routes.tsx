@@ -32,6 +32,7 @@ export function Routes(): ReactElement {
         <Stack.Screen name="open-requests" />
         <Stack.Screen name="parent/[id]" />
         <Stack.Screen name="updates" />
+        <Stack.Screen name="still-available" />
         <Stack.Screen name="settings" />
       </Stack.Protected>
       <Stack.Protected guard={stage === 'location'} redirectTo={stage}>

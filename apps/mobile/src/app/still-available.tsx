@@ -1,0 +1,1 @@
+export { StillAvailableScreen as default } from '@/features/items';

@@ -1,0 +1,59 @@
+import { isLiveItem, type Item } from '@hand-me-down/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { mediaUrl, timeAgo, useIsOnline } from '@/core';
+import { Button, ListRow, space, Thumbnail } from '@/ui';
+import { AppealButton } from './AppealButton';
+import { askedLabel } from './labels';
+import { useRelist } from './owner-actions';
+
+function summary({ status, request_count, created_at }: Item): string {
+  if (status === 'paused' || status === 'hidden') return 'Not in search';
+  return isLiveItem(status) && request_count
+    ? askedLabel(request_count)
+    : `Listed ${timeAgo(created_at)}`;
+}
+
+function RelistButton({ item }: { item: Item }): ReactElement {
+  const online = useIsOnline();
+  const relist = useRelist(item.id);
+  return (
+    <Button
+      label="Relist"
+      aria-label={`Relist ${item.title}`}
+      variant="soft"
+      compact
+      busy={relist.busy}
+      disabled={!online}
+      onPress={relist.run}
+    />
+  );
+}
+
+/** One of the parent's own items. One that is out of search has the way back beside it. */
+export function MyItemRow({ item }: { item: Item }): ReactElement {
+  const paused = item.status === 'paused';
+  const hidden = item.status === 'hidden';
+  return (
+    <View style={[styles.row, (paused || hidden) && styles.withButton]}>
+      <View style={styles.fill}>
+        <ListRow
+          title={item.title}
+          subtitle={summary(item)}
+          leading={<Thumbnail uri={hidden ? null : mediaUrl(item.thumbnail_path)} size={56} />}
+          trailing={paused || hidden ? null : undefined}
+          onPress={() => router.push(`/item/${item.id}`)}
+        />
+      </View>
+      {paused && <RelistButton item={item} />}
+      {hidden && <AppealButton item={item} compact />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  withButton: { paddingRight: space.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,1 @@
+export { shareLink } from './share-link';
