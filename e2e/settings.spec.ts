@@ -68,7 +68,7 @@ test('notification settings are kept, and a failed change is undone', async ({ s
   await page.getByRole('switch', { name: 'Messages' }).click();
   await expect
     .poll(async () => (await sam.api.getMe()).notifications)
-    .toEqual({ requests: true, messages: false, outcomes: true });
+    .toEqual({ requests: true, messages: false, outcomes: true, email: true });
   await expectAccessible(page);
 
   await network.cut();

@@ -1,6 +1,7 @@
 import type { Profile } from '@hand-me-down/contract';
 import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock';
+import type { ExpoNotifier } from './adapters/expo-push';
 import type { Facebook } from './adapters/facebook';
 import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/media-store';
@@ -21,6 +22,8 @@ export interface Context {
   log: Logger;
   clock: Clock;
   db: Db;
+  /** How many calls are queuing for a database connection. */
+  waitingForDb: () => number;
   inTurn: InTurn;
   bus: EventBus;
   jobs: JobQueue;
@@ -31,7 +34,10 @@ export interface Context {
   mailer: Mailer | null;
   /** Null without `FACEBOOK_APP_ID`. */
   facebook: Facebook | null;
+  /** For open apps. */
   notifier: PushNotifier;
+  /** For closed ones. Null unless `EXPO_PUSH` is on. */
+  push: ExpoNotifier | null;
 }
 
 /** The signed-in parent behind a call. */

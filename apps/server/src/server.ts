@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { systemClock } from './adapters/clock';
+import { createExpoNotifier } from './adapters/expo-push';
 import { createFacebook } from './adapters/facebook';
 import { createMailer } from './adapters/mailer';
 import { diskMediaStore } from './adapters/media-store';
@@ -11,11 +12,13 @@ import { migrate } from './db/migrate';
 import { createTurns } from './db/turns';
 import { startFeatures, workers } from './features';
 import { buildApp } from './http/app';
+import { metricsServer } from './http/observe';
 import { createThrottle, noThrottle } from './http/rate-limits';
 import { createJobQueue } from './jobs/queue';
 import { createLog } from './log';
-import { createEventBus } from './realtime/bus';
+import { createEventBus, inProcess } from './realtime/bus';
 import { createSocketHub } from './realtime/hub';
+import { throughPostgres } from './realtime/postgres-transport';
 import type { Settings } from './settings';
 import { StartupError } from './startup-error';
 
@@ -32,15 +35,20 @@ export interface ServerOptions {
   checkAnswers?: boolean;
 }
 
-async function listen(app: FastifyInstance, { HOST, PORT }: Settings): Promise<string> {
+async function listen(
+  app: FastifyInstance,
+  host: string,
+  port: number,
+  prefix = '',
+): Promise<string> {
   try {
-    return await app.listen({ host: HOST, port: PORT });
+    return await app.listen({ host, port });
   } catch (failure) {
     const { code } = failure as NodeJS.ErrnoException;
     throw new StartupError(
       code === 'EADDRINUSE'
-        ? `Port ${PORT} is already in use. Stop what is using it, or set PORT.`
-        : `Can't listen on ${HOST}:${PORT} (${String(code)}). Check HOST and PORT.`,
+        ? `Port ${port} is already in use. Stop what is using it, or set ${prefix}PORT.`
+        : `Can't listen on ${host}:${port} (${String(code)}). Check ${prefix}HOST and ${prefix}PORT.`,
     );
   }
 }
@@ -59,17 +67,25 @@ export async function startServer(
     const log = replace.log ?? createLog(settings);
     const database = await connect(settings, log);
     started.push(database.close);
-    await migrate(database.db);
+    await database.withoutTimeouts(migrate);
+
+    const clock = replace.clock ?? systemClock;
+    const transport = settings.DATABASE_URL
+      ? throughPostgres(settings.DATABASE_URL, log)
+      : inProcess;
+    const bus = await createEventBus(transport, log);
+    started.push(bus.stop);
 
     const sockets = createSocketHub();
     const context: Context = {
       settings,
       publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
       log,
-      clock: systemClock,
+      clock,
       db: database.db,
+      waitingForDb: () => database.pool.waitingCount,
       inTurn: createTurns(),
-      bus: createEventBus(log),
+      bus,
       jobs: createJobQueue(database, log),
       throttle: settings.RATE_LIMITS === 'on' ? createThrottle(database) : noThrottle,
       sockets,
@@ -77,14 +93,23 @@ export async function startServer(
       mailer: createMailer(settings, log),
       facebook: createFacebook(settings),
       notifier: inAppNotifier(database.db, sockets),
+      push:
+        settings.EXPO_PUSH === 'on'
+          ? await createExpoNotifier(settings, database.db, clock, log)
+          : null,
       ...replace,
     };
     const app: FastifyInstance = await buildApp(context, checkAnswers);
 
-    started.push(context.bus.settled, context.jobs.stop);
+    started.push(context.jobs.stop);
     await context.jobs.start(workers(context));
     started.push(startFeatures(context), () => app.close());
-    return { url: await listen(app, settings), context, stop };
+    if (settings.METRICS_PORT !== undefined) {
+      const metrics = metricsServer(app, context);
+      started.push(() => metrics.close());
+      await listen(metrics, settings.METRICS_HOST, settings.METRICS_PORT, 'METRICS_');
+    }
+    return { url: await listen(app, settings.HOST, settings.PORT), context, stop };
   } catch (failure) {
     await stop();
     throw failure;

@@ -24,6 +24,13 @@ interface Environment {
   FACEBOOK_TIMEOUT_MS: number;
   RECALLS_URL?: string;
   RECALLS_TIMEOUT_MS: number;
+  EXPO_PUSH: 'on' | 'off';
+  EXPO_ACCESS_TOKEN?: string;
+  EXPO_PUSH_URL: string;
+  EXPO_TIMEOUT_MS: number;
+  METRICS_PORT?: number;
+  METRICS_HOST: string;
+  DATABASE_CONNECTIONS: number;
   LOG_LEVEL: string;
   RATE_LIMITS: 'on' | 'off';
 }
@@ -42,6 +49,7 @@ function address(example: string, pattern: RegExp): Joi.StringSchema {
 }
 
 const ORIGIN = /^https?:\/\/[\w.:[\]-]+\/?$/;
+const EXPO_PUSH = 'https://exp.host';
 const FACEBOOK_DIALOG = 'https://www.facebook.com';
 const FACEBOOK_GRAPH = 'https://graph.facebook.com';
 
@@ -78,6 +86,13 @@ const environment = Joi.object<Environment>({
   FACEBOOK_TIMEOUT_MS: Joi.number().integer().min(1).default(8000),
   RECALLS_URL: address('https://www.gov.uk/api/search.json', /^https?:\/\/[\w.:[\]-]+\/\S/),
   RECALLS_TIMEOUT_MS: Joi.number().integer().min(1).default(30_000),
+  EXPO_PUSH: Joi.string().lowercase().valid('on', 'off').default('off'),
+  EXPO_ACCESS_TOKEN: Joi.string(),
+  EXPO_PUSH_URL: address(EXPO_PUSH, ORIGIN).default(EXPO_PUSH),
+  EXPO_TIMEOUT_MS: Joi.number().integer().min(1).default(15_000),
+  METRICS_PORT: Joi.number().port(),
+  METRICS_HOST: Joi.string().hostname().default('127.0.0.1'),
+  DATABASE_CONNECTIONS: Joi.number().integer().min(2).max(200).default(10),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
   RATE_LIMITS: Joi.string().lowercase().valid('on', 'off').default('on'),
 })

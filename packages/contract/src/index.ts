@@ -11,6 +11,7 @@ export * from './errors';
 export type { Conversation, Message } from './models/conversation';
 export type { Page, PageQuery } from './models/fields';
 export type { Item, ItemBrief, ItemCard, Recall } from './models/item';
+export { batchedNoticeKinds } from './models/notice';
 export type { Notice, NoticeKind } from './models/notice';
 export type { HandOver, Pickup, Thanks } from './models/pickup';
 export { deletedParent } from './models/profile';

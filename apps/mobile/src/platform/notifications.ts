@@ -6,13 +6,16 @@ import { Platform } from 'react-native';
 const CHANNEL = 'chats';
 
 Notifications.setNotificationHandler({
-  handleNotification: () =>
-    Promise.resolve({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
+  handleNotification: ({ request: { trigger } }) => {
+    // An open app hears the same thing through its socket, and knows which chat is showing.
+    const show = !(trigger && 'type' in trigger && trigger.type === 'push');
+    return Promise.resolve({
+      shouldShowBanner: show,
+      shouldShowList: show,
+      shouldPlaySound: show,
       shouldSetBadge: false,
-    }),
+    });
+  },
 });
 
 /** Android offers no permission prompt, and shows nothing, until there is a channel. */

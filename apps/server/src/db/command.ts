@@ -20,11 +20,20 @@ export interface Tx {
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 2;
 
+/** Queued with the write, so that a crash cannot lose the push. */
+async function queuePushes(tx: Tx, events: Event[]): Promise<void> {
+  const messageIds = events.flatMap((event) =>
+    event.type === 'message' && event.notify ? event.messageId : [],
+  );
+  const noticeIds = events.flatMap((event) => (event.type === 'notice' ? event.noticeId : []));
+  if (messageIds.length + noticeIds.length > 0) await tx.enqueue('push', { messageIds, noticeIds });
+}
+
 async function attempt<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
   const events: Event[] = [];
   const queued = new Set<JobName>();
-  const result = await ctx.db.transaction().execute((db) =>
-    work({
+  const { result, committed } = await ctx.db.transaction().execute(async (db) => {
+    const tx: Tx = {
       db,
       media: ctx.media,
       now: ctx.clock.now(),
@@ -33,9 +42,12 @@ async function attempt<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T
         queued.add(name);
         return ctx.jobs.enqueue(db, name, payload);
       },
-    }),
-  );
-  ctx.bus.publish(events);
+    };
+    const outcome = await work(tx);
+    if (ctx.push) await queuePushes(tx, events);
+    return { result: outcome, committed: await ctx.bus.send(db, events) };
+  });
+  committed();
   queued.forEach(ctx.jobs.wake);
   return result;
 }

@@ -10,10 +10,21 @@ export interface Database {
   db: Db;
   pool: pg.Pool;
   embedded: boolean;
+  /** Runs work that may take far longer than any query should, such as a migration. */
+  withoutTimeouts: (work: (db: Db) => Promise<void>) => Promise<void>;
   close: () => Promise<void>;
 }
 
 const OLDEST_POSTGRES = 15;
+
+const TIMEOUTS = {
+  connectionTimeoutMillis: 10_000,
+  statement_timeout: 15_000,
+  // For a server that has vanished without closing the connection.
+  query_timeout: 20_000,
+  // Frees the locks of an instance that has frozen.
+  idle_in_transaction_session_timeout: 60_000,
+};
 
 const { TIMESTAMPTZ, INT8 } = pg.types.builtins;
 const parseTime = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
@@ -33,6 +44,9 @@ async function checkServer(pool: pg.Pool): Promise<void> {
   }
 }
 
+const kyselyOver = (pool: pg.Pool): Db =>
+  new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+
 /** One code path: a `pg` pool, to `DATABASE_URL` or else to the embedded database. */
 export async function connect(settings: Settings, log: Logger): Promise<Database> {
   const embedded = settings.DATABASE_URL ? null : await startEmbedded(settings.DATA_DIR);
@@ -41,15 +55,25 @@ export async function connect(settings: Settings, log: Logger): Promise<Database
     // Connections to the embedded database share one session and could mix up their statements.
     ...(embedded
       ? { ...embedded.connection, max: 1, idleTimeoutMillis: 0 }
-      : { connectionString: settings.DATABASE_URL, max: 10, connectionTimeoutMillis: 10_000 }),
+      : {
+          connectionString: settings.DATABASE_URL,
+          max: settings.DATABASE_CONNECTIONS,
+          ...TIMEOUTS,
+        }),
   });
   // A dropped connection fails its own query. Unheard, the event would also end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection dropped'));
   await checkServer(pool);
 
+  const db = kyselyOver(pool);
   return {
-    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
+    db,
+    async withoutTimeouts(work) {
+      if (embedded) return work(db);
+      const patient = new pg.Pool({ types, connectionString: settings.DATABASE_URL, max: 1 });
+      await work(kyselyOver(patient)).finally(() => patient.end());
+    },
     pool,
     embedded: embedded !== null,
     async close() {

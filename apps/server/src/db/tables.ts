@@ -27,6 +27,7 @@ export interface Tables {
     notify_requests: Generated<boolean>;
     notify_messages: Generated<boolean>;
     notify_outcomes: Generated<boolean>;
+    notify_email: Generated<boolean>;
     created_at: Time;
   };
   credentials: {
@@ -35,6 +36,7 @@ export interface Tables {
     email_confirmed_at: OptionalTime;
     password_hash: string | null;
     facebook_id: string | null;
+    unsubscribe_token: Generated<string>;
   };
   sessions: {
     id: Generated<string>;
@@ -65,6 +67,8 @@ export interface Tables {
   };
   facebook_deletions: { code_hash: Buffer; created_at: Time };
   push_tokens: { token: string; user_id: string; session_id: string; platform: string };
+  push_tickets: { id: string; token: string; created_at: Time };
+  digest_marks: { user_id: string; channel: 'push' | 'email'; until: Time };
   barred_identities: { identity_hash: Buffer; expires_at: Time };
   server_keys: { name: string; key: string };
   item_claims: { item_id: string; owner_id: string | null };

@@ -8,8 +8,8 @@ import { facebookRoutes, facebookWorkers } from './facebook';
 import { itemRoutes } from './items';
 import { likeRoutes } from './likes';
 import { watchModeration } from './moderation';
-import { noticeRoutes, notifyOfNotice } from './notices';
-import { notifyOfMessage } from './notifications';
+import { noticeRoutes } from './notices';
+import { notificationRoutes, notificationWorkers, notifyOpenApps } from './notifications';
 import { pageRoutes } from './pages';
 import { parentRoutes } from './parents';
 import { mediaRoutes, photoWorkers } from './photos';
@@ -36,6 +36,7 @@ export const routes: AllRoutes = {
   pickups: pickupRoutes,
   parents: parentRoutes,
   notices: noticeRoutes,
+  notifications: notificationRoutes,
   blocks: blockRoutes,
   support: supportRoutes,
   rights: rightsRoutes,
@@ -48,6 +49,7 @@ export function workers(ctx: Context): Workers {
   return {
     ...authWorkers(ctx),
     ...facebookWorkers(ctx),
+    ...notificationWorkers(ctx),
     ...photoWorkers(ctx),
     ...pickupWorkers(ctx),
     ...upkeepWorkers(ctx),
@@ -61,7 +63,6 @@ export function workers(ctx: Context): Workers {
 /** Starts what runs outside calls and jobs, and returns how to stop it. */
 export function startFeatures(ctx: Context): () => Promise<void> {
   ctx.bus.subscribe((event) => relayToSockets(ctx, event));
-  ctx.bus.subscribe((event) => notifyOfMessage(ctx, event));
-  ctx.bus.subscribe((event) => notifyOfNotice(ctx, event));
+  ctx.bus.subscribe((event) => notifyOpenApps(ctx, event));
   return watchModeration(ctx);
 }

@@ -273,6 +273,12 @@ const cases: Record<EndpointName, Case> = {
   getPrivacy: { call: (api) => api.getPrivacy(), ...anyone('ok') },
   getDeleteAccount: { call: (api) => api.getDeleteAccount(), ...anyone('ok') },
   getSharedItem: { call: (api, { item }) => api.getSharedItem(byId(item)), ...anyone('ok') },
+  getUnsubscribe: {
+    call: (api) => api.getUnsubscribe({ params: { token: id() } }),
+    ...anyone('ok'),
+  },
+  unsubscribe: { call: (api) => api.unsubscribe({ params: { token: id() } }), ...anyone('ok') },
+  getReadiness: { call: (api) => api.getReadiness(), ...anyone('ok') },
   getHealth: { call: (api) => api.getHealth(), ...anyone('ok') },
   getOpenApi: { call: (api) => api.getOpenApi(), ...anyone('ok') },
 };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
@@ -6,10 +7,13 @@ import type { Context } from '../context';
 import { serveSockets } from '../realtime/socket';
 import { serveEndpoints } from './endpoints';
 import { answerError } from './errors';
+import { logCalls } from './observe';
 import { servePageAssets } from './page-assets';
 import { serveWebApp } from './web-app';
 
 const JSON_BODY_BYTES = 64 * 1024;
+const GRACE_MS = 15_000;
+const SLOWEST_UPLOAD_MS = 120_000;
 
 function parseBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -22,18 +26,33 @@ function parseBodies(app: FastifyInstance): void {
   app.addContentTypeParser(/^image\//, { parseAs: 'buffer' }, (_, body, done) => done(null, body));
 }
 
+/** Calls under way may finish, but a kept-alive connection must not hold up the stop. */
+function drainOnClose(app: FastifyInstance): void {
+  app.addHook('preClose', () => {
+    const idle = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+    app.server.once('close', () => clearInterval(idle));
+  });
+}
+
 export async function buildApp(ctx: Context, checkAnswers: boolean): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = ctx.log;
   const app = Fastify({
     loggerInstance,
     // Addresses hold what parents search for, so they stay out of the log.
     logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    // The app retries a dropped connection, but would not understand Fastify's own 503.
+    return503OnClosing: false,
     bodyLimit: JSON_BODY_BYTES,
     // Only a listed proxy is believed about whom it forwards for.
     trustProxy: ctx.settings.TRUSTED_PROXIES ?? false,
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);
+  logCalls(app, ctx);
+  drainOnClose(app);
   parseBodies(app);
 
   const isHttps = ctx.settings.PUBLIC_URL?.startsWith('https:') ?? false;

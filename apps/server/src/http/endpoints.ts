@@ -16,8 +16,12 @@ import { accountRestricted, signInAgain } from '../db/command';
 import { routes } from '../features';
 import { followUpModeration } from '../features/moderation';
 import { findSession } from '../features/sessions';
+import { busy } from './errors';
 import type { RawAnswer } from './handlers';
 import { networkOf } from './rate-limits';
+
+/** Past this, a new call would only wait and time out, so it is refused at once. */
+const MOST_WAITING_FOR_DB = 500;
 
 async function authorise(
   ctx: Context,
@@ -73,6 +77,7 @@ export function serveEndpoints(app: FastifyInstance, ctx: Context, checkAnswers:
       // Before the body is read, so that a stranger cannot make the server hold an upload.
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
+        if (ctx.waitingForDb() > MOST_WAITING_FOR_DB) throw busy();
         const caller = await authorise(ctx, endpoint.access, request.headers.authorization);
         request.setDecorator('caller', caller);
       },
@@ -107,6 +112,9 @@ export function serveEndpoints(app: FastifyInstance, ctx: Context, checkAnswers:
     // A scope each, so that only the endpoints that ask for it accept a form.
     void app.register(async (scope) => {
       if (endpoint.form) await scope.register(formBody);
+      // One-click unsubscribing may post a multipart form, which has nothing in it to read.
+      if (endpoint.form && !endpoint.body)
+        scope.addContentTypeParser('*', (_request, _body, done) => done(null));
       serve(scope, name, endpoint);
     });
   }

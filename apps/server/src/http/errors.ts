@@ -1,8 +1,12 @@
 import { limits, Refusal } from '@hand-me-down/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isOutage } from '../db/outage';
 
 /** Up to here an oversized body is read and dropped, or the sender would never see the refusal. */
 const DRAINED_BYTES = 10 * limits.photoBytes;
+
+export const busy = (): Refusal =>
+  Refusal.retryLater('unavailable', 'Hand-Me-Down is busy. Please try again in a moment.', 1);
 
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
@@ -26,6 +30,7 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (status < 500) return new Refusal('invalid_input', error.message);
 
   request.log.error({ err: error, route: request.routeOptions.url }, 'A call failed');
+  if (isOutage(error)) return busy();
   return new Refusal('internal', 'Something went wrong on our side. Please try again.');
 }
 

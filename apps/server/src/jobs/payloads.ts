@@ -6,6 +6,11 @@ export interface JobPayloads {
   'mail-reset-code': { userId: string };
   'mail-danger-report': { reportId: string };
   'mail-daily-digest': Scheduled;
+  'mail-digests': Scheduled;
+  'mail-pickup-reminder': { noticeId: string };
+  push: { messageIds: string[]; noticeIds: string[] };
+  'push-alert-digests': Scheduled;
+  'check-push-receipts': Scheduled;
   'remove-expired': Scheduled;
   'refresh-search-words': Scheduled;
   'remove-photo-files': { paths: string[] };

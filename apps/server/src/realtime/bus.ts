@@ -1,23 +1,47 @@
 import type { Logger } from 'pino';
+import { isOutage } from '../db/outage';
+import type { Db } from '../db/tables';
 
-/** What a committed command tells the rest of the server. Events carry only ids. */
+/** What a committed command tells the rest of the service. Events carry only ids. */
 export type Event =
-  | { type: 'message'; messageId: string; notify: boolean }
+  | { type: 'message'; messageId: string; notify: boolean; parents: string[] }
   | { type: 'conversation'; conversationId: string }
-  | { type: 'notice'; noticeId: string }
-  | { type: 'sessions-ended'; sessionIds: string[] };
+  | { type: 'notice'; noticeId: string; parents: string[] }
+  | { type: 'sessions-ended'; sessionIds: string[] }
+  /** This instance may have missed events. */
+  | { type: 'gap' };
 
 type Listener = (event: Event) => Promise<void>;
 
-export interface EventBus {
-  /** Returns at once: no listener can delay or fail the write behind an event. */
-  publish: (events: Event[]) => void;
+/** How events get from a transaction to every instance. */
+export interface Transport {
+  /** Called inside the transaction. It returns what to do once that has committed. */
+  send: (db: Db, events: Event[]) => Promise<() => void>;
+  /** Resolves once everything committed so far has arrived here. */
+  flush: () => Promise<void>;
+  isConnected: () => boolean;
+  stop: () => Promise<void>;
+}
+
+export type OpenTransport = (arrive: (events: Event[]) => void) => Promise<Transport>;
+
+export interface EventBus extends Omit<Transport, 'flush'> {
+  /** No listener can delay or fail the write behind an event. */
   subscribe: (listener: Listener) => void;
-  /** Resolves once listeners have finished with everything published so far. */
+  /** Resolves once listeners have finished with everything committed so far. */
   settled: () => Promise<void>;
 }
 
-export function createEventBus(log: Logger): EventBus {
+/** For the embedded database, which has only ever one instance. */
+export const inProcess: OpenTransport = (arrive) =>
+  Promise.resolve({
+    send: (_, events) => Promise.resolve(() => arrive(events)),
+    flush: () => Promise.resolve(),
+    isConnected: () => true,
+    stop: () => Promise.resolve(),
+  });
+
+export async function createEventBus(open: OpenTransport, log: Logger): Promise<EventBus> {
   const listeners: Listener[] = [];
   const running = new Set<Promise<void>>();
 
@@ -28,19 +52,30 @@ export function createEventBus(log: Logger): EventBus {
         await listener(event);
       } catch (err) {
         log.error({ err, event: event.type }, 'An event could not be delivered');
+        // Apps that missed a hint must fetch.
+        if (event.type !== 'gap' && isOutage(err)) arrive([{ type: 'gap' }]);
       }
     }
   }
 
+  function arrive(events: Event[]): void {
+    for (const listener of listeners) {
+      const delivery = deliver(listener, events).finally(() => running.delete(delivery));
+      running.add(delivery);
+    }
+  }
+
+  const transport = await open(arrive);
   return {
-    publish(events) {
-      for (const listener of listeners) {
-        const delivery = deliver(listener, events).finally(() => running.delete(delivery));
-        running.add(delivery);
-      }
-    },
+    send: transport.send,
+    isConnected: transport.isConnected,
     subscribe: (listener) => listeners.push(listener),
     async settled() {
+      await transport.flush();
+      await Promise.all(running);
+    },
+    async stop() {
+      await transport.stop();
       await Promise.all(running);
     },
   };

@@ -4,6 +4,7 @@ import type { WebSocket } from '@fastify/websocket';
 /** This process's signed-in sockets. */
 export interface SocketHub {
   add: (socket: WebSocket, userId: string, sessionId: string) => void;
+  has: (userId: string) => boolean;
   send: (userId: string, frame: ServerFrame) => void;
   sessionIds: () => string[];
   closeSessions: (sessionIds: string[]) => void;
@@ -43,6 +44,7 @@ export function createSocketHub(): SocketHub {
       keepWhileOpen(bySession, sessionId, socket);
     },
     send: (userId, frame) => byUser.get(userId)?.forEach((socket) => sendFrame(socket, frame)),
+    has: (userId) => byUser.has(userId),
     sessionIds: () => [...bySession.keys()],
     closeSessions(sessionIds) {
       for (const id of sessionIds) bySession.get(id)?.forEach(closeAsSignedOut);

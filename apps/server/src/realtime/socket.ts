@@ -13,6 +13,7 @@ const AUTH_DEADLINE_MS = 10_000;
 const MAX_WAITING = 2000;
 const MAX_WAITING_PER_NETWORK = 100;
 const SERVER_ERROR = 1011;
+const RECONNECT = 1012;
 const TRY_AGAIN_LATER = 1013;
 
 function readFrame(data: RawData): ClientFrame | undefined {
@@ -96,6 +97,9 @@ export async function serveSockets(app: FastifyInstance, ctx: Context): Promise<
 
   ctx.bus.subscribe((event) => {
     if (event.type === 'sessions-ended') ctx.sockets.closeSessions(event.sessionIds);
+    // An app fetches whatever it has missed each time that it connects.
+    if (event.type === 'gap')
+      app.websocketServer.clients.forEach((socket) => socket.close(RECONNECT));
     return Promise.resolve();
   });
 }

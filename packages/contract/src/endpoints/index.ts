@@ -6,6 +6,7 @@ import { facebookEndpoints } from './facebook';
 import { itemEndpoints } from './items';
 import { likeEndpoints } from './likes';
 import { noticeEndpoints } from './notices';
+import { notificationEndpoints } from './notifications';
 import { pageEndpoints } from './pages';
 import { parentEndpoints } from './parents';
 import { pickupEndpoints } from './pickups';
@@ -28,6 +29,7 @@ export const endpointGroups = {
   pickups: pickupEndpoints,
   parents: parentEndpoints,
   notices: noticeEndpoints,
+  notifications: notificationEndpoints,
   blocks: blockEndpoints,
   support: supportEndpoints,
   rights: rightsEndpoints,

@@ -44,11 +44,12 @@ export const profileEndpoints = {
   registerDevice: {
     method: 'PUT',
     path: '/me/device',
-    summary: 'Register this session’s push token',
+    summary: 'Register this session’s push token. `pushes` says whether this server sends any',
     access: 'good-standing',
     body: s.object({
       token: s.text({ name: 'a push token', max: 500 }),
       platform: s.oneOf(['ios', 'android']),
     }),
+    response: s.object({ pushes: s.boolean() }),
   },
 } satisfies Record<string, Endpoint>;

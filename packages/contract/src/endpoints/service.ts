@@ -20,6 +20,13 @@ export const serviceEndpoints = {
     access: 'public',
     response: s.object({ status: s.oneOf(['ok']) }),
   },
+  getReadiness: {
+    method: 'GET',
+    path: '/ready',
+    summary: 'Answers 200 while a load balancer should send this instance calls',
+    access: 'public',
+    response: s.object({ status: s.oneOf(['ok']) }),
+  },
   getOpenApi: {
     method: 'GET',
     path: '/openapi.json',

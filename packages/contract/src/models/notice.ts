@@ -2,6 +2,7 @@ import * as s from '../schema';
 
 export const noticeKinds = [
   'moderation',
+  'alert',
   'pickup_reminder',
   'pickup_check',
   'missed_pickups',
@@ -10,6 +11,9 @@ export const noticeKinds = [
   'recall',
 ] as const;
 export type NoticeKind = (typeof noticeKinds)[number];
+
+/** These reach an open app at once, but a closed one in batches, and never at night. */
+export const batchedNoticeKinds: readonly NoticeKind[] = ['alert'];
 
 /** Something that a parent is told outside any chat. It is kept, so being offline loses nothing. */
 export const notice = s.object({

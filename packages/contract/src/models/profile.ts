@@ -6,6 +6,8 @@ export const notificationSettings = s.object({
   messages: s.boolean(),
   /** I am chosen or declined, or an item that I asked for goes. */
   outcomes: s.boolean(),
+  /** Whether a parent who cannot be pushed to is emailed instead. */
+  email: s.boolean(),
 });
 export type NotificationSettings = s.Infer<typeof notificationSettings>;
 

@@ -3,10 +3,17 @@ import { askNotificationPermission, pushDevice } from '@/platform/notifications'
 
 const useOffer = createUserStore('notification-offer', { made: false });
 
+let registered = false;
+
+/** Whether the server can reach this phone while the app is in the background. */
+export const receivesPushes = (): boolean => registered;
+
 /** Badges and banners work without a push token, so a failure waits for the next start. */
 export function registerDevice(): void {
   pushDevice()
-    .then((body) => body && api.registerDevice({ body }))
+    .then(async (body) => {
+      registered = body !== null && (await api.registerDevice({ body })).pushes;
+    })
     .catch(() => undefined);
 }
 

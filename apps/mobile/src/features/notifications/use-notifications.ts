@@ -5,7 +5,7 @@ import { onAuthStateChanged, onLiveEvent, useInForeground } from '@/core';
 import { UPDATES_PATH } from '@/features/updates';
 import { showSystemNotification, watchNotificationTaps } from '@/platform/notifications';
 import { dismissToast, toast } from '@/ui';
-import { registerDevice } from './permission';
+import { receivesPushes, registerDevice } from './permission';
 
 /** Shows the server's notifications, and hands `open` the route of one that is tapped. */
 export function useNotifications(open: (path: string) => void): void {
@@ -17,6 +17,7 @@ export function useNotifications(open: (path: string) => void): void {
     const isNotice = notification.conversation_id === null;
     const shownAt = isNotice ? UPDATES_PATH : path;
     if (inForeground && pathname === shownAt) return;
+    if (!inForeground && receivesPushes()) return;
     if (await showSystemNotification(notification).catch(() => false)) return;
     const { title, body } = notification;
     const icon = isNotice ? 'notifications' : 'chatbubble-ellipses';

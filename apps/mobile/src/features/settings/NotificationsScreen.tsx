@@ -19,6 +19,11 @@ const kinds = [
     title: 'Answers',
     subtitle: 'You’re chosen, or an item goes to someone else',
   },
+  {
+    kind: 'email',
+    title: 'Email instead',
+    subtitle: 'Reminders and unread news, when no phone of yours can be notified',
+  },
 ] as const;
 
 export function NotificationsScreen(): ReactElement {

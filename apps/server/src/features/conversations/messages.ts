@@ -10,7 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
-import type { Db } from '../../db/tables';
+import type { Db, Row } from '../../db/tables';
 import { isChatOpen, myConversation, requireOpenChat } from '../access';
 import { discardPhotos } from '../photos';
 
@@ -28,6 +28,10 @@ function columnsOf(content: Content): Pick<Message, 'body'> & Partial<Message> {
   return { body: systemMessageBody(content.kind, content.detail), detail: content.detail };
 }
 
+function parentsIn(chat: Pick<Row<'conversations'>, 'owner_id' | 'requester_id'>): string[] {
+  return [chat.owner_id, chat.requester_id].filter((id) => id !== null);
+}
+
 export const unsent = { kind: 'unsent', body: 'Message removed', photo_path: null } as const;
 
 /**
@@ -36,11 +40,11 @@ export const unsent = { kind: 'unsent', body: 'Message removed', photo_path: nul
  */
 export async function appendMessage(tx: Tx, draft: NewMessage): Promise<Message> {
   const { conversationId, senderId, notify = true } = draft;
-  const { last_seq } = await tx.db
+  const chat = await tx.db
     .updateTable('conversations')
     .set((eb) => ({ last_seq: eb('last_seq', '+', 1), last_message_at: tx.now }))
     .where('id', '=', conversationId)
-    .returning('last_seq')
+    .returning(['last_seq', 'owner_id', 'requester_id'])
     .executeTakeFirstOrThrow();
   const message = await tx.db
     .with('counted', (db) =>
@@ -55,7 +59,7 @@ export async function appendMessage(tx: Tx, draft: NewMessage): Promise<Message>
     .insertInto('messages')
     .values({
       conversation_id: conversationId,
-      seq: last_seq,
+      seq: chat.last_seq,
       kind: draft.kind,
       sender_id: senderId,
       created_at: tx.now,
@@ -63,7 +67,7 @@ export async function appendMessage(tx: Tx, draft: NewMessage): Promise<Message>
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  tx.record({ type: 'message', messageId: message.id, notify });
+  tx.record({ type: 'message', messageId: message.id, notify, parents: parentsIn(chat) });
   return message;
 }
 
@@ -107,7 +111,7 @@ export function unsendMessage(
   { id, message_id }: { id: string; message_id: string },
 ): Promise<Message> {
   return command(ctx, caller, async (tx) => {
-    await myConversation(tx.db, caller.id, id, { lock: true });
+    const chat = await myConversation(tx.db, caller.id, id, { lock: true });
     const message = await tx.db
       .updateTable('messages')
       .set(unsent)
@@ -118,7 +122,7 @@ export function unsendMessage(
       .returningAll()
       .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This message can’t be found'));
     await discardPhotos(tx, { paths: [chatPhotoPath(id, message_id)] });
-    tx.record({ type: 'message', messageId: message_id, notify: false });
+    tx.record({ type: 'message', messageId: message_id, notify: false, parents: parentsIn(chat) });
     return message;
   });
 }

@@ -14,9 +14,13 @@ const followUps: Record<Row<'moderation_follow_ups'>['action'], FollowUp> = {
     const item = await lockItem(tx, itemId);
     if (item) await releaseReservation(tx, item);
   },
-  notice_added(tx, noticeId) {
-    tx.record({ type: 'notice', noticeId });
-    return Promise.resolve();
+  async notice_added(tx, noticeId) {
+    const notices = await tx.db
+      .selectFrom('notices')
+      .select('user_id')
+      .where('id', '=', noticeId)
+      .execute();
+    tx.record({ type: 'notice', noticeId, parents: notices.map(({ user_id }) => user_id) });
   },
   async user_suspended(tx, userId) {
     for (const item of await lockItemsInvolving(tx, userId)) {

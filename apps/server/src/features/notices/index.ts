@@ -1,11 +1,9 @@
-import type { Notice } from '@hand-me-down/contract';
+import type { AppNotification, Notice } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import type { Context } from '../../context';
 import type { Tx } from '../../db/command';
 import { earlierThan, pager, timeKey } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import type { Routes } from '../../http/handlers';
-import type { Event } from '../../realtime/bus';
 import { parentVisible, viewable } from '../access';
 import type { UserContent } from '../user-content';
 
@@ -43,22 +41,32 @@ export async function sendNotices(tx: Tx, notices: NewNotice[]): Promise<void> {
     .insertInto('notices')
     .values(notices.map((notice) => ({ ...notice, created_at: tx.now })))
     .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
+    .returning(['id', 'user_id', 'kind'])
     .execute();
-  for (const { id } of added) tx.record({ type: 'notice', noticeId: id });
+  for (const { id, user_id, kind } of added) {
+    tx.record({ type: 'notice', noticeId: id, parents: [user_id] });
+    // Too urgent to wait for the next digest.
+    if (kind === 'pickup_reminder') await tx.enqueue('mail-pickup-reminder', { noticeId: id });
+  }
 }
 
-export async function notifyOfNotice(ctx: Context, event: Event): Promise<void> {
-  if (event.type !== 'notice') return;
-  const notice = await ctx.db
+export interface Addressed {
+  userId: string;
+  notification: AppNotification;
+}
+
+export async function noticeNotifications(db: Db, ids: string[]): Promise<Addressed[]> {
+  const notices = await db
     .selectFrom('notices')
     .select(['user_id', 'id', 'kind', 'title', 'body', 'link', 'item_id'])
-    .where('id', '=', event.noticeId)
+    .where(sql<SqlBool>`id = ANY(${ids})`)
     .where(stillVisible)
-    .executeTakeFirst();
-  if (!notice) return;
-  const { user_id, ...notification } = notice;
-  await ctx.notifier.send(user_id, { ...notification, conversation_id: null });
+    .orderBy('created_at', 'desc')
+    .execute();
+  return notices.map(({ user_id, ...notice }) => ({
+    userId: user_id,
+    notification: { ...notice, conversation_id: null },
+  }));
 }
 
 export async function countUnreadNotices(db: Db, userId: string): Promise<number> {

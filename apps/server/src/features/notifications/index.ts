@@ -1,83 +1,56 @@
-import {
-  describeMessage,
-  type MessageKind,
-  type NotificationSettings,
-} from '@hand-me-down/contract';
+import { batchedNoticeKinds } from '@hand-me-down/contract';
 import type { Context } from '../../context';
+import type { Routes } from '../../http/handlers';
+import type { Workers } from '../../jobs/queue';
 import type { Event } from '../../realtime/bus';
-import { parentJson, viewable } from '../access';
+import { notificationsOf, type Sources } from './addressed';
+import { mailDigests, pushAlertDigests } from './digests';
+import { mailNotifications, unsubscribe, unsubscribePage } from './mail';
 
-interface Wording {
-  setting: keyof NotificationSettings;
-  /** Without this, it is the line that the chat shows. */
-  body?: (sender: string) => string;
-}
-
-/** The title is the item's, so that a parent with several chats can tell them apart. */
-const wordings: Record<MessageKind, Wording> = {
-  text: { setting: 'messages', body: (sender) => `New message from ${sender}` },
-  photo: { setting: 'messages', body: (sender) => `${sender} sent a photo` },
-  unsent: { setting: 'messages' },
-  requested: { setting: 'requests', body: (sender) => `${sender} requested this` },
-  withdrawn: { setting: 'requests', body: (sender) => `${sender} withdrew their request` },
-  chosen: { setting: 'outcomes', body: (sender) => `${sender} chose you. Arrange the hand-over!` },
-  unreserved: { setting: 'outcomes', body: () => 'The reservation was cancelled' },
-  declined: { setting: 'outcomes', body: () => 'Your request was declined' },
-  given: { setting: 'outcomes', body: (sender) => `${sender} marked this as given to you` },
-  given_elsewhere: { setting: 'outcomes', body: () => 'This has gone to another parent' },
-  removed: { setting: 'outcomes', body: () => 'This item was removed' },
-  paused: { setting: 'outcomes' },
-  lapsed: { setting: 'outcomes' },
-  pickup_proposed: { setting: 'messages' },
-  pickup_agreed: { setting: 'messages' },
-  pickup_cancelled: { setting: 'outcomes' },
-  pickup_missed: { setting: 'outcomes' },
-  thanked: { setting: 'messages' },
-};
-
-/** Notifies whoever did not send a new message, unless they have turned its kind off. */
-export async function notifyOfMessage(ctx: Context, event: Event): Promise<void> {
-  if (event.type !== 'message' || !event.notify) return;
-  const recipients = await ctx.db
-    .selectFrom('messages')
-    .innerJoin('conversations', 'conversations.id', 'messages.conversation_id')
-    .innerJoin('requests', 'requests.id', 'conversations.request_id')
-    .innerJoin('items', 'items.id', 'requests.item_id')
-    .innerJoin('inbox', 'inbox.conversation_id', 'conversations.id')
-    .innerJoin('profiles', 'profiles.id', 'inbox.user_id')
-    .select([
-      'inbox.user_id',
-      'notify_requests as requests',
-      'notify_messages as messages',
-      'notify_outcomes as outcomes',
-      'messages.kind',
-      'messages.sender_id',
-      'messages.body',
-      'messages.detail',
-      'messages.conversation_id',
-      'requests.item_id',
-      'items.title',
-      viewable(null).as('viewable'),
-      parentJson('messages.sender_id').as('sender'),
-    ])
-    .where('messages.id', '=', event.messageId)
-    .whereRef('inbox.user_id', 'is distinct from', 'messages.sender_id')
-    .execute();
-
-  for (const recipient of recipients) {
-    const { user_id, kind, conversation_id, item_id, sender } = recipient;
-    const { setting, body } = wordings[kind];
-    if (!recipient[setting]) continue;
-    await ctx.notifier.send(user_id, {
-      id: event.messageId,
-      kind,
-      link: `/chat/${conversation_id}`,
-      conversation_id,
-      item_id,
-      title: recipient.viewable && recipient.title ? recipient.title : 'Item removed',
-      body:
-        body?.(sender.display_name) ??
-        describeMessage(recipient, { id: user_id, otherName: sender.display_name }),
-    });
+/** Every instance hears every event, and tells the apps that are connected to it. */
+export async function notifyOpenApps(ctx: Context, event: Event): Promise<void> {
+  if (!('parents' in event) || !event.parents.some(ctx.sockets.has)) return;
+  if (event.type === 'message' && !event.notify) return;
+  const sources =
+    event.type === 'message' ? { messageIds: [event.messageId] } : { noticeIds: [event.noticeId] };
+  for (const { userId, notification } of await notificationsOf(ctx.db, sources)) {
+    await ctx.notifier.send(userId, notification);
   }
 }
+
+/** An open socket does not excuse a push: a phone reports its socket closed many minutes late. */
+async function pushAtOnce({ db, push }: Context, batch: Sources[]): Promise<void> {
+  if (!push) return;
+  const all = await notificationsOf(db, {
+    messageIds: batch.flatMap(({ messageIds = [] }) => messageIds),
+    noticeIds: batch.flatMap(({ noticeIds = [] }) => noticeIds),
+  });
+  const urgent = all.filter(
+    ({ notification }) => !batchedNoticeKinds.some((kind) => kind === notification.kind),
+  );
+  await Promise.all(urgent.map(({ userId, notification }) => push.send(userId, notification)));
+}
+
+async function mailReminder(ctx: Context, noticeId: string): Promise<void> {
+  for (const { userId, notification } of await notificationsOf(ctx.db, { noticeIds: [noticeId] })) {
+    await mailNotifications(ctx, userId, 'Your Hand-Me-Down pickup is soon', [notification]);
+  }
+}
+
+type NotificationJob =
+  'push' | 'push-alert-digests' | 'check-push-receipts' | 'mail-pickup-reminder' | 'mail-digests';
+
+export function notificationWorkers(ctx: Context): Pick<Workers, NotificationJob> {
+  return {
+    push: { runBatch: (batch) => pushAtOnce(ctx, batch) },
+    'push-alert-digests': { run: () => pushAlertDigests(ctx), schedule: '* * * * *' },
+    'check-push-receipts': { run: async () => ctx.push?.checkReceipts(), schedule: '*/15 * * * *' },
+    'mail-pickup-reminder': { run: ({ noticeId }) => mailReminder(ctx, noticeId) },
+    'mail-digests': { run: () => mailDigests(ctx), schedule: '*/5 * * * *' },
+  };
+}
+
+export const notificationRoutes: Routes<'notifications'> = {
+  getUnsubscribe: ({ params }) => Promise.resolve(unsubscribePage(params.token)),
+  unsubscribe: ({ ctx, params }) => unsubscribe(ctx, params.token),
+};

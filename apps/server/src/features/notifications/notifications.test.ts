@@ -75,6 +75,7 @@ test('a device’s token follows its latest session, and ends with it', async ()
 
 test('a failing notifier is logged, without the message, and blocks no write', async () => {
   const [priya, sam] = [await broken.parent(), await broken.parent()];
+  await priya.connect();
   const request = await sam.request(await priya.list());
   await sam.say(request, 'I live at number 7');
   await broken.settle();

@@ -9,6 +9,8 @@ export const profileRoutes: Routes<'profile'> = {
   updateMe: ({ ctx, caller, body }) => updateProfile(ctx, caller, body),
   setAvatar: ({ ctx, caller, picture }) => setAvatar(ctx, caller, picture),
   removeAvatar: ({ ctx, caller }) => removeAvatar(ctx, caller),
-  registerDevice: ({ ctx, caller, body }) =>
-    ctx.notifier.registerDevice(caller.id, body.token, body.platform, caller.sessionId),
+  async registerDevice({ ctx, caller, body }) {
+    await ctx.notifier.registerDevice(caller.id, body.token, body.platform, caller.sessionId);
+    return { pushes: ctx.push !== null };
+  },
 };

@@ -28,6 +28,7 @@ export function updateProfile(
         notify_requests: notifications.requests,
         notify_messages: notifications.messages,
         notify_outcomes: notifications.outcomes,
+        notify_email: notifications.email,
       })
       .where('id', '=', caller.id)
       .execute();

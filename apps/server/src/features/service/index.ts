@@ -1,5 +1,6 @@
 import { Refusal } from '@hand-me-down/contract';
 import { sql } from 'kysely';
+import type { Context } from '../../context';
 import type { Routes } from '../../http/handlers';
 import { openApiDocument } from './openapi';
 
@@ -7,12 +8,16 @@ export { openApiDocument };
 
 let openApiJson: string | undefined;
 
+async function checkDatabase(ctx: Context): Promise<{ status: 'ok' }> {
+  await sql`SELECT 1`.execute(ctx.db);
+  return { status: 'ok' };
+}
+
 export const serviceRoutes: Routes<'service'> = {
-  async getHealth({ ctx }) {
-    await sql`SELECT 1`.execute(ctx.db).catch(() => {
-      throw new Refusal('unavailable', 'The database can’t be reached');
-    });
-    return { status: 'ok' };
+  getHealth: ({ ctx }) => checkDatabase(ctx),
+  getReadiness({ ctx }) {
+    if (!ctx.bus.isConnected()) throw new Refusal('unavailable', 'Events aren’t arriving');
+    return checkDatabase(ctx);
   },
   getOpenApi: () => Promise.resolve({ body: (openApiJson ??= JSON.stringify(openApiDocument())) }),
 };

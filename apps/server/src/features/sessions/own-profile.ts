@@ -14,7 +14,8 @@ export const profileColumns = [
   sql<boolean>`credentials.email_confirmed_at IS NOT NULL`.as('email_confirmed'),
   sql<boolean>`credentials.password_hash IS NOT NULL`.as('has_password'),
   sql<NotificationSettings>`json_build_object(
-    'requests', notify_requests, 'messages', notify_messages, 'outcomes', notify_outcomes
+    'requests', notify_requests, 'messages', notify_messages, 'outcomes', notify_outcomes,
+    'email', notify_email
   )`.as('notifications'),
 ] as const;
 

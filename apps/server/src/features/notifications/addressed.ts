@@ -1,0 +1,19 @@
+import type { Db } from '../../db/tables';
+import { noticeNotifications, type Addressed } from '../notices';
+import { messageNotifications } from './of-messages';
+
+export interface Sources {
+  messageIds?: string[];
+  noticeIds?: string[];
+}
+
+/** What these say, and to whom. Socket, push and email all take their words from here. */
+export async function notificationsOf(
+  db: Db,
+  { messageIds = [], noticeIds = [] }: Sources,
+): Promise<Addressed[]> {
+  return [
+    ...(messageIds.length > 0 ? await messageNotifications(db, messageIds) : []),
+    ...(noticeIds.length > 0 ? await noticeNotifications(db, noticeIds) : []),
+  ];
+}
