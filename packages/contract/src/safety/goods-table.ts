@@ -41,9 +41,13 @@ export const goodsTable: readonly GoodsRule[] = [
     toGiver:
       'A pillow can suffocate a sleeping baby. They are under a UK safety alert, so please throw it away.',
     toSeeker: 'A pillow can suffocate a sleeping baby. Please don’t use this.',
-    names: `(?:baby|babys|infant|newborn) (?:sleep |sleeping |head |cot |crib ){0,2}pillow,
+    names: `(?:baby|babys|infant|newborn) (?:sleep|sleeping|cot|crib) (?:head )?pillow,
       (?:flat ?head|head shap(?:e|ing)|plagiocephaly) (?:prevention |support |baby )?(?:pillow|cushion),
       (?:crib|moses basket) pillow, pillow for (?:a )?(?:baby|babies|newborn|infant|flat head)`,
+    loose: {
+      names: '(?:baby|babys|infant|newborn) (?:head )?pillow',
+      unless: 'bouncer, swing, rocker, liner, insert, seat, (?:high ?)?chair, bath, (?:play ?)?mat',
+    },
     lookalikes: `pillow ?case, (?:nursing|feeding|breastfeeding|pregnancy|maternity|tummy time|bath) (?:baby )?pillow`,
   },
   {
@@ -59,7 +63,7 @@ export const goodsTable: readonly GoodsRule[] = [
       hydrocortisone, steroid cream, cough (?:syrup|mixture), teething (?:gel|powder|granule),
       (?:colic|eye|ear) drop, prescription (?:cream|tablet|drug), painkiller`,
     lookalikes: `(?:medicine|medication|calpol|inhaler|epi ?pen) (?:ball|spoon|syringe|dummy|soother|box|case|pouch|spacer|chart|feeder),
-      marvell?ous medicine, (?:giving|give|gave|measuring|measure|taking|keeping|keep|storing|store|spilt|spilled) (?:\\w+ )?(?:medicine|medication|calpol)`,
+      marvell?ous medicine, (?:giving|give|gave|measuring|measure|taking|keeping|keep|kept|storing|stored?|spilt|spilled) (?:\\w+ )?(?:medicine|medication|calpol)`,
   },
   {
     id: 'car_seat',

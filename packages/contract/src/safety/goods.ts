@@ -23,7 +23,7 @@ const PRETEND_AFTER =
 const MAKE_BELIEVE =
   phrases(`dolls?, dolly, pretend, role ?play, barbie, lego, duplo, playmobil, sylvanian,
   figure, costume, dressing up, dress up, fancy dress, (?:doctor|nurse|vet|medical)s? (?:kit|set|bag|case),
-  book, paperback, hardback, jigsaw, puzzle, dvd`);
+  book, paperback, hardback, jigsaw, puzzle, dvd, ride on`);
 
 const isReal = ({ before, after }: Mention): boolean =>
   !PRETEND_BEFORE.test(before) && !PRETEND_AFTER.test(after);
@@ -46,7 +46,9 @@ const holds = (clauses: string[], pattern: RegExp): boolean =>
 function clausesAboutRealThings(title: string[], all: string[]): string[] {
   const [subject = '', ...others] = title.join(' and ').split(' and ');
   if (!holds([subject], MAKE_BELIEVE)) return all;
-  return /\bdoll/.test(subject) ? [] : others;
+  return /\bdoll/.test(subject)
+    ? []
+    : [...others, ...all.filter((clause) => /^(?:also|plus) /.test(clause))];
 }
 
 /** The rules that a listing falls under, most serious first. */

@@ -46,7 +46,7 @@ const absent = oneOf(`no, not, without, minus, excluding, excludes, nor, never, 
 const wanted = oneOf(`(?<!longer |not |dont |never )needs?(?: to (?:buy|get))?, buy, your own,
   requires?, instead of, similar to, like an?, replaced (?:it )?(?:with|by), upgraded to`);
 const usedWith =
-  oneOf(`(?<!free |ready )for, fits?, to fit, compatible with, use[ds]? (?:with|in|on),
+  oneOf(`(?<!free |ready )for, fits?, to fit, takes, accepts, compatible with, use[ds]? (?:with|in|on),
   works? (?:with|in|on), (?:clip|attach|fit|fasten|strap|hang|hook|wrap|goe?)s? (?:a?round|on|onto|to|in|into|over|under|from),
   about, (?:safe|great|handy|ideal) in, shaped like, pictures? of`);
 

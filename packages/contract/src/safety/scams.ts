@@ -43,7 +43,7 @@ const signs: [ScamSign, RegExp][] = [
   [
     'gift_card',
     phrases(
-      `(?:send|sending|buy|get|grab|pay|accept|take|need|want|purchase|for) ${gap(4)}${voucher}, ${voucher}s? (?:code|number|will do|would do|is fine|instead)`,
+      `(?:send|sending|buy|get|grab|pay|accept|take|need|want|purchase|exchange for|return for) ${gap(4)}${voucher}, ${voucher}s? (?:code|number|will do|would do|is fine|instead)`,
     ),
   ],
   [
@@ -68,7 +68,7 @@ const filler =
   oneOf(`need, needs, want, have, to, for, you, a, an, any, the, me, my, your, be, is, ask, asking, about,
   worry, of, take, accept, use, send, give, share, out, pay, or, ever, anyone, going, expect, even`);
 const denied = `(?<!why |if you )\\b(?:no|not|dont|never|wont|without|nothing|neednt|shouldnt|wouldnt|free) (?:${filler} ){0,6}`;
-const offered = `\\b(?:ill|i will|i can|i could|id|i would|we can|can i|do i|shall i|should i|let me|happy to) (?:(?:happily|gladly|need|have|to|like|pay|cover|for|give|you|the|any|a) ){0,4}`;
+const offered = `\\b(?:ill|i will|i can|i could|id|i would|we can|can i|if i|do i|shall i|should i|let me|happy to) (?:(?:happily|gladly|need|have|to|like|pay|cover|for|give|you|the|any|a) ){0,4}`;
 const retold = `\\b(?:asked (?:me|us)|wanted (?:me|us)|i had|we had) (?:to|for) ${gap(3)}`;
 const NOT_ASKING = new RegExp(`(?:${denied}|${offered}|${retold})$`);
 const WAIVED = /^ (?:is |are )?(?:on me|not needed|free)\b/;

@@ -29,9 +29,9 @@ async function store(ctx: Context, feed: FeedRecall[]): Promise<void> {
       .onConflict((conflict) =>
         conflict
           .column('url')
-          .doUpdateSet(({ ref }) => ({
-            title: ref('excluded.title'),
-            brand: ref('excluded.brand'),
+          .doUpdateSet((eb) => ({
+            title: eb.ref('excluded.title'),
+            brand: eb.ref('excluded.brand'),
             swept: false,
           }))
           .where(
