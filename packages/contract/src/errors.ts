@@ -18,6 +18,7 @@ export const errorStatuses = {
   wrong_state: 409,
   item_limit: 409,
   request_limit: 409,
+  meetup_limit: 409,
   upload_limit: 409,
   photo_number_taken: 409,
   /** `fields` names each path to upload again. */

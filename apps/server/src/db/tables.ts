@@ -3,6 +3,7 @@ import type {
   Condition,
   FacebookReturnTarget,
   ItemStatus,
+  Meetup,
   MessageKind,
   NoticeKind,
   Pickup,
@@ -170,6 +171,20 @@ export interface Tables {
     hidden: Generated<boolean>;
     created_at: Time;
   };
+  meetups: {
+    id: string;
+    host_id: string;
+    title: string;
+    venue: string;
+    details: Generated<string>;
+    district_code: string;
+    starts_at: Time;
+    status: Generated<Meetup['status']>;
+    reminded: Generated<boolean>;
+    created_at: Time;
+  };
+  meetup_guests: { meetup_id: string; user_id: string; created_at: Time };
+  rehomed_counts: { month: string; district_code: string; count: number };
   reports: {
     id: string;
     reporter_id: string | null;
@@ -211,7 +226,7 @@ export interface Tables {
   };
   moderation_follow_ups: {
     id: Generated<number>;
-    action: 'item_hidden' | 'user_suspended' | 'notice_added';
+    action: 'item_hidden' | 'meetup_hidden' | 'user_suspended' | 'notice_added';
     subject_id: string;
   };
 }

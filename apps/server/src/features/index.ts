@@ -5,8 +5,10 @@ import { authRoutes, authWorkers } from './auth';
 import { blockRoutes } from './blocks';
 import { conversationRoutes, relayToSockets } from './conversations';
 import { facebookRoutes, facebookWorkers } from './facebook';
+import { impactRoutes } from './impact';
 import { itemRoutes } from './items';
 import { likeRoutes } from './likes';
+import { meetupRoutes, meetupWorkers } from './meetups';
 import { watchModeration } from './moderation';
 import { noticeRoutes } from './notices';
 import { notificationRoutes, notificationWorkers, notifyOpenApps } from './notifications';
@@ -35,6 +37,8 @@ export const routes: AllRoutes = {
   conversations: conversationRoutes,
   pickups: pickupRoutes,
   parents: parentRoutes,
+  meetups: meetupRoutes,
+  impact: impactRoutes,
   notices: noticeRoutes,
   notifications: notificationRoutes,
   blocks: blockRoutes,
@@ -52,6 +56,7 @@ export function workers(ctx: Context): Workers {
     ...notificationWorkers(ctx),
     ...photoWorkers(ctx),
     ...pickupWorkers(ctx),
+    ...meetupWorkers(ctx),
     ...upkeepWorkers(ctx),
     ...searchWorkers(ctx),
     ...supportWorkers(ctx),

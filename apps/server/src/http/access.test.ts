@@ -6,6 +6,7 @@ import {
   type ServerFrame,
 } from '@hand-me-down/contract';
 import { describe, expect, test } from 'vitest';
+import { meetupPlan, qualifyToHost } from '../../test/meetups';
 import { byId, clientFor, PASSWORD, picture } from '../../test/parents';
 import { startWorld } from '../../test/world';
 
@@ -243,6 +244,21 @@ const cases: Record<EndpointName, Case> = {
   },
   removeThanks: { call: (api) => api.removeThanks(byId({ id: id() })), stranger: 404 },
 
+  listMeetups: { call: (api) => api.listMeetups(), ...evenSuspended('ok') },
+  listMyMeetups: { call: (api) => api.listMyMeetups(), ...evenSuspended('ok') },
+  getHosting: { call: (api) => api.getHosting(), ...evenSuspended('ok') },
+  hostMeetup: { call: (api) => api.hostMeetup({ body: meetupPlan() }), stranger: 403 },
+  getMeetup: { call: (api) => api.getMeetup(byId(meetup)), ...evenSuspended('ok'), blocked: 404 },
+  editMeetup: {
+    call: (api) => api.editMeetup({ ...byId(meetup), body: { venue: 'My house' } }),
+    stranger: 404,
+  },
+  cancelMeetup: { call: (api) => api.cancelMeetup(byId(meetup)), stranger: 404 },
+  joinMeetup: { call: (api) => api.joinMeetup(byId(meetup)), stranger: 'ok', blocked: 404 },
+  leaveMeetup: { call: (api) => api.leaveMeetup(byId(meetup)), stranger: 'ok', blocked: 404 },
+  listMeetupGuests: { call: (api) => api.listMeetupGuests(byId(meetup)), ...evenSuspended(404) },
+  getImpact: { call: (api) => api.getImpact(), ...evenSuspended('ok') },
+
   listNotices: { call: (api) => api.listNotices(), ...evenSuspended('ok') },
   markNoticesRead: {
     call: (api) => api.markNoticesRead({ body: { until: new Date().toISOString() } }),
@@ -288,6 +304,9 @@ test('every endpoint has a case', () => {
 });
 
 const scene = await stage();
+await qualifyToHost(world, scene.priya);
+const meetup = await scene.priya.api.hostMeetup({ body: meetupPlan() });
+await scene.sam.api.joinMeetup(byId(meetup));
 const secrets = ['A private note', scene.priya.email, scene.sam.email, scene.sam.id];
 
 async function outcomeOf(call: Case['call'], api: Client): Promise<Outcome> {

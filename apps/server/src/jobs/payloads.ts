@@ -15,6 +15,7 @@ export interface JobPayloads {
   'refresh-search-words': Scheduled;
   'remove-photo-files': { paths: string[] };
   'sweep-facebook-attempts': Scheduled;
+  'send-meetup-reminders': Scheduled;
   'send-pickup-reminders': Scheduled;
   'tidy-stale': Scheduled;
   'sweep-unattached-photos': Scheduled;

@@ -3,8 +3,10 @@ import { blockEndpoints } from './blocks';
 import { conversationEndpoints } from './conversations';
 import type { Input } from './endpoint';
 import { facebookEndpoints } from './facebook';
+import { impactEndpoints } from './impact';
 import { itemEndpoints } from './items';
 import { likeEndpoints } from './likes';
+import { meetupEndpoints } from './meetups';
 import { noticeEndpoints } from './notices';
 import { notificationEndpoints } from './notifications';
 import { pageEndpoints } from './pages';
@@ -28,6 +30,8 @@ export const endpointGroups = {
   conversations: conversationEndpoints,
   pickups: pickupEndpoints,
   parents: parentEndpoints,
+  meetups: meetupEndpoints,
+  impact: impactEndpoints,
   notices: noticeEndpoints,
   notifications: notificationEndpoints,
   blocks: blockEndpoints,

@@ -20,10 +20,13 @@ export function distanceLabel(miles: number): string {
   return rounded === 0 ? '<1 mi' : `${rounded} mi`;
 }
 
+/** The codes of a district and all others whose centroids lie within `miles` of it. */
+export function districtsWithin(code: string, miles: number): string[] {
+  return districts.map((other) => other.code).filter((other) => milesBetween(code, other) <= miles);
+}
+
 /** Browse starts wider in the countryside, where ten miles would find little. */
 export function startingRadius(code: string): 10 | 25 {
-  const neighbours = districts.filter(
-    (other) => other.code !== code && milesBetween(code, other.code) <= 10,
-  );
+  const neighbours = districtsWithin(code, 10).filter((other) => other !== code);
   return neighbours.length < 5 ? 25 : 10;
 }

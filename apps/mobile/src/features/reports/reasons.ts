@@ -22,6 +22,13 @@ export const reasonsFor: Record<ReportSubject['kind'], readonly string[]> = {
     OTHER_REASON,
   ],
   thanks: [dangerReasons.threat, 'Gives away personal details', OTHER_REASON],
+  meetup: [
+    'Not a public place',
+    'Selling or advertising',
+    dangerReasons.threat,
+    dangerReasons.childAtRisk,
+    OTHER_REASON,
+  ],
   user: aboutAParent,
   conversation: aboutAParent,
 };

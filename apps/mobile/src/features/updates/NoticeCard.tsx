@@ -13,6 +13,9 @@ const looks: Partial<Record<NoticeKind, Look>> = {
   pickup_reminder: ['alarm-outline', 'soft'],
   pickup_check: ['checkmark-done-outline', 'soft'],
   missed_pickups: ['calendar-outline', 'peach'],
+  meetup_reminder: ['alarm-outline', 'soft'],
+  meetup_changed: ['people-outline', 'butter'],
+  meetup_cancelled: ['people-outline', 'peach'],
   still_available: ['time-outline', 'butter'],
   paused: ['pause-outline', 'butter'],
 };

@@ -5,6 +5,7 @@ import { safety } from './004-safety';
 import { moderationConsole } from './005-moderation-console';
 import { recalls } from './006-recalls';
 import { handOvers } from './007-hand-overs';
+import { meetups } from './009-meetups';
 import { outreach } from './010-outreach';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
@@ -16,5 +17,6 @@ export const migrations: Record<string, string> = {
   '005-moderation-console': moderationConsole,
   '006-recalls': recalls,
   '007-hand-overs': handOvers,
+  '009-meetups': meetups,
   '010-outreach': outreach,
 };

@@ -5,6 +5,7 @@ import { command, type Tx } from '../../db/command';
 import { earlierThan, pager, timeKey } from '../../db/paging';
 import type { Routes } from '../../http/handlers';
 import { existingParent, lockItemsInvolving, parentJson } from '../access';
+import { endMeetupsBetween } from '../meetups';
 import { endRequestsBetween } from '../requests';
 import type { UserContent } from '../user-content';
 
@@ -32,6 +33,7 @@ function block(ctx: Context, caller: Caller, blockedId: string): Promise<void> {
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     await endRequestsBetween(tx, items, caller.id, blockedId);
+    await endMeetupsBetween(tx, caller.id, blockedId);
   });
 }
 

@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import { transact, type Tx } from '../../db/command';
 import type { Row } from '../../db/tables';
 import { lockItem, lockItemsInvolving } from '../access';
+import { followUpHiddenMeetup, withdrawFromMeetups } from '../meetups';
 import { releaseReservation } from '../requests';
 
 /** With no calls coming in, this is how soon parents hear of a moderator's change. */
@@ -14,6 +15,7 @@ const followUps: Record<Row<'moderation_follow_ups'>['action'], FollowUp> = {
     const item = await lockItem(tx, itemId);
     if (item) await releaseReservation(tx, item);
   },
+  meetup_hidden: followUpHiddenMeetup,
   async notice_added(tx, noticeId) {
     const notices = await tx.db
       .selectFrom('notices')
@@ -26,6 +28,7 @@ const followUps: Record<Row<'moderation_follow_ups'>['action'], FollowUp> = {
     for (const item of await lockItemsInvolving(tx, userId)) {
       await releaseReservation(tx, item, item.owner_id === userId ? undefined : userId);
     }
+    await withdrawFromMeetups(tx, userId);
   },
 };
 

@@ -3,6 +3,7 @@ import { blockContent } from '../blocks';
 import { conversationContent } from '../conversations';
 import { itemContent } from '../items';
 import { likeContent } from '../likes';
+import { meetupContent } from '../meetups';
 import { noticeContent } from '../notices';
 import { thanksContent } from '../parents';
 import { photoContent } from '../photos';
@@ -21,6 +22,7 @@ export const allContent: UserContent[] = [
   conversationContent,
   pickupContent,
   thanksContent,
+  meetupContent,
   likeContent,
   blockContent,
   noticeContent,

@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { removePastMeetups } from '../meetups';
 import { removeExpiredReports } from '../support';
 
 /** Removes only what has a stated end. The privacy page lists the same periods. */
@@ -10,4 +11,5 @@ export async function removeExpired(ctx: Context): Promise<void> {
       .execute();
   }
   await removeExpiredReports(ctx);
+  await removePastMeetups(ctx);
 }

@@ -4,6 +4,7 @@ import type { Caller, Context } from '../../context';
 import { command } from '../../db/command';
 import { conversationContent } from '../conversations';
 import { itemContent } from '../items';
+import { meetupContent } from '../meetups';
 import { thanksContent } from '../parents';
 import { profileContent } from '../profile';
 import type { UserContent } from '../user-content';
@@ -12,6 +13,7 @@ const reportable: Record<ReportSubject['kind'], Required<Pick<UserContent, 'snap
   item: itemContent,
   user: profileContent,
   thanks: thanksContent,
+  meetup: meetupContent,
   conversation: conversationContent,
 };
 

@@ -1,0 +1,20 @@
+import * as s from '../schema';
+import { parent } from './profile';
+
+export const meetup = s.object({
+  id: s.uuid(),
+  title: s.string(),
+  venue: s.string(),
+  details: s.string(),
+  district_code: s.string(),
+  distance_miles: s.nullable(s.integer()),
+  starts_at: s.timestamp(),
+  /** Only its host ever sees a hidden one. */
+  status: s.oneOf(['scheduled', 'cancelled', 'hidden']),
+  host: parent,
+  /** Without the host. */
+  going_count: s.integer(),
+  /** The caller's own part in it. */
+  role: s.nullable(s.oneOf(['host', 'going'])),
+});
+export type Meetup = s.Infer<typeof meetup>;
