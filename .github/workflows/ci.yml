@@ -22,6 +22,7 @@ jobs:
         with:
           node-version-file: .nvmrc
           cache: npm
+      - uses: mamba-org/setup-micromamba@v2
       - run: .ci/run
       - if: failure()
         uses: actions/upload-artifact@v4

@@ -1,10 +1,9 @@
-import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { systemClock } from './adapters/clock';
 import { createExpoNotifier } from './adapters/expo-push';
 import { createFacebook } from './adapters/facebook';
 import { createMailer } from './adapters/mailer';
-import { diskMediaStore } from './adapters/media-store';
+import { createMediaStore } from './adapters/media-store';
 import { inAppNotifier } from './adapters/push-notifier';
 import type { Context } from './context';
 import { connect } from './db/connect';
@@ -89,7 +88,7 @@ export async function startServer(
       jobs: createJobQueue(database, log),
       throttle: settings.RATE_LIMITS === 'on' ? createThrottle(database) : noThrottle,
       sockets,
-      media: diskMediaStore(path.join(settings.DATA_DIR, 'media')),
+      media: await createMediaStore(settings),
       mailer: createMailer(settings, log),
       facebook: createFacebook(settings),
       notifier: inAppNotifier(database.db, sockets),

@@ -31,6 +31,11 @@ interface Environment {
   METRICS_PORT?: number;
   METRICS_HOST: string;
   DATABASE_CONNECTIONS: number;
+  S3_BUCKET?: string;
+  S3_ENDPOINT?: string;
+  S3_REGION: string;
+  S3_ACCESS_KEY_ID?: string;
+  S3_SECRET_ACCESS_KEY?: string;
   LOG_LEVEL: string;
   RATE_LIMITS: 'on' | 'off';
 }
@@ -48,6 +53,10 @@ function address(example: string, pattern: RegExp): Joi.StringSchema {
     .messages({ 'any.invalid': `{#label} must be an address such as ${example}` });
 }
 
+/** The production build defines this, and keeps the web app beside its own code. */
+declare const BUILT_WEB_DIR: string | undefined;
+const WEB_BUILD = typeof BUILT_WEB_DIR === 'string' ? BUILT_WEB_DIR : '../../mobile/dist';
+
 const ORIGIN = /^https?:\/\/[\w.:[\]-]+\/?$/;
 const EXPO_PUSH = 'https://exp.host';
 const FACEBOOK_DIALOG = 'https://www.facebook.com';
@@ -58,7 +67,7 @@ const environment = Joi.object<Environment>({
   PORT: Joi.number().port().default(3000),
   HOST: Joi.string().hostname().default('127.0.0.1'),
   DATA_DIR: Joi.string().default('.data/default'),
-  WEB_DIR: Joi.string().default(path.join(import.meta.dirname, '../../mobile/dist')),
+  WEB_DIR: Joi.string().default(path.join(import.meta.dirname, WEB_BUILD)),
   DATABASE_URL: address('postgres://user:password@host/database', /^postgres(ql)?:\/\//),
   PUBLIC_URL: address('https://example.org', ORIGIN),
   SMTP_URL: address('smtps://user:password@host', /^smtps?:\/\/./),
@@ -93,11 +102,21 @@ const environment = Joi.object<Environment>({
   METRICS_PORT: Joi.number().port(),
   METRICS_HOST: Joi.string().hostname().default('127.0.0.1'),
   DATABASE_CONNECTIONS: Joi.number().integer().min(2).max(200).default(10),
+  S3_BUCKET: Joi.string(),
+  S3_ENDPOINT: address('https://s3.example.org', ORIGIN),
+  S3_REGION: Joi.string().default('eu-west-2'),
+  S3_ACCESS_KEY_ID: Joi.string(),
+  S3_SECRET_ACCESS_KEY: Joi.string(),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
   RATE_LIMITS: Joi.string().lowercase().valid('on', 'off').default('on'),
 })
   .and('FACEBOOK_APP_ID', 'FACEBOOK_APP_SECRET')
-  .messages({ 'object.and': 'FACEBOOK_APP_ID and FACEBOOK_APP_SECRET must be set together' });
+  .and('S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY')
+  .with('S3_ENDPOINT', 'S3_BUCKET')
+  .messages({
+    'object.and': '{#present} and {#missing} must be set together',
+    'object.with': '{#main} needs {#peer}',
+  });
 
 function productionProblems(settings: Environment): string[] {
   const facebookUrls = [
@@ -124,7 +143,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
   const result = environment.validate(Object.fromEntries(given), {
     abortEarly: false,
     stripUnknown: true,
-    errors: { wrap: { label: false } },
+    errors: { wrap: { label: false, array: false } },
   });
   if (result.error) refuse(result.error.details.map(({ message }) => message));
 

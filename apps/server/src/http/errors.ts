@@ -1,5 +1,6 @@
 import { limits, Refusal } from '@hand-me-down/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { MediaFailure } from '../adapters/media-store';
 import { isOutage } from '../db/outage';
 
 /** Up to here an oversized body is read and dropped, or the sender would never see the refusal. */
@@ -30,7 +31,7 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (status < 500) return new Refusal('invalid_input', error.message);
 
   request.log.error({ err: error, route: request.routeOptions.url }, 'A call failed');
-  if (isOutage(error)) return busy();
+  if (isOutage(error) || error instanceof MediaFailure) return busy();
   return new Refusal('internal', 'Something went wrong on our side. Please try again.');
 }
 

@@ -210,8 +210,6 @@ FROM feedback JOIN moderation.user_history USING (user_id)
 WHERE resolved_at IS NULL
 ORDER BY is_appeal DESC, feedback.created_at;
 
-REVOKE ALL ON ALL FUNCTIONS IN SCHEMA moderation, moderation_internal FROM PUBLIC;
-
 CREATE FUNCTION moderation_internal.grant_console(role_name text) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
   EXECUTE format('GRANT USAGE ON SCHEMA moderation TO %I', role_name);
@@ -220,8 +218,10 @@ BEGIN
 END $$;
 
 -- Roles belong to the whole server: it may exist already, or this user may not be allowed to make it.
-DO $$
+-- A restore runs this again.
+CREATE FUNCTION moderation_internal.set_up_role() RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
+  REVOKE ALL ON ALL FUNCTIONS IN SCHEMA moderation, moderation_internal FROM PUBLIC;
   BEGIN
     CREATE ROLE hand_me_down_moderator NOLOGIN;
   EXCEPTION WHEN duplicate_object OR unique_violation OR insufficient_privilege THEN NULL;
@@ -230,4 +230,6 @@ BEGIN
     PERFORM moderation_internal.grant_console('hand_me_down_moderator');
   END IF;
 END $$;
+
+SELECT moderation_internal.set_up_role();
 `;
