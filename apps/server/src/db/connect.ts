@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
 import { startEmbedded } from './embedded';
+import { PreparingClient } from './prepared';
 import type { Db, Tables } from './tables';
 
 export interface Database {
@@ -56,6 +57,7 @@ export async function connect(settings: Settings, log: Logger): Promise<Database
     ...(embedded
       ? { ...embedded.connection, max: 1, idleTimeoutMillis: 0 }
       : {
+          Client: PreparingClient,
           connectionString: settings.DATABASE_URL,
           max: settings.DATABASE_CONNECTIONS,
           ...TIMEOUTS,

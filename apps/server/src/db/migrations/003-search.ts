@@ -1,6 +1,4 @@
 export const search = /* sql */ String.raw`
-CREATE EXTENSION IF NOT EXISTS btree_gin;
-
 -- Best first, so that "good or better" is a comparison.
 CREATE TYPE item_condition AS ENUM ('like_new', 'good', 'worn');
 
@@ -33,13 +31,12 @@ CREATE FUNCTION listing_words(
 DECLARE
   fields text[] := ARRAY[title, description];
   entries text[] := ARRAY['#' || category || ':1A', '#size' || shoe_size || ':1A'];
+  bands integer[] := '{0,3,6,9,12,18,24,36,48,60,72,84,96,108,120,132,144}';
   place integer := 1;
   folded text;
   word text;
+  words tsvector;
 BEGIN
-  FOR year IN least(coalesce(age_from / 12, 1), 12) .. least(coalesce(age_to / 12, 0), 12) LOOP
-    entries := entries || ('#age' || year || ':1A');
-  END LOOP;
   FOR field IN 1..2 LOOP
     folded := replace(fields[field], '½', '.5');
     IF octet_length(folded) > length(folded) THEN
@@ -60,31 +57,41 @@ BEGIN
     -- A gap, so that no phrase runs from the title into the description.
     place := place + 1;
   END LOOP;
-  RETURN array_to_string(entries, ' ')::tsvector;
+
+  IF age_from IS NOT NULL THEN
+    FOR band IN width_bucket(age_from, bands) .. width_bucket(greatest(age_from, age_to - 1), bands) LOOP
+      entries := entries || ('#age' || bands[band] || ':1A');
+    END LOOP;
+  END IF;
+  words := array_to_string(entries, ' ');
+  -- With no age of its own, but words that may give one.
+  IF age_from IS NULL AND words @@ 'age|aged|ages|newborn|m|month|months|mths|y|year|years|yrs|cm'::tsquery THEN
+    RETURN words || '#age?:1A';
+  END IF;
+  RETURN words;
 END $$;
 
 ALTER TABLE items ADD words tsvector NOT NULL GENERATED ALWAYS AS (
   listing_words(title, description, category_id, age_from, age_to, shoe_size)
 ) STORED;
 
--- "pram/t/LS/LS6" is a word, its field (title or description), its postcode area and its district.
--- A prefix of a key therefore asks for one word in a whole area, or everywhere.
-CREATE FUNCTION search_keys(words tsvector, district text) RETURNS tsvector
+-- "pram/t/LS/LS6" is a word, its field (title or description), its postcode area and its district,
+-- so a prefix of a key asks for one word in a whole area, or everywhere. Title words also have a key
+-- with no place ("pram"), whose one long list is quicker to intersect. "@20824" is the day listed.
+CREATE FUNCTION search_keys(words tsvector, district text, listed timestamptz) RETURNS tsvector
 LANGUAGE plpgsql IMMUTABLE STRICT AS $$
 DECLARE
   place text := rtrim(left(district, 2), '0123456789') || '/' || district;
 BEGIN
-  RETURN array_to_tsvector(ARRAY(
-    SELECT lexeme || CASE weights[1] WHEN 'A' THEN '/t/' ELSE '/d/' END || place FROM unnest(words)
-  ));
+  RETURN array_to_tsvector(
+    ARRAY(SELECT lexeme || CASE weights[1] WHEN 'A' THEN '/t/' ELSE '/d/' END || place FROM unnest(words))
+    || tsvector_to_array(ts_filter(words, '{A}'))
+    || ('@' || floor(date_part('epoch', listed) / 86400))
+  );
 END $$;
 
-CREATE FUNCTION search_hour(at timestamptz) RETURNS integer LANGUAGE sql IMMUTABLE
-RETURN floor(date_part('epoch', at - '1970-01-01T00:00Z'::timestamptz) / 3600);
-
 -- Without fastupdate, which would make every search read the list of recent inserts.
-CREATE INDEX items_by_words ON items
-  USING gin (search_keys(words, district_code), search_hour(created_at))
+CREATE INDEX items_by_words ON items USING gin (search_keys(words, district_code, created_at))
   WITH (fastupdate = off) WHERE status IN ('available', 'reserved');
 CREATE INDEX items_by_district ON items (district_code, created_at, id)
   WHERE status IN ('available', 'reserved');

@@ -50,7 +50,7 @@ interface DetailRow extends ItemRow {
   request_count: number | null;
 }
 
-export function likedBy(viewerId: string): RawBuilder<boolean> {
+export function likedBy(viewerId: string | RawBuilder<unknown>): RawBuilder<boolean> {
   return sql`EXISTS (SELECT FROM likes AS mine WHERE mine.user_id = ${viewerId} AND mine.item_id = items.id)`;
 }
 

@@ -1,4 +1,5 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import type { Param } from '../../db/prepared';
 import type { ParsedSearch } from './language/parse';
 import { centimetresFrom, CENTIMETRES_PER_MILE } from './planning/geography';
 
@@ -15,7 +16,7 @@ function overlaps(read: Read, part: 'age' | 'typed_age'): RawBuilder<unknown> {
   )::int`;
 }
 
-const rules: Record<Part, (read: Read, now: Date) => RawBuilder<unknown>> = {
+const rules: Record<Part, (read: Read, now: RawBuilder<unknown>) => RawBuilder<unknown>> = {
   category_id: (read) => sql`items.category_id = ${read('text', 'category_id')}`,
   shoe_size: (read) => sql`items.shoe_size = ${read('real', 'shoe_size')}`,
   worst_condition: (read) => sql`items.condition <= ${read('item_condition', 'worst_condition')}`,
@@ -39,15 +40,15 @@ const parts = Object.keys(rules) as Part[];
 const allOf = (conditions: RawBuilder<unknown>[]): RawBuilder<SqlBool> =>
   sql`(${sql.join([sql`true`, ...conditions], sql` AND `)})`;
 
+function valueAt(search: ParsedSearch, part: keyof ParsedSearch, field?: string): unknown {
+  return field ? (search[part] as Record<string, unknown> | undefined)?.[field] : search[part];
+}
+
 /** Whether the row named `items` matches a search. Who may see it is `discoverable`'s question. */
 export function matchesSearch(search: ParsedSearch, now: Date): RawBuilder<SqlBool> {
-  const read: Read = (type, part, field) => {
-    const value = field ? (search[part] as Record<string, unknown>)[field] : search[part];
-    return sql`${value}::${sql.raw(type)}`;
-  };
-  return allOf(
-    parts.filter((part) => search[part] !== undefined).map((part) => rules[part](read, now)),
-  );
+  const read: Read = (type, ...path) => sql`${valueAt(search, ...path)}::${sql.raw(type)}`;
+  const given = parts.filter((part) => search[part] !== undefined);
+  return allOf(given.map((part) => rules[part](read, sql`${now}`)));
 }
 
 /** The same rules for a search kept in a jsonb column, so one listing can be tried against many. */
@@ -55,6 +56,19 @@ export function matchesStoredSearch(search: Expression<unknown>, now: Date): Raw
   const read: Read = (type, ...path) =>
     sql`(${search} #>> ${sql.lit(`{${path.join()}}`)})::${sql.raw(type)}`;
   return allOf(
-    parts.map((part) => sql`(NOT ${search} ? ${sql.lit(part)} OR ${rules[part](read, now)})`),
+    parts.map(
+      (part) => sql`(NOT ${search} ? ${sql.lit(part)} OR ${rules[part](read, sql`${now}`)})`,
+    ),
   );
+}
+
+/** And for a prepared query, whose text must be the same for every search. */
+export function matchesSearchParam<Input extends { search: ParsedSearch; now: Date }>(
+  param: Param<Input>,
+): RawBuilder<SqlBool> {
+  const read: Read = (type, ...path) => param(type, ({ search }) => valueAt(search, ...path));
+  const lacks = (part: Part): RawBuilder<unknown> =>
+    param('bool', ({ search }) => search[part] === undefined);
+  const now = param('timestamptz', (input) => input.now);
+  return allOf(parts.map((part) => sql`(${lacks(part)} OR ${rules[part](read, now)})`));
 }

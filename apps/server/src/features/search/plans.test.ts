@@ -136,7 +136,7 @@ describe.each([
     const choose = (demand: Demand) => {
       const offers = offersFor(demand).filter(({ plan }) => plan.by === by);
       used += offers.length;
-      return offers[used % offers.length]?.plan ?? ({ by: 'time' } as const);
+      return offers[used % offers.length]?.plan ?? ({ by: 'district' } as const);
     };
     await fc.assert(
       fc.asyncProperty(filters, fc.boolean(), async (asked, unfinished) => {

@@ -39,6 +39,9 @@ export const asTyped: Reading = { corrections: [], unfinished: false };
 
 const MOST_WORDS = 16;
 
+/** The facet of a listing that has no age of its own, but has such a word as "months". */
+export const AGE_IN_WORDS = '#age?';
+
 /** No listing holds this word. */
 const NOTHING: Term = [phraseOf(['#nothing'])];
 
@@ -75,7 +78,11 @@ export function parseSearch(filters: PlacedFilters, reading = asTyped): ParsedSe
     terms,
     words: toTsquery(terms) || undefined,
     unwanted,
-    typed_age: age && { ...age, phrase: ageWords, words: toTsquery([[phraseOf(ageWords)]]) },
+    typed_age: age && {
+      ...age,
+      phrase: ageWords,
+      words: toTsquery([[phraseOf([AGE_IN_WORDS])], [phraseOf(ageWords)]]),
+    },
     under,
     age: ageFilter(filters),
     category_id: filters.category_id,

@@ -15,15 +15,18 @@ export function mayBeTypo(word: string): boolean {
 }
 
 /** A slip adds, drops or changes a letter, or swaps two neighbours. */
-export function withinSlips(a: string, b: string, slips: number, i = 0, j = 0): boolean {
+function withinSlips(a: string, b: string, slips: number, i = 0, j = 0): boolean {
   if (Math.abs(a.length - i - (b.length - j)) > slips) return false;
-  while (i < a.length && a[i] === b[j]) [i, j] = [i + 1, j + 1];
+  for (; i < a.length && a[i] === b[j]; i++) j++;
   if (i >= a.length || j >= b.length) return true;
   if (slips === 0) return false;
-  const after = (skipA: number, skipB: number): boolean =>
-    withinSlips(a, b, slips - 1, i + skipA, j + skipB);
   const swapped = a[i] === b[j + 1] && a[i + 1] === b[j];
-  return after(1, 1) || after(1, 0) || after(0, 1) || (swapped && after(2, 2));
+  return (
+    withinSlips(a, b, slips - 1, i + 1, j + 1) ||
+    withinSlips(a, b, slips - 1, i + 1, j) ||
+    withinSlips(a, b, slips - 1, i, j + 1) ||
+    (swapped && withinSlips(a, b, slips - 1, i + 2, j + 2))
+  );
 }
 
 const lettersOf = (word: string): string => [...new Set(word)].sort().join('');

@@ -1,14 +1,21 @@
-import type { AgeRange } from '@hand-me-down/contract';
-import type { ParsedSearch } from '../language/parse';
-import { anyOf, isPrefix, phraseOf, type Term, type Wording } from '../language/terms';
+import { ageBands, type AgeRange } from '@hand-me-down/contract';
+import { AGE_IN_WORDS, type ParsedSearch } from '../language/parse';
+import { anyOf, isPrefix, type Term, type Wording } from '../language/terms';
 import type { KnownWords } from './known-words';
 
 export type Field = 'title' | 'anywhere';
 
-/** Index keys, less their place, of which every match has at least one: "pram/t/". */
+/** The start of an index key: a word, in the title or only in the description. */
+export interface Stem {
+  word: string;
+  field: 't' | 'd';
+  /** The likely share of listings that have it. */
+  share: number;
+}
+
+/** Stems of which every match has at least one. */
 export interface Clue {
-  stems: string[];
-  /** The likely share of listings that have one. */
+  stems: Stem[];
   share: number;
 }
 
@@ -24,13 +31,13 @@ export interface Estimate {
 
 /** The guess for a prefix too short to list its completions. */
 const SHORT_PREFIX_SHARE = 0.1;
-/** As in listing_words, which gives all older children one facet. */
-const OLDEST_YEAR = 12;
+/** Words that are searched for together tend to be listed together, so each counts for less. */
+const BACK_OFF = 0.9;
 
+/** A size has no facet for the band that it only touches, so this starts a month early. */
 function ageFacets({ from, to }: AgeRange): Wording {
-  const [first, last] = [from, to].map((months) => Math.min(Math.floor(months / 12), OLDEST_YEAR));
-  const years = Array.from({ length: OLDEST_YEAR + 1 }, (_, year) => year);
-  return anyOf(years.slice(first, (last ?? 0) + 1).map((year) => `#age${year}`));
+  const bands = ageBands.filter((band) => band.from <= to && band.to >= from);
+  return anyOf(bands.map((band) => `#age${band.from}`));
 }
 
 /** Terms that the filters imply. They let the index help; the filters themselves still decide. */
@@ -39,24 +46,27 @@ export function filterTerms({ category_id, shoe_size, age, typed_age }: ParsedSe
     category_id && [anyOf([`#${category_id}`])],
     shoe_size === undefined ? undefined : [anyOf([`#size${shoe_size}`])],
     age && [ageFacets(age)],
-    typed_age && [ageFacets(typed_age), phraseOf(typed_age.phrase)],
+    typed_age && [ageFacets(typed_age), anyOf([AGE_IN_WORDS])],
   ].filter((term) => term !== undefined);
 }
 
 const sum = (numbers: number[]): number => numbers.reduce((a, b) => a + b, 0);
 
-function stemsOf(word: string, field: Field, { counts }: KnownWords): string[] {
+function stemsOf(word: string, field: Field, { counts, census }: KnownWords): Stem[] {
   const { title, description } = counts.get(word) ?? {};
-  return [
-    ...(title === undefined ? [] : [`${word}/t/`]),
-    ...(description === undefined || field === 'title' ? [] : [`${word}/d/`]),
-  ];
+  const stems: Stem[] = [];
+  if (title !== undefined) stems.push({ word, field: 't', share: (title || 1) / census.counted });
+  if (description !== undefined && field === 'anywhere') {
+    stems.push({ word, field: 'd', share: (description || 1) / census.counted });
+  }
+  return stems;
 }
 
-function shareOf(word: string, field: Field, { counts, census }: KnownWords): number {
-  if (isPrefix(word)) return SHORT_PREFIX_SHARE;
-  const { title = 0, description = 0 } = counts.get(word) ?? {};
-  return Math.max(1, field === 'title' ? title : title + description) / census.counted;
+const shareOf = (stems: Stem[]): number => sum(stems.map(({ share }) => share));
+
+/** The likely share of listings that have all of these clues, given rarest first. */
+export function together(clues: Clue[]): number {
+  return clues.reduce((all, { share }, index) => all * share ** (BACK_OFF ** index), 1);
 }
 
 function prune(term: Term, field: Field, known: KnownWords): Term {
@@ -75,12 +85,17 @@ function prune(term: Term, field: Field, known: KnownWords): Term {
 
 /** Each wording is looked for by its rarest word. A bare prefix has no stem to look for. */
 function clueFor(term: Term, field: Field, known: KnownWords): Clue {
-  const share = (word: string[]): number => sum(word.map((w) => shareOf(w, field, known)));
-  const rarest = term.map(({ words }) => words.reduce((a, b) => (share(b) < share(a) ? b : a)));
+  const shareOfWord = (word: string[]): number =>
+    word.some(isPrefix)
+      ? SHORT_PREFIX_SHARE
+      : shareOf(word.flatMap((w) => stemsOf(w, field, known)));
+  const rarest = term.map(({ words }) =>
+    words.reduce((a, b) => (shareOfWord(b) < shareOfWord(a) ? b : a)),
+  );
   const words = [...new Set(rarest.flat())];
   return {
     stems: words.some(isPrefix) ? [] : words.flatMap((word) => stemsOf(word, field, known)),
-    share: Math.min(1, share(words)),
+    share: Math.min(1, shareOfWord(words)),
   };
 }
 
@@ -94,7 +109,5 @@ export function estimate(search: ParsedSearch, field: Field, known: KnownWords):
     ...terms.map((term) => clueFor(term, field, known)),
     ...implied.map((term) => clueFor(term, 'anywhere', known)),
   ].sort((a, b) => a.share - b.share);
-  // Words that are searched for together tend to be listed together, so each counts for less.
-  const share = clues.reduce((all, clue, index) => all * clue.share ** (0.8 ** index), 1);
-  return { terms, clues: clues.filter(({ stems }) => stems.length > 0), share };
+  return { terms, clues: clues.filter(({ stems }) => stems.length > 0), share: together(clues) };
 }

@@ -23,9 +23,13 @@ export function centimetresFrom(
 }
 
 /** The sort key of the row named `items`. Its twin is `distanceBetween`. */
-export function distanceFrom({ code, lat, lng }: District): RawBuilder<number> {
+export function distanceFrom(
+  code: Expression<unknown>,
+  lat: Expression<unknown>,
+  lng: Expression<unknown>,
+): RawBuilder<number> {
   return sql`CASE items.district_code WHEN ${code} THEN ${sql.lit(OWN_DISTRICT)}
-    ELSE ${centimetresFrom(sql`${lat}::float8`, sql`${lng}::float8`)} END`;
+    ELSE ${centimetresFrom(lat, lng)} END`;
 }
 
 function distanceBetween(from: District, to: District): number {

@@ -1,10 +1,13 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { HOUR } from '../../../adapters/clock';
+import { prepared, type Param } from '../../../db/prepared';
 import type { Db } from '../../../db/tables';
 import { discoverable } from '../../access';
 import { cardColumns, likedBy, type CardRow } from '../../items';
+import { matchesSearchParam } from '../condition';
+import type { ParsedSearch } from '../language/parse';
 import { distanceFrom, isEverywhere } from './geography';
-import { keysFor, type Plan, type Slice } from './plan';
+import type { Plan, Slice } from './plan';
+import { keysFor, type Probe } from './probe';
 
 /** Where a listing comes in the results. `distance` is 0 when the newest come first. */
 export interface Position {
@@ -18,9 +21,11 @@ export type Match = CardRow & Position;
 
 export interface SliceQuery {
   viewerId: string;
+  now: Date;
   slice: Slice;
-  matches: RawBuilder<SqlBool>;
-  inTitle: RawBuilder<SqlBool>;
+  search: ParsedSearch;
+  /** Whether the matches are in the title. Where only some are, the tsquery that tells which. */
+  inTitle: boolean | string;
   newestFirst: boolean;
   after: Position | undefined;
   wanted: number;
@@ -28,62 +33,93 @@ export interface SliceQuery {
 
 /** The indexes' own condition, which says nothing about who may see what. */
 const INDEXED = sql`items.status IN ('available', 'reserved')`;
-const COLUMNS = sql.raw(cardColumns.join());
 const NEWEST = sql`items.created_at DESC, items.id DESC`;
+const FULL_ORDER = sql`in_title DESC, distance, ${NEWEST}`;
 
-/** A value that Postgres's planner does not see, and so cannot be talked out of the index by. */
-const unseen = (value: unknown, type: string): RawBuilder<unknown> =>
-  sql`(SELECT ${value}::${sql.raw(type)})`;
-
-function conditions(query: SliceQuery, plan: Plan): RawBuilder<SqlBool> {
-  const { slice, after, newestFirst } = query;
-  const { ring, since, until } = slice;
-  const distance = distanceFrom(ring.origin);
-  const older = after && sql`(items.created_at, items.id) < (${after.created_at}, ${after.id})`;
-  const all = [
-    query.matches,
-    Number.isFinite(since) && sql`items.created_at >= ${new Date(since)}`,
-    Number.isFinite(until) && sql`items.created_at < ${new Date(until)}`,
-    plan.by !== 'district' &&
-      !isEverywhere(ring) &&
-      sql`${distance} BETWEEN ${ring.inner} AND ${ring.outer}`,
-    older && (newestFirst ? older : sql`(${distance} > ${after.distance} OR ${older})`),
-    discoverable(query.viewerId),
-  ];
-  return sql`${sql.join(all.filter(Boolean), sql` AND `)}`;
+function timestamp(time: number): string {
+  return Number.isFinite(time) ? new Date(time).toISOString() : String(time);
 }
 
-/** The matching rows, under the name `items`. OFFSET 0 keeps Postgres to the index named. */
-function source(query: SliceQuery, plan: Plan): RawBuilder<unknown> {
-  const where = conditions(query, plan);
-  switch (plan.by) {
-    case 'time':
-      return sql`items WHERE ${where}`;
-    case 'district': {
-      const codes = query.slice.ring.places.map(({ district }) => district.code);
-      return sql`unnest(${unseen(codes, 'text[]')}) AS ring (code), LATERAL (
-        SELECT * FROM items WHERE items.district_code = ring.code AND ${where}
-        ORDER BY ${NEWEST} LIMIT ${query.wanted}
-      ) AS items`;
-    }
-    case 'words':
-      return sql`(
-        SELECT * FROM items WHERE ${INDEXED}
-          AND search_keys(words, district_code) @@ ${unseen(keysFor(plan), 'tsquery')}
-          AND ${plan.timed ? sql`search_hour(created_at) >= ${unseen(Math.floor(query.slice.since / HOUR), 'int')}` : sql`true`}
-        OFFSET 0
-      ) AS items WHERE ${where}`;
-  }
+interface Parts {
+  columns: RawBuilder<unknown>;
+  where: RawBuilder<SqlBool>;
+  wanted: RawBuilder<unknown>;
 }
+
+/** What every plan shares. They differ only in how they come by the rows. */
+function partsOf<Query extends SliceQuery>(param: Param<Query>): Parts {
+  const viewer = param('uuid', (q) => q.viewerId);
+  const fromOrigin = distanceFrom(
+    param('text', (q) => q.slice.ring.origin.code),
+    param('float8', (q) => q.slice.ring.origin.lat),
+    param('float8', (q) => q.slice.ring.origin.lng),
+  );
+  const distance = sql`CASE WHEN ${param('bool', (q) => q.newestFirst)} THEN 0 ELSE ${fromOrigin} END`;
+  const inTitle = sql`coalesce(
+    items.words @@ ${param('tsquery', (q) => (typeof q.inTitle === 'string' ? q.inTitle : null))},
+    ${param('bool', (q) => q.inTitle === true)}
+  )`;
+  const inRing = sql`(${param('bool', (q) => isEverywhere(q.slice.ring))} OR ${fromOrigin}
+    BETWEEN ${param('float8', (q) => q.slice.ring.inner)} AND ${param('float8', (q) => q.slice.ring.outer)})`;
+  const afterId = param('uuid', (q) => q.after?.id);
+  const notYetSent = sql`(${afterId} IS NULL
+    OR (items.created_at, items.id) < (${param('timestamptz', (q) => q.after?.created_at)}, ${afterId})
+    OR ${distance} > ${param('float8', (q) => q.after?.distance)})`;
+
+  return {
+    columns: sql`${sql.raw(cardColumns.join())}, ${likedBy(viewer)} AS liked,
+      ${inTitle} AS in_title, ${distance} AS distance`,
+    // Inside CASE the cheap tests run first, and the planner has no other index to be tempted by.
+    where: sql`${INDEXED}
+      AND items.created_at >= ${param('timestamptz', (q) => timestamp(q.slice.since))}
+      AND items.created_at < ${param('timestamptz', (q) => timestamp(q.slice.until))}
+      AND CASE WHEN ${matchesSearchParam(param)} AND ${inRing} AND ${notYetSent}
+        THEN ${discoverable(viewer)} END`,
+    wanted: param('int', (q) => q.wanted),
+  };
+}
+
+const byTime = (order: RawBuilder<unknown>): ReturnType<typeof prepared<SliceQuery, Match>> =>
+  prepared((param) => {
+    const { columns, where, wanted } = partsOf(param);
+    return sql`SELECT ${columns} FROM items WHERE ${where} ORDER BY ${order} LIMIT ${wanted}`;
+  });
+
+const walkBackInTime = byTime(NEWEST);
+const sortAllInTime = byTime(FULL_ORDER);
+
+const byDistrict = prepared<SliceQuery, Match>((param) => {
+  const { columns, where, wanted } = partsOf(param);
+  const codes = param('text[]', (q) => q.slice.ring.places.map(({ district }) => district.code));
+  // A district's newest are its best, unless title matches have to be picked out from the rest.
+  const each = param('int', (q) => (typeof q.inTitle === 'string' ? null : q.wanted));
+  return sql`
+    SELECT ${columns} FROM unnest(${codes}) AS ring (code), LATERAL (
+      SELECT * FROM items WHERE items.district_code = ring.code AND ${where}
+      ORDER BY ${NEWEST} LIMIT ${each}
+    ) AS items
+    ORDER BY ${FULL_ORDER} LIMIT ${wanted}`;
+});
+
+const byWords = prepared<SliceQuery & { probe: Probe }, Match>((param) => {
+  const { columns, where, wanted } = partsOf(param);
+  // OFFSET 0 stops Postgres from folding the outer conditions into this scan.
+  return sql`
+    SELECT ${columns} FROM unnest(${param('tsquery[]', (q) => keysFor(q.probe))}) AS scan (keys), LATERAL (
+      SELECT * FROM items
+      WHERE ${INDEXED} AND search_keys(words, district_code, created_at) @@ scan.keys OFFSET 0
+    ) AS items
+    WHERE ${where} ORDER BY ${FULL_ORDER} LIMIT ${wanted}`;
+});
 
 /** The first matches in a slice, in order. */
-export async function readSlice(db: Db, query: SliceQuery, plan: Plan): Promise<Match[]> {
-  const distance = query.newestFirst ? sql`0` : distanceFrom(query.slice.ring.origin);
-  const { rows } = await sql<Match>`
-    SELECT ${COLUMNS}, ${likedBy(query.viewerId)} AS liked,
-      ${query.inTitle} AS in_title, ${distance} AS distance
-    FROM ${source(query, plan)}
-    ORDER BY in_title DESC, distance, ${NEWEST} LIMIT ${query.wanted}
-  `.execute(db);
-  return rows;
+export function readSlice(db: Db, query: SliceQuery, plan: Plan): Promise<Match[]> {
+  switch (plan.by) {
+    case 'time':
+      return (plan.stopsEarly ? walkBackInTime : sortAllInTime)(db, query);
+    case 'district':
+      return byDistrict(db, query);
+    case 'words':
+      return byWords(db, { ...query, probe: plan.probe });
+  }
 }

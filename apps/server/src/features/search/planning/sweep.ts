@@ -1,11 +1,8 @@
-import { sql } from 'kysely';
 import { DAY, HOUR } from '../../../adapters/clock';
 import type { Db } from '../../../db/tables';
-import { matchesSearch } from '../condition';
 import type { ParsedSearch } from '../language/parse';
-import { toTsquery } from '../language/terms';
-import { estimate, type Estimate } from './estimate';
 import { CENTIMETRES_PER_MILE, growRing, wholeCountry, type Ring } from './geography';
+import { groupsOf, type Group } from './groups';
 import type { Census, KnownWords } from './known-words';
 import { choosePlan, shareOfTime, type Demand, type Plan, type Slice } from './plan';
 import { readSlice, type Match, type SliceQuery } from './read-slice';
@@ -22,18 +19,16 @@ export interface Hunt {
   choose?: (demand: Demand) => Plan;
 }
 
-/** The listings that one sweep looks for. */
-type Group = Pick<SliceQuery, 'matches' | 'inTitle'> & Pick<Estimate, 'clues' | 'share'>;
-
 type Want = Pick<SliceQuery, 'newestFirst' | 'after' | 'wanted'>;
 
 /** Where a sweep has still to look. */
 type Ground = Pick<Ring, 'origin' | 'inner' | 'outer'> & Omit<Slice, 'ring'>;
 
-/** A slice is sized for this many times the rows wanted, since a second query costs more. */
-const MARGIN = 2;
+/** A slice is sized for more matches than are wanted, since a second query costs more than they do. */
+const MARGIN = 1.6;
+const SPARE = 3;
 /** With no more likely matches than this, one query reads and sorts them all. */
-const FEW = 60;
+const FEW = 100;
 
 function groundOf({ from, search, now }: Hunt): Ground {
   return {
@@ -72,11 +67,26 @@ function nextWindow(ground: Ground, share: number, census: Census): [Slice, Grou
       ];
 }
 
-async function read(hunt: Hunt, group: Group, slice: Slice, want: Want): Promise<Match[]> {
-  if (slice.ring.places.length === 0) return [];
-  const { db, viewerId, known, choose = choosePlan } = hunt;
-  const plan = choose({ ...group, ...want, slice, census: known.census });
-  return readSlice(db, { ...group, ...want, slice, viewerId }, plan);
+function planFor(hunt: Hunt, group: Group, slice: Slice, want: Want): Plan {
+  const { known, choose = choosePlan } = hunt;
+  const inTimeOrder = want.newestFirst && typeof group.inTitle === 'boolean';
+  return choose({ ...group, slice, inTimeOrder, wanted: want.wanted, census: known.census });
+}
+
+async function read(hunt: Hunt, query: Group & Want, slice: Slice, plan: Plan): Promise<Match[]> {
+  const { db, viewerId, now } = hunt;
+  return slice.ring.places.length > 0
+    ? readSlice(db, { ...query, slice, viewerId, now }, plan)
+    : [];
+}
+
+const allOf = (ground: Ground): Slice => ({ ...ground, ring: growRing(ground) });
+
+/** Whether a plan reads the same rows whatever the size of the slice, so might as well take all. */
+function readsAll(plan: Plan, { newestFirst }: Want): boolean {
+  if (plan.by === 'time') return plan.stopsEarly || !newestFirst;
+  if (plan.by === 'district') return false;
+  return newestFirst ? plan.probe.days.length === 0 : plan.probe.scale === 'everywhere';
 }
 
 /** Reads slice after slice until it has enough, sizing each by what the others have held. */
@@ -88,61 +98,32 @@ async function sweep(hunt: Hunt, group: Group, start: Ground, want: Want): Promi
   let covered = 0;
   let ground: Ground | null = groundAfter(start, want);
   while (ground && found.length < want.wanted) {
-    const wanted = want.wanted - found.length;
-    const size = Math.max((MARGIN * wanted + 4) / share / census.listings, covered);
+    const query = { ...group, ...want, share, wanted: want.wanted - found.length };
+    const size = Math.max((MARGIN * query.wanted + SPARE) / share / census.listings, covered / 2);
     const [slice, rest] = next(ground, size, census);
-    found.push(...(await read(hunt, { ...group, share }, slice, { ...want, wanted })));
-    ground = rest;
+    const plan = planFor(hunt, query, slice, query);
+    const takesAll: boolean = rest !== null && readsAll(plan, want);
+    found.push(...(await read(hunt, query, takesAll ? allOf(ground) : slice, plan)));
+    ground = takesAll ? null : rest;
     covered += size;
     share = Math.min(share, (found.length + 0.5) / (covered * census.listings));
   }
   return found;
 }
 
-/** Title matches, matches that need the description, and both at once. Null where none can be. */
-function groupsOf({ search, known, now }: Hunt): Record<'title' | 'rest' | 'all', Group | null> {
-  const anywhere = estimate(search, 'anywhere', known);
-  if (!anywhere) return { title: null, rest: null, all: null };
-
-  // The slices see to the area and the time.
-  const filters = { ...search, area: undefined, within_hours: undefined };
-  const saying = (words: string): Group['matches'] =>
-    matchesSearch({ ...filters, words: words || undefined }, now);
-  const matches = saying(toTsquery(anywhere.terms));
-  if (search.terms.length === 0) {
-    const all = { ...anywhere, matches, inTitle: sql<boolean>`true` };
-    return { title: all, rest: null, all };
-  }
-  const title = estimate(search, 'title', known);
-  if (!title) {
-    const all = { ...anywhere, matches, inTitle: sql<boolean>`false` };
-    return { title: null, rest: all, all };
-  }
-  const titleWords = toTsquery(title.terms, 'A');
-  const inTitle = sql<boolean>`(items.words @@ ${titleWords}::tsquery)`;
-  return {
-    title: { ...title, matches: saying(titleWords), inTitle: sql`true` },
-    rest: {
-      clues: anywhere.clues,
-      share: Math.max(anywhere.share - title.share, anywhere.share / 10),
-      matches: sql`${matches} AND NOT ${inTitle}`,
-      inTitle: sql`false`,
-    },
-    all: { ...anywhere, matches, inTitle },
-  };
-}
-
 /** The next `wanted` results after a position. */
 export async function findMatches(hunt: Hunt, want: Want): Promise<Match[]> {
-  const { title, rest, all } = groupsOf(hunt);
-  if (!all) return [];
+  const groups = groupsOf(hunt.search, hunt.known);
+  if (!groups) return [];
+  const { all, title, rest } = groups;
   const ground = groundOf(hunt);
   const { after, wanted } = want;
 
   const { census } = hunt.known;
-  const fewShare = FEW / all.share / census.listings;
-  const [whole, beyond] = nextRing(ground, fewShare, census);
-  if (!after && !beyond) return read(hunt, all, whole, want);
+  const [slice, beyond] = nextRing(ground, FEW / all.share / census.listings, census);
+  if (title && rest && !after && !beyond) {
+    return read(hunt, { ...all, ...want }, slice, planFor(hunt, all, slice, want));
+  }
 
   const pastTitles = after?.in_title === false;
   const titles = title && !pastTitles ? await sweep(hunt, title, ground, want) : [];
@@ -153,10 +134,10 @@ export async function findMatches(hunt: Hunt, want: Want): Promise<Match[]> {
 
 /** The closest matches outside the search's area, or anywhere if it has none, title or not. */
 export async function findBeyond(hunt: Hunt, wanted: number): Promise<Match[]> {
-  const { all } = groupsOf(hunt);
-  if (!all) return [];
+  const groups = groupsOf(hunt.search, hunt.known);
+  if (!groups) return [];
   const ground = groundOf(hunt);
   const outside = hunt.search.area ? { inner: ground.outer + 1, outer: Infinity } : {};
   const want = { newestFirst: false, after: undefined, wanted };
-  return sweep(hunt, { ...all, inTitle: sql`true` }, { ...ground, ...outside }, want);
+  return sweep(hunt, { ...groups.all, inTitle: true }, { ...ground, ...outside }, want);
 }

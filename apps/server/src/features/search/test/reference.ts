@@ -1,12 +1,14 @@
 import { agesOverlap, conditions, milesBetween } from '@hand-me-down/contract';
 import type { Row } from '../../../db/tables';
 import type { ParsedSearch, PlacedFilters } from '../language/parse';
-import { phraseOf, type Term, type Wording } from '../language/terms';
+import { anyOf, phraseOf, type Term, type Wording } from '../language/terms';
 import { splitWords } from '../language/words';
 
 // Search by brute force: every listing in turn, with no SQL, index or estimate.
 
 type Item = Row<'items'>;
+
+const AGE_WORDS = 'age aged ages newborn m month months mths y year years yrs cm'.split(' ');
 
 const fits = (spellings: string[], word = '') =>
   spellings.some((s) => (s.endsWith('*') ? word.startsWith(s.slice(0, -1)) : word === s));
@@ -26,7 +28,8 @@ function mentions(item: Item, terms: Term[], where: 'title' | 'anywhere') {
 
 function suits(item: Item, { terms, typed_age, under, age }: ParsedSearch) {
   const own = item.age_from === null ? null : { from: item.age_from, to: item.age_to! };
-  const saysAge = () => mentions(item, [[phraseOf(typed_age!.phrase)]], 'anywhere');
+  const saysAge = () =>
+    mentions(item, [[anyOf(AGE_WORDS)], [phraseOf(typed_age!.phrase)]], 'anywhere');
   return (
     (!age || (!!own && agesOverlap(own, age))) &&
     (!typed_age || (own ? agesOverlap(own, typed_age) : saysAge())) &&
