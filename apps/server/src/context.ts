@@ -6,6 +6,7 @@ import type { Facebook } from './adapters/facebook';
 import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/media-store';
 import type { PushNotifier } from './adapters/push-notifier';
+import type { Database } from './db/connect';
 import type { Db } from './db/tables';
 import type { InTurn } from './db/turns';
 import type { Throttle } from './http/rate-limits';
@@ -22,6 +23,7 @@ export interface Context {
   log: Logger;
   clock: Clock;
   db: Db;
+  withoutTimeouts: Database['withoutTimeouts'];
   /** How many calls are queuing for a database connection. */
   waitingForDb: () => number;
   inTurn: InTurn;

@@ -82,6 +82,7 @@ export async function startServer(
       log,
       clock,
       db: database.db,
+      withoutTimeouts: database.withoutTimeouts,
       waitingForDb: () => database.pool.waitingCount,
       inTurn: createTurns(),
       bus,

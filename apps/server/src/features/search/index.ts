@@ -15,6 +15,9 @@ export const searchRoutes: Routes<'search'> = {
 
 export function searchWorkers(ctx: Context): Pick<Workers, 'refresh-search-words'> {
   return {
-    'refresh-search-words': { run: () => refreshSearchWords(ctx.db), schedule: '40 3 * * *' },
+    'refresh-search-words': {
+      run: () => ctx.withoutTimeouts(refreshSearchWords),
+      schedule: '40 3 * * *',
+    },
   };
 }
