@@ -27,9 +27,10 @@ function libraryPermissions() {
     .map(([, name]) => name);
 }
 
-test('iOS asks only for the camera and photos, and says why', () => {
+test('iOS asks only for the camera, photos and (before iOS 17) the calendar, and says why', () => {
   const reasons = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
   expect(Object.fromEntries(reasons)).toEqual({
+    NSCalendarsUsageDescription: expect.stringContaining('only to add a time'),
     NSCameraUsageDescription: expect.stringContaining('things that you give away'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('your listings'),
   });

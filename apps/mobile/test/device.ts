@@ -34,6 +34,10 @@ const newPhone = () => ({
   channels: [] as string[],
   notifications: [] as Shown[],
   badge: 0,
+  allowsCalendar: true,
+  calendarPrompts: 0,
+  /** What each of the system's event forms was filled with. */
+  calendarForms: [] as object[],
   lastTap: null as Tap | null,
 });
 
@@ -52,6 +56,14 @@ export const device = {
     device.lastTap = tap;
     tapListeners.forEach((listener) => listener(tap));
   },
+};
+
+export const calendar = {
+  async requestCalendarPermissionsAsync() {
+    device.calendarPrompts++;
+    return { granted: device.allowsCalendar };
+  },
+  createEventInCalendarAsync: async (event: object) => void device.calendarForms.push(event),
 };
 
 export const expoCrypto = {

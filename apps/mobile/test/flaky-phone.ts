@@ -2,6 +2,7 @@ import { createClient, realtime } from '@hand-me-down/contract';
 import { RealtimeSocket } from '@/core/socket';
 import { openChats, type ChatContents } from '@/features/chat/chats';
 import { chatRows } from '@/features/chat/rows';
+import { photoFiles } from '@/platform/photo-files';
 import { serverAddress } from '@/platform/server-address';
 import type { Parent } from './parents';
 
@@ -37,6 +38,7 @@ export function flakyPhone(parent: Parent, conversationId: string) {
         },
         close: () => undefined,
       },
+      files: photoFiles(parent.id),
       onChange: (change) => Object.assign(contents, change),
       retryDelayMs: () => 5,
     });

@@ -4,6 +4,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@legendapp/list/react-native', () => jest.requireActual('./laid-out-list'));
+jest.mock('expo-calendar/legacy', () => jest.requireActual('./device').calendar);
 jest.mock('expo-crypto', () => jest.requireActual('./device').expoCrypto);
 jest.mock('expo-file-system', () => jest.requireActual('./photo-device').fileSystem);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./photo-device').manipulator);

@@ -1,4 +1,4 @@
-import { realtime, type ServerFrame } from '@hand-me-down/contract';
+import { isSystemKind, realtime, type ServerFrame } from '@hand-me-down/contract';
 import type { QueryKey } from '@tanstack/react-query';
 import { watchForeground } from '@/platform/foreground';
 import { serverAddress } from '@/platform/server-address';
@@ -34,11 +34,13 @@ function outdatedBy(event: LiveEvent): QueryKey[] {
         queryKeys.conversations,
         queryKeys.unreadCount,
         queryKeys.conversation(event.conversation_id),
+        queryKeys.handOver(event.conversation_id),
         queryKeys.item(event.item_id),
         queryKeys.itemRequests(event.item_id),
       ];
     case 'message':
-      return event.message.kind === 'text' ? [] : [queryKeys.items];
+      // A step in one chat also changes the chats that are linked to it.
+      return isSystemKind(event.message.kind) ? [queryKeys.items, queryKeys.handOvers] : [];
     case 'notification':
       // A notice may also say that one of the parent's items was hidden or paused.
       return event.conversation_id

@@ -14,9 +14,14 @@ export const queryKeys = {
   chats: ['chats'],
   conversations: ['chats', 'list'],
   openRequests: ['chats', 'list', 'my-requests'],
+  needsAnswer: ['chats', 'list', 'needs-answer'],
   unreadCount: ['chats', 'unread'],
   conversation: (id: string) => ['chats', 'detail', id] as const,
   itemRequests: (itemId: string) => ['chats', 'requests', itemId] as const,
+  handOvers: ['chats', 'hand-over'],
+  handOver: (conversationId: string) => ['chats', 'hand-over', conversationId] as const,
+
+  chatPhoto: (messageId: string, size: string) => ['chat-photo', messageId, size] as const,
 
   parents: ['parents'],
   parent: (id: string) => ['parents', 'card', id] as const,

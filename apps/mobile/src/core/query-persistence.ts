@@ -56,7 +56,9 @@ export function persistQueries({ storage }: Session): () => void {
 
   const unsubscribe = persistQueryClientSubscribe({
     queryClient,
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.memoryOnly,
+    },
     persister: createAsyncStoragePersister({
       key: KEY,
       serialize,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { space } from './tokens';
+import { Touchable } from './Touchable';
 
 /** A screen opened from a link has nothing behind it, so Browse stands in. */
 export function goBack(): void {
@@ -18,16 +19,16 @@ interface Props {
   onLeave?: () => void;
   /** Sits before the title, such as an avatar. */
   picture?: ReactNode;
+  /** Makes the picture and title a link. */
+  onPressTitle?: () => void;
   trailing?: ReactNode;
 }
 
 export function Header(props: Props): ReactElement {
-  const { title, leading = 'back', onLeave = goBack, picture, trailing } = props;
+  const { title, leading = 'back', onLeave = goBack, picture, onPressTitle, trailing } = props;
   const large = leading === 'none';
-  return (
-    <View style={[styles.header, large && styles.large]}>
-      {leading === 'back' && <IconButton icon="chevron-back" label="Back" onPress={onLeave} />}
-      {leading === 'close' && <IconButton icon="close" label="Close" onPress={onLeave} />}
+  const name = (
+    <>
       {picture}
       <Text
         role="heading"
@@ -38,6 +39,24 @@ export function Header(props: Props): ReactElement {
       >
         {title}
       </Text>
+    </>
+  );
+  return (
+    <View style={[styles.header, large && styles.large]}>
+      {leading === 'back' && <IconButton icon="chevron-back" label="Back" onPress={onLeave} />}
+      {leading === 'close' && <IconButton icon="close" label="Close" onPress={onLeave} />}
+      {onPressTitle ? (
+        <Touchable
+          role="link"
+          aria-label={title}
+          onPress={() => onPressTitle()}
+          style={styles.link}
+        >
+          {name}
+        </Touchable>
+      ) : (
+        name
+      )}
       {trailing}
     </View>
   );
@@ -52,5 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   large: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
 });

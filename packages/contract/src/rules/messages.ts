@@ -24,6 +24,9 @@ const parentMessageKinds = ['text', 'photo', 'unsent'] as const;
 export const messageKinds = [...parentMessageKinds, ...systemMessageKinds] as const;
 export type MessageKind = (typeof messageKinds)[number];
 
+/** All that is left of a message that its sender removed, on the server and on each device. */
+export const unsent = { kind: 'unsent', body: 'Message removed', photo_path: null } as const;
+
 interface Wording {
   /** Stored as the message's body, and shown when no parent made the change. */
   neutral: string;

@@ -1,49 +1,94 @@
 import type { Conversation } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { avatarUrl } from '@/core';
-import { ReportSheet } from '@/features/reports';
-import { handOverState, MarkGivenSheet, RequestCard, useRequestActions } from '@/features/requests';
+import { blockAction, type Blockable } from '@/features/blocks';
+import { PickupRow, useAfterwards, type Arrangement } from '@/features/pickups';
+import {
+  handOverState,
+  LinkedRequestsRow,
+  MarkGivenSheet,
+  RequestCard,
+  useRequestActions,
+} from '@/features/requests';
 import { Avatar, Button, Header, IconButton, showMenu, space, type MenuAction } from '@/ui';
 import { useCramped } from './use-cramped';
 
-/** The other parent, the item, and the hand-over's next step. */
-export function ChatHeader({ conversation }: { conversation: Conversation }): ReactElement {
-  const { id, item, other, request, role } = conversation;
-  const name = other.display_name;
-  const [sheet, setSheet] = useState<'given' | 'report' | null>(null);
-  const close = (): void => setSheet(null);
-  const actions = useRequestActions(request.id, handOverState(conversation), name);
-  const cramped = useCramped();
-  const viewable = item.status !== 'deleted' && item.status !== 'hidden';
+const SHORT_SCREEN = 700;
 
-  const markGiven = actions.unreserve && { label: 'Mark given', onPress: () => setSheet('given') };
-  const next = conversation.read_only ? undefined : (actions.choose ?? actions.reopen ?? markGiven);
+/** The other parent, unless they have gone or this parent has already blocked them. */
+export function blockable({ other, blocked_by_me }: Conversation): Blockable | undefined {
+  const { id, display_name } = other;
+  return id && !blocked_by_me ? { id, display_name } : undefined;
+}
+
+interface Props {
+  arrangement: Arrangement;
+  onReport: () => void;
+  /** Starts the choice of a message to remove. */
+  onRemove: () => void;
+}
+
+/** The other parent, the item, and the hand-over's next step. */
+export function ChatHeader({ arrangement, onReport, onRemove }: Props): ReactElement {
+  const { conversation, linked, agreed, isDue } = arrangement;
+  const { item, other, request, role, read_only } = conversation;
+  const name = other.display_name;
+  const [giving, setGiving] = useState(false);
+  const actions = useRequestActions(request, handOverState(conversation), name);
+  const { allCollected } = useAfterwards(arrangement);
+  const cramped = useCramped();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const viewable = item.status !== 'deleted' && item.status !== 'hidden';
+  const parent = blockable(conversation);
+
+  const markGiven: MenuAction | undefined = actions.unreserve && {
+    label: 'Mark given',
+    icon: 'gift-outline',
+    onPress: () => setGiving(true),
+  };
+  // It gives way to "Was it collected?" and, on a small phone, to the pinned time.
+  const givingInMenu = isDue || (agreed !== null && isShort);
+  const next = read_only
+    ? undefined
+    : (actions.choose ?? actions.reopen ?? (givingInMenu ? undefined : markGiven));
 
   const allRequests: MenuAction = {
     label: 'See everyone who asked',
     icon: 'people-outline',
     onPress: () => router.push(`/item/${item.id}/requests`),
   };
-  const report: MenuAction = {
-    label: 'Report',
-    icon: 'flag-outline',
-    onPress: () => setSheet('report'),
+  const remove: MenuAction = {
+    label: 'Remove a message',
+    icon: 'trash-outline',
+    onPress: onRemove,
   };
+  const report: MenuAction = { label: 'Report', icon: 'flag-outline', onPress: onReport };
   const menu = [
+    givingInMenu ? markGiven : undefined,
+    allCollected,
     role === 'owner' && viewable ? allRequests : undefined,
     actions.unreserve,
     actions.decline,
     actions.withdraw,
+    remove,
     report,
+    parent && blockAction(parent),
   ].filter((action) => action !== undefined);
 
+  const rows = (
+    <>
+      <LinkedRequestsRow conversation={conversation} linked={linked} />
+      <PickupRow arrangement={arrangement} />
+    </>
+  );
   return (
     <>
       <Header
         title={name}
         picture={<Avatar name={name} uri={avatarUrl(other)} size={40} />}
+        onPressTitle={parent && !read_only ? () => router.push(`/parent/${parent.id}`) : undefined}
         trailing={
           <IconButton
             icon="ellipsis-horizontal"
@@ -55,18 +100,13 @@ export function ChatHeader({ conversation }: { conversation: Conversation }): Re
       <View style={[styles.card, cramped && styles.hidden]}>
         <RequestCard
           conversation={conversation}
+          rows={rows}
           onPress={viewable ? () => router.push(`/item/${item.id}`) : undefined}
         >
           {next && <Button {...next} icon={undefined} compact />}
         </RequestCard>
       </View>
-      <MarkGivenSheet item={item} visible={sheet === 'given'} onClose={close} />
-      <ReportSheet
-        subject={{ kind: 'conversation', id }}
-        name={name}
-        visible={sheet === 'report'}
-        onClose={close}
-      />
+      <MarkGivenSheet item={item} visible={giving} onClose={() => setGiving(false)} />
     </>
   );
 }

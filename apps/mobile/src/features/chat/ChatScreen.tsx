@@ -1,26 +1,28 @@
-import { Refusal } from '@hand-me-down/contract';
+import { Refusal, type Conversation } from '@hand-me-down/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { failureMessage, probeServer, useIsOnline } from '@/core';
+import { PickupSheet, useArrangement } from '@/features/pickups';
+import { ReportSheet } from '@/features/reports';
 import {
   EmptyState,
   ErrorState,
   Header,
+  Notice,
   OfflineNotice,
   RowSkeleton,
   Screen,
   space,
-  Text,
 } from '@/ui';
-import { ChatHeader } from './ChatHeader';
+import { blockable, ChatHeader } from './ChatHeader';
+import { ClosedChat } from './ClosedChat';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { useConversation } from './queries';
 
 export function ChatScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const online = useIsOnline();
   const query = useConversation(id);
   const conversation = query.data;
   if (!conversation) {
@@ -31,21 +33,52 @@ export function ChatScreen(): ReactElement {
     );
   }
 
-  const footer = conversation.read_only ? (
-    <Text colour="muted" centred>
-      You can no longer reply in this chat.
-    </Text>
-  ) : (
-    <Composer conversationId={id} />
-  );
+  return <OpenChat key={id} conversation={conversation} />;
+}
+
+function OpenChat({ conversation }: { conversation: Conversation }): ReactElement {
+  const { id, other, read_only } = conversation;
+  const online = useIsOnline();
+  const arrangement = useArrangement(conversation);
+  const [reporting, setReporting] = useState(false);
+  const [removing, setRemoving] = useState(false);
+  const report = useCallback(() => setReporting(true), []);
+
   return (
-    <Screen key={id} header={<ChatHeader conversation={conversation} />} footer={footer}>
-      <MessageList conversation={conversation} />
-      {!online && (
-        <View style={styles.banner}>
-          <OfflineNotice detail="messages will send when you’re back" />
+    <Screen
+      header={
+        <ChatHeader
+          arrangement={arrangement}
+          onReport={report}
+          onRemove={() => setRemoving(true)}
+        />
+      }
+      footer={
+        read_only ? <ClosedChat conversation={conversation} /> : <Composer conversationId={id} />
+      }
+    >
+      <MessageList arrangement={arrangement} removing={removing} onReport={report} />
+      {(removing || !online) && (
+        <View style={styles.banners}>
+          {removing && (
+            <Notice
+              tone="neutral"
+              icon="trash-outline"
+              message="Choose a message to remove"
+              action={{ label: 'Done', onPress: () => setRemoving(false) }}
+            />
+          )}
+          {!online && <OfflineNotice detail="messages will send when you’re back" />}
         </View>
       )}
+      <PickupSheet arrangement={arrangement} />
+      <ReportSheet
+        subject={{ kind: 'conversation', id }}
+        name={other.display_name}
+        parent={blockable(conversation)}
+        visible={reporting}
+        onClose={() => setReporting(false)}
+      />
     </Screen>
   );
 }
@@ -72,5 +105,5 @@ function NoChatYet({ query }: { query: ReturnType<typeof useConversation> }): Re
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  banners: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

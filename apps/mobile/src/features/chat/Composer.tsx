@@ -2,6 +2,7 @@ import { endpoints, validate } from '@hand-me-down/contract';
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { createUserStore } from '@/core';
+import { choosePhotos } from '@/features/photos';
 import { newId } from '@/platform/ids';
 import { FieldNote, IconButton, makeStyles, space, typeScale, useColours } from '@/ui';
 import { useChats } from './chat-session';
@@ -9,6 +10,8 @@ import { composerInput } from './composer-input';
 
 /** What is typed but not yet sent, by conversation id. Only the composer listens to it. */
 const useTyped = createUserStore<Partial<Record<string, string>>>('chat-typed', {});
+
+const PHOTOS_AT_ONCE = 4;
 
 export function Composer({ conversationId }: { conversationId: string }): ReactElement {
   const styles = useStyles();
@@ -41,11 +44,28 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
     });
   }
 
+  async function sendPhotos(): Promise<void> {
+    try {
+      for (const { bytes } of await choosePhotos(PHOTOS_AT_ONCE)) {
+        const created_at = new Date().toISOString();
+        await outbox.addPhoto({ id: newId(), conversation_id: conversationId, created_at }, bytes);
+      }
+    } catch {
+      setError('Couldn’t save your photo. Free some space on this device and try again.');
+    }
+  }
+
   const platformProps = composerInput(send);
   return (
     <>
       <FieldNote error={error} />
       <View style={styles.bar}>
+        <IconButton
+          icon="add-circle-outline"
+          label="Add photo"
+          colour="primary"
+          onPress={() => void sendPhotos()}
+        />
         <TextInput
           aria-label="Message"
           placeholder="Message"
@@ -70,7 +90,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
 }
 
 const useStyles = makeStyles((colours) => ({
-  bar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs, marginRight: -space.sm },
+  bar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs, marginHorizontal: -space.sm },
   input: {
     ...typeScale.body,
     flex: 1,

@@ -1,4 +1,4 @@
-import { describeMessage, type Conversation } from '@hand-me-down/contract';
+import { describeMessage, isSystemKind, type Conversation } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,7 +14,8 @@ function usePreview({ id, other, last_message }: Conversation): string {
   const unsent = useChatState(({ pending }) => pending.findLast((m) => m.conversation_id === id));
   if (unsent) return `${unsent.refusal ? 'Not sent' : 'Waiting to send'}: ${unsent.body}`;
   const text = describeMessage(last_message, { id: myId, otherName: other.display_name });
-  return last_message.kind === 'text' && last_message.sender_id === myId ? `You: ${text}` : text;
+  const isMine = !isSystemKind(last_message.kind) && last_message.sender_id === myId;
+  return isMine ? `You: ${text}` : text;
 }
 
 export function ConversationRow({ conversation }: { conversation: Conversation }): ReactElement {

@@ -1,28 +1,56 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/core';
-import { EmptyState, Header, OfflineNotice, PagedList, Screen } from '@/ui';
+import { UpdatesRow } from '@/features/updates';
+import { ChipRow, EmptyState, Header, OfflineNotice, PagedList, Screen, space } from '@/ui';
 import { ConversationRow } from './ConversationRow';
-import { useConversations } from './queries';
+import { useConversations, useNeedingAnswer } from './queries';
 
 export function MessagesScreen(): ReactElement {
   const online = useIsOnline();
-  const conversations = useConversations();
+  const all = useConversations();
+  const waiting = useNeedingAnswer();
+  const [filtered, setFiltered] = useState(false);
+
+  const count = `${waiting.items.length}${waiting.hasMore ? '+' : ''}`;
+  const filters = [
+    { value: false, label: 'All' },
+    { value: true, label: `Needs your answer${waiting.items.length > 0 ? ` · ${count}` : ''}` },
+  ];
+  const header = (
+    <View style={styles.header}>
+      {!online && <OfflineNotice detail="showing your saved chats" />}
+      {all.items.length > 0 && (
+        <ChipRow label="Show" options={filters} value={filtered} onChange={setFiltered} />
+      )}
+      {!filtered && <UpdatesRow />}
+    </View>
+  );
+  const empty = filtered ? (
+    <EmptyState
+      illustration="kite"
+      title="Nobody is waiting for you"
+      action={{ label: 'Show all chats', onPress: () => setFiltered(false) }}
+    />
+  ) : (
+    <EmptyState
+      illustration="letter"
+      title="Request an item to start chatting."
+      action={{ label: 'Browse items', onPress: () => router.navigate('/') }}
+    />
+  );
   return (
     <Screen header={<Header title="Messages" leading="none" />}>
       <PagedList
-        list={conversations}
-        header={online ? undefined : <OfflineNotice detail="showing your saved chats" />}
+        list={filtered ? waiting : all}
+        header={header}
         estimatedRowHeight={88}
         renderRow={(conversation) => <ConversationRow conversation={conversation} />}
-        empty={
-          <EmptyState
-            illustration="letter"
-            title="Request an item to start chatting."
-            action={{ label: 'Browse items', onPress: () => router.navigate('/') }}
-          />
-        }
+        empty={empty}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.sm, paddingBottom: space.xs } });

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { api, backoffMs, onLiveEvent, onSignOut, whileSignedIn } from '@/core';
+import { photoFiles } from '@/platform/photo-files';
 import { openChats, type ChatContents, type Chats } from './chats';
 
 interface ChatState extends ChatContents {
@@ -26,10 +27,11 @@ onSignOut({
 
 /** Runs each session's chats, whichever screen is showing. */
 export function startChats(): () => void {
-  return whileSignedIn(({ storage }) => {
+  return whileSignedIn(({ storage, userId }) => {
     const chats = openChats({
       api,
       storage,
+      files: photoFiles(userId),
       onChange: (contents) => useChatState.setState(contents),
       retryDelayMs: (failures) => backoffMs(failures, LONGEST_RETRY_WAIT_MS),
     });

@@ -1,6 +1,6 @@
 import type { Client } from '@hand-me-down/contract';
 import type { LiveEvent, Session } from '@/core';
-import { Outbox, type PendingMessage } from './outbox';
+import { Outbox, type OutboxFiles, type PendingMessage } from './outbox';
 import { Threads, type ThreadMap } from './threads';
 
 export interface ChatContents {
@@ -11,6 +11,7 @@ export interface ChatContents {
 interface ChatsOptions {
   api: Client;
   storage: Session['storage'];
+  files: OutboxFiles;
   onChange: (contents: Partial<ChatContents>) => void;
   retryDelayMs: (failures: number) => number;
 }
@@ -24,8 +25,11 @@ export interface Chats {
   stop: () => void;
 }
 
+/** News can go stale at every poll, and a sweep costs one call for each saved chat. */
+const SWEEP_EVERY_MS = 5 * 60_000;
+
 /** One parent's outbox and threads, joined to each other, to the disk and to the server's events. */
-export function openChats({ api, storage, onChange, retryDelayMs }: ChatsOptions): Chats {
+export function openChats({ api, storage, files, onChange, retryDelayMs }: ChatsOptions): Chats {
   const watched: string[] = [];
   const threads = new Threads({
     api,
@@ -36,6 +40,7 @@ export function openChats({ api, storage, onChange, retryDelayMs }: ChatsOptions
   });
   const outbox = new Outbox({
     api,
+    files,
     saved: JSON.parse(storage.read('outbox') ?? '[]') as PendingMessage[],
     save: (pending) => storage.write('outbox', JSON.stringify(pending)),
     onChange: (pending) => onChange({ pending }),
@@ -43,6 +48,19 @@ export function openChats({ api, storage, onChange, retryDelayMs }: ChatsOptions
     retryDelayMs,
   });
   outbox.flush();
+
+  let sweep: ReturnType<typeof setTimeout> | undefined;
+  let nextSweepAt = 0;
+  function sweepSoon(): void {
+    sweep ??= setTimeout(
+      () => {
+        sweep = undefined;
+        nextSweepAt = Date.now() + SWEEP_EVERY_MS;
+        void threads.catchUpSaved();
+      },
+      Math.max(0, nextSweepAt - Date.now()),
+    );
+  }
 
   return {
     outbox,
@@ -60,9 +78,11 @@ export function openChats({ api, storage, onChange, retryDelayMs }: ChatsOptions
       if (event.type === 'stale') {
         outbox.flush();
         watched.forEach((id) => threads.catchUpQuietly(id));
+        sweepSoon();
       }
     },
     stop() {
+      clearTimeout(sweep);
       outbox.stop();
       threads.stop();
     },

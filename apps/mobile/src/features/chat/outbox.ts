@@ -1,16 +1,22 @@
 import { Refusal, type Client, type Message } from '@hand-me-down/contract';
+import type { PhotoFiles } from '@/platform/photo-files';
 
 export interface PendingMessage {
   id: string;
   conversation_id: string;
   body: string;
+  /** Its bytes wait in a file named by its id. */
+  isPhoto?: boolean;
   created_at: string;
   /** Why the server will not take it. It then waits for the parent to retry or delete it. */
   refusal?: string;
 }
 
+export type OutboxFiles = Pick<PhotoFiles, 'read' | 'write' | 'remove'>;
+
 interface OutboxOptions {
-  api: Pick<Client, 'sendMessage'>;
+  api: Pick<Client, 'sendMessage' | 'sendPhoto'>;
+  files: OutboxFiles;
   saved: PendingMessage[];
   save: (pending: PendingMessage[]) => Promise<void>;
   onChange: (pending: PendingMessage[]) => void;
@@ -50,13 +56,19 @@ export class Outbox {
     void this.drain(message.conversation_id);
   }
 
+  async addPhoto(message: Omit<PendingMessage, 'body'>, bytes: Uint8Array): Promise<void> {
+    await this.options.files.write(message.id, bytes);
+    await this.add({ ...message, body: 'Photo', isPhoto: true });
+  }
+
   /** Joins the back of the queue, which is where it will appear in the chat. */
   retry({ refusal, ...message }: PendingMessage): Promise<void> {
     return this.add(message);
   }
 
-  remove(messageId: string): Promise<void> {
-    return this.change((pending) => pending.filter(({ id }) => id !== messageId));
+  async remove({ id, isPhoto }: PendingMessage): Promise<void> {
+    await this.change((pending) => pending.filter((one) => one.id !== id));
+    if (isPhoto) await this.options.files.remove(id);
   }
 
   /** Sends whatever is waiting, without sitting out a delay. */
@@ -92,17 +104,26 @@ export class Outbox {
 
   /** Rejects if the message should be tried again. */
   private async send(message: PendingMessage, failures: number): Promise<void> {
-    const { id, body, conversation_id } = message;
+    const { id } = message;
     try {
-      const params = { id: conversation_id };
-      const sent = await this.options.api.sendMessage({ params, body: { id, body } });
+      const sent = await this.post(message);
       if (!this.stopped) this.options.onSent(sent);
-      await this.remove(id);
+      await this.remove(message);
     } catch (failure) {
       if (!isFinal(failure, failures)) throw failure;
       const refused = { ...message, refusal: failure.message };
       await this.change((pending) => pending.map((one) => (one.id === id ? refused : one)));
     }
+  }
+
+  private async post({ id, body, isPhoto, conversation_id }: PendingMessage): Promise<Message> {
+    const { api, files } = this.options;
+    if (!isPhoto) return api.sendMessage({ params: { id: conversation_id }, body: { id, body } });
+    const bytes = await files.read(id).catch(() => {
+      throw new Refusal('not_found', 'This photo is no longer on this device');
+    });
+    const params = { id: conversation_id, message_id: id };
+    return api.sendPhoto({ params, picture: { bytes, type: 'image/jpeg' } });
   }
 
   /** Changes are applied in turn, and each is saved before anything can see it. */

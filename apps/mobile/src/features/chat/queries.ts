@@ -18,6 +18,12 @@ export function useConversations(): PagedList<Page<Conversation>> {
   return list;
 }
 
+export function useNeedingAnswer(): PagedList<Page<Conversation>> {
+  return usePagedList(queryKeys.needsAnswer, (cursor, signal) =>
+    api.listConversations({ query: { filter: 'needs_answer', cursor }, signal }),
+  );
+}
+
 export function useConversation(id: string): UseQueryResult<Conversation> {
   return useQuery({
     queryKey: queryKeys.conversation(id),

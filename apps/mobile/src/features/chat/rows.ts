@@ -1,4 +1,9 @@
-import { describeMessage, type Message } from '@hand-me-down/contract';
+import {
+  describeMessage,
+  isSystemKind,
+  type Message,
+  type MessageKind,
+} from '@hand-me-down/contract';
 import { clockTime, dayLabel } from './dates';
 import type { PendingMessage } from './outbox';
 
@@ -7,6 +12,8 @@ export type Delivery = 'waiting' | 'refused' | 'sent' | 'read';
 export interface BubbleRow {
   type: 'bubble';
   id: string;
+  conversationId: string;
+  kind: MessageKind;
   text: string;
   time: string;
   /** Null for the other parent's messages. */
@@ -18,6 +25,7 @@ export interface BubbleRow {
 interface NoteRow {
   type: 'day' | 'event';
   id: string;
+  kind?: MessageKind;
   text: string;
 }
 
@@ -46,13 +54,15 @@ export function chatRows(
   // Reading one message reads all before it, which this device may not have fetched again.
   const readThrough = messages.findLast((m) => m.sender_id === reader.id && m.read_at)?.seq ?? 0;
   for (const message of messages) {
-    const { id, kind, seq, sender_id, created_at } = message;
+    const { id, conversation_id: conversationId, kind, seq, sender_id, created_at } = message;
     const text = describeMessage(message, reader);
     const mine = seq <= readThrough ? 'read' : 'sent';
     const delivery = sender_id === reader.id ? mine : null;
     const time = clockTime(created_at);
     add(
-      kind === 'text' ? { type: 'bubble', id, text, time, delivery } : { type: 'event', id, text },
+      isSystemKind(kind)
+        ? { type: 'event', id, kind, text }
+        : { type: 'bubble', id, conversationId, kind, text, time, delivery },
       created_at,
     );
   }
@@ -60,10 +70,14 @@ export function chatRows(
   // The socket can deliver a message while its own answer is still awaited.
   const delivered = new Set(messages.map(({ id }) => id));
   for (const message of pending.filter(({ id }) => !delivered.has(id))) {
-    const { id, body: text, created_at, refusal } = message;
+    const { id, conversation_id: conversationId, body: text, created_at, refusal } = message;
+    const kind = message.isPhoto ? 'photo' : 'text';
     const delivery = refusal ? 'refused' : 'waiting';
     const time = clockTime(created_at);
-    add({ type: 'bubble', id, text, time, delivery, pending: message }, created_at);
+    add(
+      { type: 'bubble', id, conversationId, kind, text, time, delivery, pending: message },
+      created_at,
+    );
   }
   return rows;
 }

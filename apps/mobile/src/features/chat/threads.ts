@@ -1,4 +1,4 @@
-import { limits, type Client, type Message } from '@hand-me-down/contract';
+import { limits, unsent, type Client, type Message } from '@hand-me-down/contract';
 
 /** Each chat's messages in rising `seq`, by conversation id. */
 export type ThreadMap = Partial<Record<string, Message[]>>;
@@ -26,8 +26,11 @@ function hasHole(messages: Message[]): boolean {
 /** Keeps the old object where nothing changed, so that its row is not drawn again. */
 function latestOf(held: Message | undefined, arrived: Message): Message {
   if (!held) return arrived;
+  // A copy that was already on its way must not bring a removed message back.
+  if (held.kind === 'unsent') return held;
   const read_at = held.read_at ?? arrived.read_at;
-  const same = held.read_at === read_at && held.sender_id === arrived.sender_id;
+  const same =
+    held.read_at === read_at && held.sender_id === arrived.sender_id && held.kind === arrived.kind;
   return same ? held : { ...arrived, read_at };
 }
 
@@ -89,6 +92,13 @@ export class Threads {
     this.catchUp(conversationId).catch(() => undefined);
   }
 
+  /** Drops removed messages from every saved chat: in turn, so as not to hold up the screen. */
+  async catchUpSaved(): Promise<void> {
+    for (const id of Object.keys(mostRecent(this.threads))) {
+      await this.catchUp(id).catch(() => undefined);
+    }
+  }
+
   async loadOlder(conversationId: string): Promise<void> {
     const oldest = this.messages(conversationId)[0];
     if (oldest && oldest.seq > 1) await this.fetchPage(conversationId, { before_seq: oldest.seq });
@@ -111,8 +121,9 @@ export class Threads {
     query: { after_seq?: number; before_seq?: number },
   ): Promise<number> {
     if (this.stopped) return 0;
-    const { items } = await this.options.api.listMessages({ params: { id }, query });
-    this.merge(id, items);
+    const { items, unsent_seqs } = await this.options.api.listMessages({ params: { id }, query });
+    const removed = this.messages(id).filter(({ seq }) => unsent_seqs.includes(seq));
+    this.merge(id, [...items, ...removed.map((message) => ({ ...message, ...unsent }))]);
     return items.length;
   }
 

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
-/** The height that the header, the item's card, a few messages and the composer need. */
-const ROOMY_HEIGHT = 440;
+/** The height that the header, the item's card with its rows, a few messages and the composer need. */
+const ROOMY_HEIGHT = 520;
 
 function subscribe(listener: () => void): () => void {
   const subscriptions = [

@@ -12,7 +12,7 @@ const advice = {
   available: 'Take your time. You don’t have to choose the first to ask.',
   reserved: 'Reserved. The other requests stay open until you mark it given.',
   given: 'Given. Thank you for passing it on.',
-  paused: 'Paused',
+  paused: 'Paused, so its requests have closed. Relist it and parents can ask again.',
   hidden: 'Hidden by a moderator.',
   deleted: 'Item removed',
 };

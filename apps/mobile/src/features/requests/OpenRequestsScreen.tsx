@@ -48,7 +48,7 @@ export function OpenRequestsScreen(): ReactElement {
 function OpenRequest({ conversation }: { conversation: Conversation }): ReactElement {
   const { id, item, request, other } = conversation;
   const state = handOverState(conversation);
-  const { withdraw } = useRequestActions(request.id, state, other.display_name);
+  const { withdraw } = useRequestActions(request, state, other.display_name);
   return (
     <RequestCard conversation={conversation} onPress={() => router.push(`/chat/${id}`)}>
       {withdraw && (

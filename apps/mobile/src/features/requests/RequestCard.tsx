@@ -10,10 +10,12 @@ interface Props {
   onPress?: () => void;
   /** A button, which drops to its own line where there is no room beside the title. */
   children?: ReactNode;
+  /** Any `RequestCardRow`s. */
+  rows?: ReactNode;
 }
 
 /** The item that a request is for, and where the request stands. */
-export function RequestCard({ conversation, onPress, children }: Props): ReactElement {
+export function RequestCard({ conversation, onPress, children, rows }: Props): ReactElement {
   const { item } = conversation;
   const { label, successful } = describeRequest(conversation);
   const summary = (
@@ -33,20 +35,30 @@ export function RequestCard({ conversation, onPress, children }: Props): ReactEl
   );
   return (
     <Card style={styles.card}>
-      {onPress ? (
-        <Touchable onPress={onPress} style={styles.summary}>
-          {summary}
-        </Touchable>
-      ) : (
-        <View style={styles.summary}>{summary}</View>
-      )}
-      {children ? <View style={styles.action}>{children}</View> : null}
+      <View style={styles.top}>
+        {onPress ? (
+          <Touchable onPress={onPress} style={styles.summary}>
+            {summary}
+          </Touchable>
+        ) : (
+          <View style={styles.summary}>{summary}</View>
+        )}
+        {children ? <View style={styles.action}>{children}</View> : null}
+      </View>
+      {rows}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  card: { gap: 0, padding: 0 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+  },
   summary: {
     flexGrow: 1000,
     flexBasis: 190,

@@ -5,3 +5,7 @@ export { describeRequest, handOverState } from './request-state';
 export { RequestCard } from './RequestCard';
 export { RequestSheet } from './RequestSheet';
 export { useRequestActions } from './use-request-actions';
+export { LinkedRequestsRow } from './LinkedRequestsRow';
+export { refreshHandOver } from './queries';
+export { RequestCardRow } from './RequestCardRow';
+export { useHandOverStep } from './use-hand-over-step';

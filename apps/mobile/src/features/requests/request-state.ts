@@ -19,6 +19,9 @@ export function describeRequest(conversation: Conversation): RequestState {
   if (request === 'declined') return plain('Declined');
   if (request === 'withdrawn') return plain('Withdrawn');
   if (item === 'hidden') return plain('No longer available');
+  if (item === 'paused') return plain('Listing paused');
+  if (request === 'lapsed')
+    return plain(item === 'given' ? 'No longer available' : 'Request lapsed');
   if (request === 'chosen') {
     const whom = role === 'owner' ? conversation.other.display_name : 'you';
     const label = item === 'given' ? `Given to ${whom}` : `Reserved for ${whom}`;

@@ -1,9 +1,13 @@
-import { canAct, Refusal, type HandOverState, type RequestAction } from '@hand-me-down/contract';
-import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { api, failureMessage } from '@/core';
-import { confirm, toastError, type MenuAction } from '@/ui';
-import { refreshHandOver } from './queries';
+import {
+  canAct,
+  type HandOverState,
+  type ItemRequest,
+  type RequestAction,
+} from '@hand-me-down/contract';
+import { api } from '@/core';
+import { confirm, type MenuAction } from '@/ui';
+import { choose } from './choose';
+import { useHandOverStep } from './use-hand-over-step';
 
 interface Step extends Omit<MenuAction, 'onPress'> {
   /** Asked first, for a step that the other parent will be sorry to hear of. */
@@ -41,38 +45,27 @@ const steps: Record<RequestAction, Step> = {
   },
 };
 
-async function explain(failure: unknown): Promise<void> {
-  if (!(failure instanceof Refusal && failure.code === 'request_limit')) {
-    toastError(failureMessage(failure));
-    return;
-  }
-  const { message } = failure;
-  if (await confirm({ title: 'Too many requests', message, confirmLabel: 'See open requests' })) {
-    router.push('/open-requests');
-  }
-}
-
 export type RequestActions = Partial<Record<RequestAction, MenuAction & { busy: boolean }>>;
 
 /** The steps that this parent may take now, each ready for a button or a menu. */
-export function useRequestActions(id: string, state: HandOverState, other: string): RequestActions {
-  const step = useMutation({
-    mutationFn: (action: RequestAction) => api[`${action}Request`]({ params: { id } }),
-    onError: (failure) => void explain(failure),
-    onSettled: refreshHandOver,
-  });
+export function useRequestActions(
+  request: ItemRequest,
+  state: HandOverState,
+  other: string,
+): RequestActions {
+  const { busy, run } = useHandOverStep();
+  const params = { id: request.id };
 
   async function take(action: RequestAction): Promise<void> {
     const { label: confirmLabel, destructive, question } = steps[action];
     if (question && !(await confirm({ ...question(other), confirmLabel, destructive }))) return;
-    step.mutate(action);
+    run(() => (action === 'choose' ? choose(request, other) : api[`${action}Request`]({ params })));
   }
 
   const actions: RequestActions = {};
   for (const action of Object.keys(steps) as RequestAction[]) {
     if (!canAct(action, state)) continue;
     const { label, icon, destructive } = steps[action];
-    const busy = step.isPending && step.variables === action;
     actions[action] = { label, icon, destructive, busy, onPress: () => void take(action) };
   }
   return actions;

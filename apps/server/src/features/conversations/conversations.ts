@@ -1,4 +1,4 @@
-import type { Conversation, Page, PageQuery } from '@hand-me-down/contract';
+import { unsent, type Conversation, type Page, type PageQuery } from '@hand-me-down/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Tx } from '../../db/command';
 import { earlierThan, pager, timeKey } from '../../db/paging';
@@ -14,7 +14,7 @@ import {
   viewable,
 } from '../access';
 import type { UserContent } from '../user-content';
-import { readMessages, unsent } from './messages';
+import { readMessages } from './messages';
 import { needsAnswer } from './needs-answer';
 
 /** How much of a reported chat is kept, counting back from its end. */

@@ -3,6 +3,7 @@ import {
   limits,
   Refusal,
   systemMessageBody,
+  unsent,
   type Body,
   type Message,
   type SystemMessageKind,
@@ -31,8 +32,6 @@ function columnsOf(content: Content): Pick<Message, 'body'> & Partial<Message> {
 function parentsIn(chat: Pick<Row<'conversations'>, 'owner_id' | 'requester_id'>): string[] {
   return [chat.owner_id, chat.requester_id].filter((id) => id !== null);
 }
-
-export const unsent = { kind: 'unsent', body: 'Message removed', photo_path: null } as const;
 
 /**
  * The one way into a chat. The conversation's row hands out `seq` and stays locked until commit, so
