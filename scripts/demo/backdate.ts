@@ -1,8 +1,8 @@
-import { limits } from '@hand-me-down/contract';
+import { limits, ukTimeLabel, type Pickup } from '@hand-me-down/contract';
 import { sql } from 'kysely';
 import { tidyStale, type Server } from '../../apps/server/src';
 
-type Database = Server['context']['db'];
+export type Database = Server['context']['db'];
 
 export async function backdateProfiles(db: Database): Promise<void> {
   await sql`UPDATE profiles SET created_at = now() - interval '5 months'`.execute(db);
@@ -40,5 +40,16 @@ export async function backdateChat(db: Database, id: string, hoursAgo: number): 
       RETURNING request_id
     )
     UPDATE requests SET created_at = ${start} WHERE id = (SELECT request_id FROM chat)
+  `.execute(db);
+}
+
+/** The server takes only future times, so a past pickup is agreed first and moved afterwards. */
+export async function backdatePickup(db: Database, pickup: Pickup, at: Date): Promise<void> {
+  const [before, after] = [ukTimeLabel(pickup.at), ukTimeLabel(at)];
+  await sql`
+    WITH moved AS (UPDATE pickups SET at = ${at} WHERE id = ${pickup.id} RETURNING conversation_id)
+    UPDATE messages
+    SET body = replace(body, ${before}, ${after}), detail = replace(detail, ${before}, ${after})
+    WHERE conversation_id = (SELECT conversation_id FROM moved)
   `.execute(db);
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createClient, suggestShoeSize, type Client } from '@hand-me-down/contract';
 import { recordRecalls, type Server } from '../../apps/server/src';
-import { askAboutOldItems, backdateChat, backdateItem, backdateProfiles } from './backdate';
+import { askAboutOldItems, backdateItem, backdateProfiles } from './backdate';
 import { illustrate } from './illustrate';
 import { listings, type Listing } from './listings';
 import { districtOf, emailOf, parentNames, password, type ParentName } from './parents';
-import { likes, stories, type Story } from './stories';
+import { play } from './play';
+import { likes, stories } from './stories';
 
 /** The brand does not exist, so the link is to GOV.UK's whole list. */
 const inventedRecall = {
@@ -57,37 +58,6 @@ async function publish(owner: Client, listing: Listing, shade: number): Promise<
   return id;
 }
 
-/** Returns the conversation's id. */
-async function play(
-  story: Story,
-  itemId: string,
-  owner: Client,
-  requester: Client,
-): Promise<string> {
-  const item = { id: itemId };
-  const request = await requester.requestItem({ params: item, body: { message: story.note } });
-  const params = { id: request.conversation_id };
-
-  async function catchUp(parent: Client): Promise<void> {
-    const { last_message } = await parent.getConversation({ params });
-    await parent.markRead({ params, body: { seq: last_message.seq } });
-  }
-
-  for (const step of story.steps) {
-    const actor = typeof step === 'object' && 'requester' in step ? requester : owner;
-    await catchUp(actor);
-
-    if (step === 'chooses') await owner.chooseRequest({ params: { id: request.id } });
-    else if (step === 'gives') await owner.markGiven({ params: item });
-    else {
-      const body = 'owner' in step ? step.owner : step.requester;
-      await actor.sendMessage({ params, body: { id: randomUUID(), body } });
-    }
-  }
-  if (story.hoursAgo > 24) await Promise.all([owner, requester].map(catchUp));
-  return request.conversation_id;
-}
-
 function lookUp<Value>(map: Map<string, Value>, key: string): Value {
   const value = map.get(key);
   if (!value) throw new Error(`The demo has nothing called ${key}`);
@@ -120,7 +90,6 @@ export async function seed({ url, context }: Server): Promise<void> {
 
   for (const story of stories) {
     const { id, owner } = lookUp(items, story.title);
-    const conversationId = await play(story, id, owner, lookUp(parents, story.requester));
-    await backdateChat(db, conversationId, story.hoursAgo);
+    await play(db, story, id, { owner, requester: lookUp(parents, story.requester) });
   }
 }

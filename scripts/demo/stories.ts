@@ -1,8 +1,16 @@
 import type { ParentName } from './parents';
 
+export type Day = 'yesterday' | 'tomorrow' | 'Saturday';
+
 export type Step =
   | { owner: string }
   | { requester: string }
+  /** The owner sends one of the illustrations. */
+  | { photo: string }
+  | { proposes: 'owner' | 'requester'; day: Day; time: string }
+  /** The other parent agrees to the time just proposed. */
+  | { accepts: 'owner' | 'requester' }
+  | { thanks: string }
   /** What the owner does. */
   | 'chooses'
   | 'gives';
@@ -28,6 +36,7 @@ export const stories: Story[] = [
       { owner: 'Of course. We’re at the library on Thursday morning, if that suits?' },
       { requester: 'Perfect, see you there.' },
       'gives',
+      { thanks: 'So kind, and such an easy pickup. It hasn’t left his bedside since.' },
     ],
   },
   {
@@ -43,6 +52,32 @@ export const stories: Story[] = [
     ],
   },
   {
+    title: 'Toy drum',
+    requester: 'Marta',
+    hoursAgo: 3 * 24 + 1,
+    note: 'If this is still going, we’d be glad of it.',
+    steps: [],
+  },
+  {
+    title: 'Toy drum',
+    requester: 'Hannah',
+    hoursAgo: 3 * 24,
+    note: 'It can’t be louder than the saucepans. Could we have it?',
+    steps: [
+      'chooses',
+      { proposes: 'requester', day: 'yesterday', time: '15:30' },
+      { accepts: 'owner' },
+      { owner: 'Lovely. I’ll be outside the library.' },
+    ],
+  },
+  {
+    title: 'Magic wand and crown',
+    requester: 'Sam',
+    hoursAgo: 23,
+    note: 'Could we have this? We have a fairy with no equipment.',
+    steps: ['chooses', { owner: 'Of course. I’ll put it by for you.' }],
+  },
+  {
     title: 'Blue party dress, age 5',
     requester: 'Sam',
     hoursAgo: 22,
@@ -50,7 +85,9 @@ export const stories: Story[] = [
     steps: [
       'chooses',
       { owner: 'It’s yours. Is Saturday any good?' },
-      { requester: 'Saturday’s great. About half past ten, by the playground?' },
+      { requester: 'Saturday’s great. By the playground?' },
+      { proposes: 'requester', day: 'Saturday', time: '10:30' },
+      { accepts: 'owner' },
       { owner: 'See you then 😊' },
     ],
   },
@@ -68,7 +105,8 @@ export const stories: Story[] = [
     note: 'Is this still going? We could collect any day after school.',
     steps: [
       'chooses',
-      { owner: 'It is, and I’ve put it by for you. Would tomorrow at four work?' },
+      { owner: 'It is, and I’ve put it by for you. Would after school work?' },
+      { proposes: 'owner', day: 'tomorrow', time: '16:00' },
     ],
   },
   {
@@ -77,7 +115,8 @@ export const stories: Story[] = [
     hoursAgo: 1.5,
     note: 'This would transform our walk to nursery. Happy to collect whenever suits.',
     steps: [
-      { owner: 'Hi Aisha! How tall is your little one?' },
+      { photo: 'kick-scooter' },
+      { owner: 'Hi Aisha! Here it is today. How tall is your little one?' },
       { requester: 'Just over a metre. Does the handlebar go low enough?' },
     ],
   },

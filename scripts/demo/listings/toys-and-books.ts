@@ -225,4 +225,20 @@ export const toysAndBooks: Listing[] = [
     pictures: ['blue-book', 'crescent-moon'],
     description: 'Fifty stories of five minutes each.',
   },
+  {
+    owner: 'Priya',
+    title: 'Toy drum',
+    category: 'toys',
+    hoursAgo: 96,
+    pictures: ['drum'],
+    description: 'With both sticks. A present from an uncle who lives a long way off.',
+  },
+  {
+    owner: 'Priya',
+    title: 'Magic wand and crown',
+    category: 'toys',
+    hoursAgo: 27,
+    pictures: ['magic-wand', 'crown'],
+    description: 'The wand lights up. No spells guaranteed.',
+  },
 ];
