@@ -46,12 +46,7 @@ export function Header(props: Props): ReactElement {
       {leading === 'back' && <IconButton icon="chevron-back" label="Back" onPress={onLeave} />}
       {leading === 'close' && <IconButton icon="close" label="Close" onPress={onLeave} />}
       {onPressTitle ? (
-        <Touchable
-          role="link"
-          aria-label={title}
-          onPress={() => onPressTitle()}
-          style={styles.link}
-        >
+        <Touchable role="link" onPress={() => onPressTitle()} style={styles.link}>
           {name}
         </Touchable>
       ) : (
