@@ -91,7 +91,9 @@ test('signing out warns of what is unsent, and leaves nothing behind', async ({ 
   await press(page, 'Sign out');
   await expect(page.getByText('You’ll lose 1 unsent message')).toBeVisible();
   await confirm(page, 'Sign out');
-  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage)))
+    .toEqual(['signed-out-tokens']);
 
   await press(page, 'Email sign-up / sign-in');
   await press(page, 'Already have an account? Sign in');
@@ -102,6 +104,25 @@ test('signing out warns of what is unsent, and leaves nothing behind', async ({ 
   await page.getByRole('tab', { name: 'Messages' }).click();
   await expect(page.getByText('You requested this item')).toBeVisible();
   expect(await typed()).toEqual([]);
+  await expect.poll(() => sam.api.getMe().catch(({ code }) => code)).toBe('unauthenticated');
+});
+
+test('two tabs keep each other’s unsent messages', async ({ signUp }) => {
+  const { sam, path, typed } = await startChat(signUp);
+  const { page } = await sam.open(path);
+  const second = await page.context().newPage();
+  await second.goto(page.url());
+  await expect(chatLog(second)).toBeVisible();
+  await page.context().route('**/messages', (route) => route.abort());
+
+  await send(page, 'From the first');
+  await expect(clocks(second)).toHaveCount(1);
+  await page.close();
+  await send(second, 'From the second');
+  await expect(clocks(second)).toHaveCount(2);
+  await page.context().unroute('**/messages');
+  await second.reload();
+  await expect.poll(typed).toEqual(['From the first', 'From the second']);
 });
 
 test('signing out ends the session on the server', async ({ signUp }) => {

@@ -36,6 +36,7 @@ export function flakyPhone(parent: Parent, conversationId: string) {
           if (faults.diskFull) throw new Error('disk full');
           if (alive) disk.set(name, value);
         },
+        watch: () => undefined,
         close: () => undefined,
       },
       files: photoFiles(parent.id),

@@ -1,5 +1,4 @@
-import { createClient } from '@hand-me-down/contract';
-import { serverAddress } from '@/platform/server-address';
+import { revokeLater, revokeWaiting } from './revocations';
 import { currentSession, endSession } from './session';
 import { eraseUserStorage } from './user-storage';
 
@@ -29,9 +28,6 @@ export async function signOut(): Promise<void> {
   // The hooks start while their stores are still filled.
   const erasing = hooks.map(async ({ erase }) => erase?.(userId));
   await endSession({ expired: false });
-  // The device has forgotten the token, whether or not the server hears of it.
-  createClient({ baseUrl: serverAddress, getToken: () => token })
-    .signOut()
-    .catch(() => undefined);
-  await Promise.all([...erasing, eraseUserStorage(userId)]);
+  await Promise.all([...erasing, eraseUserStorage(userId), revokeLater(token)]);
+  void revokeWaiting();
 }

@@ -19,10 +19,13 @@ export function createUserStore<State extends object>(
   let saving = Promise.resolve();
 
   onAuthStateChanged((session) => {
-    const saved = session?.storage.read(name);
-    owner = null;
-    store.setState(saved ? { ...initial, ...(JSON.parse(saved) as State) } : initial, true);
-    owner = session;
+    const load = (saved?: string | null): void => {
+      owner = null;
+      store.setState(saved ? { ...initial, ...(JSON.parse(saved) as State) } : initial, true);
+      owner = session;
+    };
+    load(session?.storage.read(name));
+    session?.storage.watch(name, load);
   });
 
   store.subscribe((state) => {

@@ -47,6 +47,7 @@ export function openChats({ api, storage, files, onChange, retryDelayMs }: Chats
     onSent: (message) => threads.receive(message),
     retryDelayMs,
   });
+  storage.watch('outbox', (saved) => outbox.adopt(JSON.parse(saved) as PendingMessage[]));
   outbox.flush();
 
   let sweep: ReturnType<typeof setTimeout> | undefined;

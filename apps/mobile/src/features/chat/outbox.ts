@@ -71,6 +71,13 @@ export class Outbox {
     if (isPhoto) await this.options.files.remove(id);
   }
 
+  /** Takes the queue as another tab saved it. Both may then send a message, which is harmless. */
+  adopt(pending: PendingMessage[]): void {
+    this.pending = pending;
+    this.options.onChange(pending);
+    this.flush();
+  }
+
   /** Sends whatever is waiting, without sitting out a delay. */
   flush(): void {
     this.sleepers.forEach((wake) => wake());
