@@ -23,6 +23,8 @@ test('a shared link opens after signing up, and only the district leaves the dev
   await press(page, 'Email sign-up / sign-in');
 
   await field(page, 'Email').fill(priya.email);
+  await expect(field(page, 'Password')).toHaveAttribute('type', 'password');
+  await expect(field(page, 'Password')).toHaveAttribute('autocomplete', 'new-password');
   await field(page, 'Password').fill('short');
   await press(page, 'Create account');
   await expect(page.getByRole('alert')).toHaveText([/Enter a name/, /at least 8 characters/]);
