@@ -71,7 +71,7 @@ test('each detail shows on cards and filters them, and each filter comes off in 
   await expectAccessible(page);
   await button(page, 'Apply').click();
   await expect(page.getByRole('link')).toHaveText([
-    /Wellies.*Like new · Can drop off.*3–4 years.*Size 9/,
+    /Wellies.*Like new · Can\sdrop\soff.*3–4 years.*Size 9/,
   ]);
   await expect(button(page, 'Filters, 4 on')).toBeVisible();
   await expectAccessible(page);

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from './support';
-import { button, tile } from './support/listing';
+import { button, openTab, tile } from './support/listing';
 
 test('an item shows its facts, and its photos open full screen', async ({ signUp }) => {
   const priya = await signUp('Priya');
@@ -53,6 +53,20 @@ test('a like shows before the server answers, and is taken back if refused', asy
   held.resolve();
   await expect(page.getByText('Account restricted – contact support')).toBeVisible();
   await expect(button(page, 'Like Red scooter')).toBeVisible();
+});
+
+test('a like that lands during Liked’s first fetch still shows there', async ({ signUp }) => {
+  await (await signUp('Priya')).listItem();
+  const { page } = await (await signUp('Sam')).open();
+  const fetched = Promise.withResolvers<void>();
+  await page.route('**/like', (route) => fetched.promise.then(() => route.continue()));
+  // The first answer, which could not have held the like, never arrives.
+  await page.route(/\/likes/, () => fetched.resolve(), { times: 1 });
+
+  await button(page, 'Like Red scooter').click();
+  await openTab(page, 'Liked');
+  await expect(page.getByRole('heading', { name: 'Liked' })).toBeVisible();
+  await expect(tile(page, 'Red scooter')).toBeVisible();
 });
 
 test('only the chosen parent sees who an item is reserved for', async ({ signUp }) => {

@@ -32,7 +32,7 @@ export function ActiveFilters({ filters }: { filters: Filters }): ReactElement |
   if (chips.length === 0) return null;
   return (
     <View style={styles.active}>
-      <ChipGroup label="Active filters" chips={chips} />
+      <ChipGroup scroll label="Active filters" chips={chips} />
     </View>
   );
 }

@@ -1,11 +1,14 @@
-import { conditionLabels, isLiveItem, type ItemCard } from '@hand-me-down/contract';
+import { isLiveItem, type ItemCard } from '@hand-me-down/contract';
 import { Link } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { mediaUrl, timeAgo } from '@/core';
 import { LikeButton } from '@/features/likes';
 import { makeStyles, radius, Skeleton, space, Text, Thumbnail, Touchable } from '@/ui';
-import { cardLabel, dotted, fitLabels, milesLabel } from './labels';
+import { cardLabel, conditionLabel, dotted, fitLabels, milesLabel } from './labels';
+
+/** Its spaces do not break, so a narrow tile wraps before it and not inside it. */
+const DROP_OFF = 'Can\u00A0drop\u00A0off';
 
 export function ItemTile({ item }: { item: ItemCard }): ReactElement {
   const styles = useStyles();
@@ -15,12 +18,7 @@ export function ItemTile({ item }: { item: ItemCard }): ReactElement {
   );
   const title = item.title || 'Item removed';
   const facts = dotted(milesLabel(item), timeAgo(item.created_at));
-  const extras = gone
-    ? ''
-    : dotted(
-        item.condition && conditionLabels[item.condition],
-        item.can_drop_off && 'Can drop off',
-      );
+  const extras = gone ? '' : dotted(conditionLabel(item), item.can_drop_off && DROP_OFF);
   return (
     <View>
       <Link href={`/item/${item.id}`} asChild push>
