@@ -1,16 +1,20 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, type SpawnOptionsWithoutStdio } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 export interface Postgres {
   url: string;
+  /** `immediate` skips the checkpoint, as a crash does, so the next start replays the log. */
+  restart: (mode: keyof typeof shutdowns, downMs: number) => Promise<void>;
   stop: () => Promise<void>;
 }
 
 const DEBIAN = '/usr/lib/postgresql';
+const shutdowns = { fast: 'SIGINT', immediate: 'SIGQUIT' } as const;
 
 /** The folder that holds PostgreSQL's server programs, if they are installed. */
 export function findPostgres(): string | undefined {
@@ -37,6 +41,29 @@ function unprivileged(folder: string): { uid?: number; gid?: number } {
   return { uid: id('-u'), gid: id('-g') };
 }
 
+/** Resolves, once the server accepts connections, with how to end it. */
+async function launch(program: string, args: string[], as: SpawnOptionsWithoutStdio) {
+  const server = spawn(program, args, as);
+  const exited = once(server, 'exit');
+
+  await new Promise<void>((resolve, reject) => {
+    let startLog: string | null = '';
+    server.stderr.on('data', (chunk) => {
+      if (startLog === null) return;
+      startLog += chunk;
+      if (!startLog.includes('ready to accept connections')) return;
+      startLog = null;
+      resolve();
+    });
+    void exited.then(() => reject(new Error(`PostgreSQL did not start:\n${startLog}`)));
+  });
+
+  return async (signal: NodeJS.Signals) => {
+    server.kill(signal);
+    await exited;
+  };
+}
+
 /** A throwaway server on loopback. `settings` are PostgreSQL's own. */
 export async function startPostgres(
   settings: Record<string, string> = { fsync: 'off' },
@@ -55,26 +82,18 @@ export async function startPostgres(
     unix_socket_directories: '',
     ...settings,
   }).map(([name, value]) => `--${name}=${value}`);
-  const server = spawn(path.join(programs, 'postgres'), ['-D', folder, ...flags], as);
-  const exited = once(server, 'exit');
-
-  await new Promise<void>((resolve, reject) => {
-    let startLog: string | null = '';
-    server.stderr.on('data', (chunk) => {
-      if (startLog === null) return;
-      startLog += chunk;
-      if (!startLog.includes('ready to accept connections')) return;
-      startLog = null;
-      resolve();
-    });
-    void exited.then(() => reject(new Error(`PostgreSQL did not start:\n${startLog}`)));
-  });
+  const start = () => launch(path.join(programs, 'postgres'), ['-D', folder, ...flags], as);
+  let end = await start();
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    async restart(mode, downMs) {
+      await end(shutdowns[mode]);
+      await sleep(downMs);
+      end = await start();
+    },
     async stop() {
-      server.kill('SIGINT');
-      await exited;
+      await end(shutdowns.fast);
       rmSync(folder, { recursive: true });
     },
   };
