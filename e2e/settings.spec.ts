@@ -1,13 +1,7 @@
-import type { Page } from '@playwright/test';
 import { expect, expectAccessible, picture, test } from './support';
+import { button, field, press } from './support/controls';
 
 const NEW_PASSWORD = 'orange kite on the moor';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const press = (page: Page, name: string | RegExp) => button(page, name).last().click();
-const field = (page: Page, name: string) =>
-  page.getByLabel(name, { exact: true }).filter({ visible: true });
 
 test('Welcome says so when Facebook is not configured', async ({ page }) => {
   await page.goto('/');

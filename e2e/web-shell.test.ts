@@ -70,6 +70,29 @@ test('the worker keeps no answer of the API, and no parent’s picture', async (
   expect(await keptPaths(page)).toEqual(keptAtFirst);
 });
 
+test('the worker never passes the app off as one of the server’s own pages', async ({
+  page,
+  network,
+  signUp,
+}) => {
+  const { id } = await (await signUp('Priya')).listItem();
+  await page.goto('/');
+  await installed(page);
+
+  const paths = ['/terms', '/privacy', '/delete-account', `/share/${id}`, '/pages/style.css'];
+  paths.push('/auth/facebook/callback');
+  for (const path of paths) {
+    const answer = await page.goto(path);
+    expect(answer!.fromServiceWorker(), path).toBe(false);
+    await expect(page.locator('#root'), path).toHaveCount(0);
+  }
+
+  await network.cut();
+  await page.goto('/settings/delete-account');
+  await expect(page.locator('#root')).toBeAttached();
+  await expect(page.goto('/terms?unseen')).rejects.toThrow(/net::ERR/);
+});
+
 test('a new build shows on the next load, and then offline', async ({
   page,
   network,

@@ -1,7 +1,8 @@
 import { endpoints } from '@hand-me-down/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openServerPage } from '@/platform/server-pages';
+import { openWebPage } from '@/platform/links';
+import { serverAddress } from '@/platform/server-address';
 import { space, Text, Touchable } from '@/ui';
 
 const pages = {
@@ -13,7 +14,12 @@ export function LegalLinks(): ReactElement {
   return (
     <View style={styles.links}>
       {Object.entries(pages).map(([title, path]) => (
-        <Touchable key={path} role="link" onPress={() => openServerPage(path)} style={styles.link}>
+        <Touchable
+          key={path}
+          role="link"
+          onPress={() => void openWebPage(serverAddress + path)}
+          style={styles.link}
+        >
           <Text variant="label" colour="primary" style={styles.underlined}>
             {title}
           </Text>

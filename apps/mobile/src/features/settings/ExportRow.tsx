@@ -8,7 +8,7 @@ import { useAction } from './use-action';
 async function exportMyData(): Promise<void> {
   const answer = await api.exportMe();
   await saveFile({
-    name: 'hand-me-down-data.zip',
+    name: 'hand-me-down.zip',
     type: endpoints.exportMe.produces,
     bytes: new Uint8Array(await answer.arrayBuffer()),
   });

@@ -1,6 +1,7 @@
 import { characterCount, endpoints, limits, type Thanks } from '@hand-me-down/contract';
 import { useState, type ReactElement } from 'react';
 import { api, useForm } from '@/core';
+import { ContactWarning } from '@/features/safety';
 import { Button, Card, Illustration, ListRow, Notice, Sheet, Text, TextField, toast } from '@/ui';
 import { refreshThanks } from './refresh';
 import { ThanksNote } from './ThanksNote';
@@ -62,6 +63,7 @@ function Invitation({ requestId, giverName }: Omit<Props, 'canThank' | 'thanks'>
           multiline
           {...form.field('text')}
         />
+        <ContactWarning text={form.values.text} />
       </Sheet>
     </>
   );

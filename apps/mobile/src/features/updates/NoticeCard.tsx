@@ -23,6 +23,14 @@ const looks: Partial<Record<NoticeKind, Look>> = {
 /** The server may be newer than the app, and send a kind that it has not heard of. */
 const plainLook: Look = ['notifications-outline', 'soft'];
 
+const TABS = ['/', '/liked', '/messages', '/profile'];
+
+/** Pushing a tab would stack a second set of tabs on top of the first. */
+function open(link: string): void {
+  if (TABS.includes(link)) router.dismissTo(link);
+  else router.push(link);
+}
+
 export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   const { kind, title, body, link, created_at, read_at } = notice;
   const [icon, ground] = looks[kind] ?? plainLook;
@@ -54,7 +62,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   );
   if (!leadsOn) return card;
   return (
-    <Touchable onPress={() => router.navigate(link)} style={styles.pressable}>
+    <Touchable onPress={() => open(link)} style={styles.pressable}>
       {card}
     </Touchable>
   );
