@@ -20,6 +20,8 @@ export const errorStatuses = {
   request_limit: 409,
   meetup_limit: 409,
   upload_limit: 409,
+  alert_limit: 409,
+  wanted_limit: 409,
   photo_number_taken: 409,
   /** `fields` names each path to upload again. */
   photo_missing: 409,

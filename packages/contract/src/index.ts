@@ -1,5 +1,6 @@
 export * from './client';
 export * from './endpoints';
+export type { Alert } from './endpoints/alerts';
 export type * from './endpoints/endpoint';
 export { facebookReturnUrls } from './endpoints/facebook';
 export type { FacebookProblem, FacebookReturnTarget } from './endpoints/facebook';
@@ -18,8 +19,10 @@ export type { HandOver, Pickup, Thanks } from './models/pickup';
 export { deletedParent } from './models/profile';
 export type { NotificationSettings, Parent, Profile, SignedIn } from './models/profile';
 export type { ItemRequest, ReceivedRequest } from './models/request';
+export type { WantedPost } from './models/wanted';
 export * from './realtime';
 export * from './rules/ages';
+export * from './rules/alerts';
 export * from './rules/categories';
 export * from './rules/details';
 export * from './rules/distance';

@@ -8,6 +8,7 @@ import type {
   NoticeKind,
   Pickup,
   RequestStatus,
+  SearchFilters,
 } from '@hand-me-down/contract';
 import type { ColumnType, Generated, Kysely, Selectable } from 'kysely';
 
@@ -113,6 +114,41 @@ export interface Tables {
     swept: Generated<boolean>;
   };
   item_recalls: { item_id: string; recall_url: string };
+  alerts: {
+    id: string;
+    user_id: string;
+    wanted_id: string | null;
+    filters: SearchFilters & { from_district: string };
+    grows: boolean;
+    bounds: object;
+    vocabulary: string;
+    created_at: Time;
+  };
+  alert_keys: {
+    word: string;
+    cell: number;
+    shelf: string;
+    youngest: number;
+    oldest: number;
+    alert_id: string;
+  };
+  wanted_posts: {
+    id: string;
+    author_id: string;
+    title: string;
+    description: string;
+    category_id: CategoryId;
+    age_from: number | null;
+    age_to: number | null;
+    shoe_size: number | null;
+    district_code: string;
+    radius_miles: number;
+    status: 'open' | 'fulfilled' | 'expired';
+    hidden: Generated<boolean>;
+    created_at: Time;
+    expires_at: Time;
+  };
+  wanted_offers: { wanted_id: string; item_id: string; created_at: Time };
   likes: { user_id: string; item_id: string; created_at: Time };
   requests: {
     id: Generated<string>;

@@ -1,6 +1,8 @@
 import type { Context } from '../context';
 import type { AllRoutes } from '../http/handlers';
 import type { Workers } from '../jobs/queue';
+import { alertRoutes, alertWorkers } from './alerts';
+import { announcementWorkers } from './announcements';
 import { authRoutes, authWorkers } from './auth';
 import { blockRoutes } from './blocks';
 import { conversationRoutes, relayToSockets } from './conversations';
@@ -24,6 +26,7 @@ import { searchRoutes, searchWorkers } from './search';
 import { serviceRoutes } from './service';
 import { supportRoutes, supportWorkers } from './support';
 import { upkeepWorkers } from './upkeep';
+import { wantedRoutes, wantedWorkers } from './wanted';
 
 /** An endpoint without a handler, like a job without a worker, fails the type check. */
 export const routes: AllRoutes = {
@@ -32,6 +35,8 @@ export const routes: AllRoutes = {
   profile: profileRoutes,
   items: itemRoutes,
   search: searchRoutes,
+  alerts: alertRoutes,
+  wanted: wantedRoutes,
   likes: likeRoutes,
   requests: requestRoutes,
   conversations: conversationRoutes,
@@ -55,6 +60,9 @@ export function workers(ctx: Context): Workers {
     ...facebookWorkers(ctx),
     ...notificationWorkers(ctx),
     ...photoWorkers(ctx),
+    ...alertWorkers(ctx),
+    ...wantedWorkers(ctx),
+    ...announcementWorkers(ctx),
     ...pickupWorkers(ctx),
     ...meetupWorkers(ctx),
     ...upkeepWorkers(ctx),

@@ -24,7 +24,9 @@ async function stage() {
   });
   const pickup = await sam.api.proposePickup({ ...byId(chat), body: tomorrow() });
   const onPickup = { ...byId(chat), body: { id: pickup.id } };
-  return { priya, sam, item, request, chat, photo, onPickup };
+  const alert = await priya.api.saveAlert({ body: { id: id(), query: 'A private note' } });
+  const post = await priya.api.postWanted({ body: { id: id(), title: 'Travel cot' } });
+  return { alert, post, priya, sam, item, request, chat, photo, onPickup };
 }
 
 type Scene = Awaited<ReturnType<typeof stage>>;
@@ -128,6 +130,33 @@ const cases: Record<EndpointName, Case> = {
     call: (api) => api.registerDevice({ body: { token: id(), platform: 'ios' } }),
     stranger: 'ok',
   },
+
+  saveAlert: { call: (api, { alert }) => api.saveAlert({ body: { id: alert.id } }), stranger: 409 },
+  listAlerts: { call: (api) => api.listAlerts(), ...evenSuspended('ok') },
+  deleteAlert: { call: (api, { alert }) => api.deleteAlert(byId(alert)), stranger: 'ok' },
+  postWanted: {
+    call: (api, { post }) => api.postWanted({ body: { id: post.id, title: 'Mine now' } }),
+    stranger: 409,
+  },
+  searchWanted: { call: (api) => api.searchWanted(), ...evenSuspended('ok') },
+  findWanting: {
+    call: (api) => api.findWanting({ body: { title: 'Travel cot' } }),
+    ...evenSuspended('ok'),
+  },
+  listMyWanted: { call: (api) => api.listMyWanted(), ...evenSuspended('ok') },
+  getWanted: {
+    call: (api, { post }) => api.getWanted(byId(post)),
+    ...evenSuspended('ok'),
+    blocked: 404,
+  },
+  offerItem: {
+    call: (api, { post, item }) => api.offerItem({ params: { id: post.id, item_id: item.id } }),
+    stranger: 404,
+  },
+  fulfilWanted: { call: (api, { post }) => api.fulfilWanted(byId(post)), stranger: 404 },
+  renewWanted: { call: (api, { post }) => api.renewWanted(byId(post)), stranger: 404 },
+  deleteWanted: { call: (api, { post }) => api.deleteWanted(byId(post)), stranger: 'ok' },
+  getSharedWanted: { call: (api, { post }) => api.getSharedWanted(byId(post)), ...anyone('ok') },
 
   uploadItemPhoto: {
     call: async (api, { item }) =>
@@ -349,6 +378,8 @@ describe.each(Object.entries(cases))(
 test('none of those calls changed the item or its chat', async () => {
   const { priya, item, request } = scene;
   expect(await priya.api.getItem(byId(item))).toEqual({ ...item, request_count: 2 });
+  expect((await priya.api.listAlerts()).items).toEqual([scene.alert]);
+  expect((await priya.api.listMyWanted()).items).toEqual([scene.post]);
   expect(await priya.chat(request)).toMatchObject({ request, last_message: { seq: 4 } });
 });
 

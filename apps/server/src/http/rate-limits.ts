@@ -73,6 +73,12 @@ const limitsByEndpoint: Partial<Record<EndpointName, LimitName[]>> = {
   sendReport: ['reports'],
   sendFeedback: ['reports'],
   searchItems: ['searches'],
+  searchWanted: ['searches'],
+  findWanting: ['searches'],
+  getWanted: ['searches'],
+  postWanted: ['requests'],
+  renewWanted: ['requests'],
+  offerItem: ['requests'],
   exportMe: ['exports'],
 };
 

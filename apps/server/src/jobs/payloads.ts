@@ -2,6 +2,10 @@ type Scheduled = Record<string, never>;
 
 /** Every background job and what it is given. Payloads carry ids, never secrets. */
 export interface JobPayloads {
+  'announce-listing': { itemId: string; at: string; wantedId?: string };
+  'expire-wanted-posts': Scheduled;
+  'fulfil-wanted-posts': { itemId: string; recipientId: string };
+  'refile-alerts': Scheduled;
   'mail-confirmation-code': { userId: string };
   'mail-reset-code': { userId: string };
   'mail-danger-report': { reportId: string };

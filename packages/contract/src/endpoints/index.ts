@@ -1,3 +1,4 @@
+import { alertEndpoints } from './alerts';
 import { authEndpoints } from './auth';
 import { blockEndpoints } from './blocks';
 import { conversationEndpoints } from './conversations';
@@ -18,6 +19,7 @@ import { rightsEndpoints } from './rights';
 import { searchEndpoints } from './search';
 import { mediaEndpoints, serviceEndpoints } from './service';
 import { supportEndpoints } from './support';
+import { wantedEndpoints } from './wanted';
 
 export const endpointGroups = {
   auth: authEndpoints,
@@ -25,6 +27,8 @@ export const endpointGroups = {
   profile: profileEndpoints,
   items: itemEndpoints,
   search: searchEndpoints,
+  alerts: alertEndpoints,
+  wanted: wantedEndpoints,
   likes: likeEndpoints,
   requests: requestEndpoints,
   conversations: conversationEndpoints,

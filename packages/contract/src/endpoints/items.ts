@@ -41,7 +41,13 @@ export const itemEndpoints = {
     path: '/items',
     summary: 'Publish an item whose photos have been uploaded. A repeat returns the first',
     access: 'good-standing',
-    body: s.object({ id: s.uuid(), ...essentials, ...details }),
+    body: s.object({
+      id: s.uuid(),
+      ...essentials,
+      ...details,
+      /** A wanted post to offer it for. */
+      wanted_id: s.optional(s.uuid()),
+    }),
     response: item,
   },
   getItem: {

@@ -9,7 +9,7 @@ import type { Endpoint } from './endpoint';
 export const listedWithinHours = { '24h': 24, '7d': 7 * 24, '30d': 30 * 24 } as const;
 export type ListedWithin = keyof typeof listedWithinHours;
 
-const searchFilters = s.object(
+export const searchFilters = s.object(
   s.partial({
     query: s.text({ name: 'a search', min: 0, max: limits.searchQuery }),
     /** Searches for the words as typed, without correcting them. */

@@ -3,7 +3,7 @@ import * as s from '../schema';
 import type { Endpoint } from './endpoint';
 
 const reportSubject = s.object({
-  kind: s.oneOf(['item', 'user', 'conversation', 'thanks', 'meetup']),
+  kind: s.oneOf(['item', 'user', 'conversation', 'thanks', 'wanted', 'meetup']),
   id: s.uuid(),
 });
 export type ReportSubject = s.Infer<typeof reportSubject>;

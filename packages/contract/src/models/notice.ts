@@ -3,6 +3,9 @@ import * as s from '../schema';
 export const noticeKinds = [
   'moderation',
   'alert',
+  'wanted_offer',
+  'wanted_nearby',
+  'wanted_closed',
   'pickup_reminder',
   'pickup_check',
   'missed_pickups',
@@ -16,7 +19,12 @@ export const noticeKinds = [
 export type NoticeKind = (typeof noticeKinds)[number];
 
 /** These reach an open app at once, but a closed one in batches, and never at night. */
-export const batchedNoticeKinds: readonly NoticeKind[] = ['alert'];
+export const batchedNoticeKinds: readonly NoticeKind[] = [
+  'alert',
+  'wanted_offer',
+  'wanted_nearby',
+  'wanted_closed',
+];
 
 /** Something that a parent is told outside any chat. It is kept, so being offline loses nothing. */
 export const notice = s.object({

@@ -22,6 +22,13 @@ export const reasonsFor: Record<ReportSubject['kind'], readonly string[]> = {
     OTHER_REASON,
   ],
   thanks: [dangerReasons.threat, 'Gives away personal details', OTHER_REASON],
+  wanted: [
+    'Reselling free items',
+    'Not a children’s item',
+    dangerReasons.childIdentified,
+    dangerReasons.childAtRisk,
+    OTHER_REASON,
+  ],
   meetup: [
     'Not a public place',
     'Selling or advertising',

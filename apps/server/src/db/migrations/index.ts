@@ -5,6 +5,7 @@ import { safety } from './004-safety';
 import { moderationConsole } from './005-moderation-console';
 import { recalls } from './006-recalls';
 import { handOvers } from './007-hand-overs';
+import { alertsAndWanted } from './008-alerts-and-wanted';
 import { meetups } from './009-meetups';
 import { outreach } from './010-outreach';
 
@@ -17,6 +18,7 @@ export const migrations: Record<string, string> = {
   '005-moderation-console': moderationConsole,
   '006-recalls': recalls,
   '007-hand-overs': handOvers,
+  '008-alerts-and-wanted': alertsAndWanted,
   '009-meetups': meetups,
   '010-outreach': outreach,
 };

@@ -54,6 +54,8 @@ export async function giveItem(tx: Tx, item: ItemRow, recipient?: ItemRequest): 
     })
     .where('id', '=', item.id)
     .execute();
+  const recipientId = recipient?.requester_id;
+  if (recipientId) await tx.enqueue('fulfil-wanted-posts', { itemId: item.id, recipientId });
 }
 
 export function markGiven(

@@ -30,6 +30,7 @@ export function relistItem(ctx: Context, caller: Caller, id: string): Promise<It
         .set({ status: 'available', ...confirmedAt(tx.now) })
         .where('id', '=', id)
         .execute();
+      await tx.enqueue('announce-listing', { itemId: id, at: tx.now.toISOString() });
     } else if (!isLiveItem(status)) {
       throw noLongerListed(status);
     }

@@ -4,6 +4,7 @@ import { confirmItems, relistItem } from './freshness';
 import { getItem, listMyItems } from './items.queries';
 import { editItem, publishItem, uploadItemPhoto } from './listing';
 
+export { ageColumns, ageOf } from './age';
 export { giveItem, itemContent } from './closing';
 export {
   cardColumns,
@@ -13,7 +14,7 @@ export {
   toItemCard,
   type CardRow,
 } from './items.queries';
-export { moveLiveItems } from './listing';
+export { districtOf, moveLiveItems } from './listing';
 
 export const itemRoutes: Routes<'items'> = {
   uploadItemPhoto: ({ ctx, caller, params, picture }) =>

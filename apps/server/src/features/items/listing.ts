@@ -99,16 +99,20 @@ function checkWording(listing: ListingText & { history_confirmed?: boolean }): v
   refuseUnsafeGoods(listing);
 }
 
+/** A district that is left out is the profile's. */
+export function districtOf(caller: Caller, form: { district_code?: string }): string {
+  const district = form.district_code ?? caller.district_code;
+  if (district) return district;
+  throw Refusal.ofField('invalid_input', 'district_code', 'Set your postcode district first');
+}
+
 export function publishItem(
   ctx: Context,
   caller: Caller,
   form: Body<'publishItem'>,
 ): Promise<Item> {
-  const { age = readAge(form.title), ...fields } = form;
-  const district = form.district_code ?? caller.district_code;
-  if (!district) {
-    throw Refusal.ofField('invalid_input', 'district_code', 'Set your postcode district first');
-  }
+  const { age = readAge(form.title), wanted_id: wantedId, ...fields } = form;
+  const district = districtOf(caller, form);
   return command(ctx, caller, async (tx) => {
     const isRepeat = (await claimItemId(tx, caller.id, form.id)) !== null;
     if (!isRepeat) {
@@ -128,6 +132,7 @@ export function publishItem(
         })
         .execute();
       await matchRecalls(tx, listing, caller.id);
+      await tx.enqueue('announce-listing', { itemId: form.id, at: tx.now.toISOString(), wantedId });
     }
     return getItem(tx.db, caller, form.id);
   });

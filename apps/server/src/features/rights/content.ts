@@ -1,3 +1,4 @@
+import { alertContent } from '../alerts';
 import { accountContent } from '../auth';
 import { blockContent } from '../blocks';
 import { conversationContent } from '../conversations';
@@ -12,6 +13,7 @@ import { profileContent } from '../profile';
 import { requestContent } from '../requests';
 import { supportContent } from '../support';
 import type { UserContent } from '../user-content';
+import { wantedContent } from '../wanted';
 
 /** Everything that is kept about a parent. It is erased in this order, which is the lock order. */
 export const allContent: UserContent[] = [
@@ -22,6 +24,8 @@ export const allContent: UserContent[] = [
   conversationContent,
   pickupContent,
   thanksContent,
+  alertContent,
+  wantedContent,
   meetupContent,
   likeContent,
   blockContent,

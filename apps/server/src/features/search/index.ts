@@ -5,8 +5,22 @@ import { refreshSearchWords } from './planning/known-words';
 import { searchItems } from './search';
 
 export { matchesSearch, matchesStoredSearch } from './condition';
-export { parseSearch, type ParsedSearch } from './language/parse';
-export { understandSearch } from './search';
+export {
+  cuesOfListing,
+  cuesOfSearch,
+  isSettled,
+  mayBeCorrectedTo,
+  possibleReadings,
+} from './forecast';
+export {
+  correctedQuery,
+  parseSearch,
+  type ParsedSearch,
+  type PlacedFilters,
+} from './language/parse';
+export { vocabularyVersion } from './language/vocabulary';
+export { boxAround, distanceFrom } from './planning/geography';
+export { placeFilters, understandSearch } from './search';
 export { refreshSearchWords, searchItems };
 
 export const searchRoutes: Routes<'search'> = {

@@ -90,18 +90,22 @@ async function earnsItsPlace(
   return (await findBeyond(bare, 1)).length > 0;
 }
 
-/** Guesses at what was meant, best first. The first that finds anything is the one to use. */
-export async function* readingsOf(
-  seeker: Seeker,
-  filters: PlacedFilters,
-): AsyncGenerator<{ reading: Reading; hunt: Hunt }> {
+/** The words that may be misspelt, and the one that may be unfinished. */
+export function doubtsIn(filters: PlacedFilters): { typos: string[]; last?: string } {
   const chunks = chunksOf(splitQuery(filters.query ?? '').words);
   const loose = chunks.flatMap((chunk) => (chunk.length === 1 ? chunk : []));
   const typos = filters.exact
     ? []
     : [...new Set(loose.filter(mayBeTypo))].slice(0, MOST_CORRECTIONS);
-  const last = unfinishedCandidate(filters.query ?? '', chunks);
+  return { typos, last: unfinishedCandidate(filters.query ?? '', chunks) };
+}
 
+/** Guesses at what was meant, best first. The first that finds anything is the one to use. */
+export async function* readingsOf(
+  seeker: Seeker,
+  filters: PlacedFilters,
+): AsyncGenerator<{ reading: Reading; hunt: Hunt }> {
+  const { typos, last } = doubtsIn(filters);
   const open = { corrections: [], unfinished: last !== undefined };
   const first = await prepare(seeker, filters, open, { doubtful: typos });
   const unfinished = last !== undefined && (await isUnfinished(first, last));

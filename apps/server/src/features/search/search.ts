@@ -38,15 +38,18 @@ interface Paging {
   wanted: number;
 }
 
-function begin(ctx: SearchContext, viewer: Viewer, asked: SearchFilters): [Seeker, PlacedFilters] {
+export function placeFilters(viewer: Viewer, asked: SearchFilters): PlacedFilters {
   const from = asked.from_district ?? viewer.district_code;
   if (!from) {
     throw Refusal.ofField('invalid_input', 'from_district', 'Set your postcode district first');
   }
-  return [
-    { db: ctx.db, now: ctx.clock.now(), viewerId: viewer.id, from },
-    { ...asked, from_district: from },
-  ];
+  return { ...asked, from_district: from };
+}
+
+function begin(ctx: SearchContext, viewer: Viewer, asked: SearchFilters): [Seeker, PlacedFilters] {
+  const filters = placeFilters(viewer, asked);
+  const from = filters.from_district;
+  return [{ db: ctx.db, now: ctx.clock.now(), viewerId: viewer.id, from }, filters];
 }
 
 async function findRanked(seeker: Seeker, filters: PlacedFilters, page: Paging): Promise<Outcome> {

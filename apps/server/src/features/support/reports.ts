@@ -8,11 +8,13 @@ import { meetupContent } from '../meetups';
 import { thanksContent } from '../parents';
 import { profileContent } from '../profile';
 import type { UserContent } from '../user-content';
+import { wantedContent } from '../wanted';
 
 const reportable: Record<ReportSubject['kind'], Required<Pick<UserContent, 'snapshot'>>> = {
   item: itemContent,
   user: profileContent,
   thanks: thanksContent,
+  wanted: wantedContent,
   meetup: meetupContent,
   conversation: conversationContent,
 };

@@ -1,7 +1,7 @@
 import {
+  filteredAge,
   getDistrict,
   listedWithinHours,
-  oldestAge,
   Refusal,
   splitAge,
   type AgeRange,
@@ -59,10 +59,9 @@ export function correctedQuery(query: string, { corrections }: Reading): string 
   return replaceWords(query, new Map(corrections.map(({ typed, meant }) => [typed, meant])));
 }
 
-function ageFilter({ age_from, age_to }: SearchFilters): AgeRange | undefined {
-  if (age_from === undefined && age_to === undefined) return undefined;
-  const age = { from: age_from ?? 0, to: age_to ?? oldestAge };
-  if (age.from <= age.to) return age;
+function ageFilter(filters: SearchFilters): AgeRange | undefined {
+  const age = filteredAge(filters) ?? undefined;
+  if (!age || age.from <= age.to) return age;
   throw Refusal.ofField('invalid_input', 'age_to', 'Put the younger age first');
 }
 

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { categoryIds } from '@hand-me-down/contract';
@@ -129,10 +130,12 @@ const FOLDER = path.join(import.meta.dirname, 'vocabulary');
 const FILLER = 'filler.txt';
 const read = (file: string): string => readFileSync(path.join(FOLDER, file), 'utf8');
 
-export const vocabulary = buildVocabulary(
-  readdirSync(FOLDER)
-    .filter((file) => file.endsWith('.txt') && file !== FILLER)
-    .map(read)
-    .join('\n'),
-  read(FILLER),
-);
+const goods = readdirSync(FOLDER)
+  .filter((file) => file.endsWith('.txt') && file !== FILLER)
+  .map(read)
+  .join('\n');
+
+export const vocabulary = buildVocabulary(goods, read(FILLER));
+
+/** Changes whenever the files do. Alerts are then filed again. */
+export const vocabularyVersion = hash('sha256', goods + read(FILLER)).slice(0, 12);

@@ -40,6 +40,17 @@ function distanceBetween(from: District, to: District): number {
   return Math.round(EARTH_DIAMETER * Math.asin(Math.sqrt(haversine)));
 }
 
+/** A little more than the degrees that hold an area. It is for radiuses well short of the pole. */
+export function boxAround({
+  lat,
+  lng,
+  miles,
+}: Record<'lat' | 'lng' | 'miles', number>): Record<'south' | 'north' | 'west' | 'east', number> {
+  const up = ((miles + 0.01) * CENTIMETRES_PER_MILE) / (EARTH_DIAMETER / 2) / RADIANS;
+  const across = up / Math.cos((lat + up) * RADIANS);
+  return { south: lat - up, north: lat + up, west: lng - across, east: lng + across };
+}
+
 /** A district or a postcode area, as a search key names it. */
 export interface Place {
   key: string;

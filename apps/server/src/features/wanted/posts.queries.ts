@@ -1,0 +1,135 @@
+import {
+  Refusal,
+  roundedMiles,
+  type Page,
+  type PageQuery,
+  type Parent,
+  type WantedPost,
+} from '@hand-me-down/contract';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Caller } from '../../context';
+import { earlierThan, pager, timeKey } from '../../db/paging';
+import type { Db, Row, Tables } from '../../db/tables';
+import { discoverable, parentJson, parentVisible } from '../access';
+import { ageOf } from '../items';
+
+export type Viewer = Pick<Caller, 'id' | 'district_code'>;
+
+export const postNotFound = (): Refusal =>
+  new Refusal('not_found', 'This wanted post can’t be found');
+
+/** Whether a row of `wanted_posts` is on show to this parent, or with null, to anyone. */
+export function isOpenTo(viewerId: string | null, now: Date): RawBuilder<SqlBool> {
+  return sql`(
+    wanted_posts.status = 'open' AND NOT wanted_posts.hidden AND wanted_posts.expires_at > ${now}
+    AND ${parentVisible(viewerId, 'wanted_posts.author_id')}
+  )`;
+}
+
+/** Whether the row named `items`, once offered, is shown to this parent on that post. */
+export function offerShownTo(viewerId: string): RawBuilder<SqlBool> {
+  return sql`(
+    ${viewerId} IN (wanted_posts.author_id, items.owner_id)
+    AND ${discoverable(sql.ref('wanted_posts.author_id'))}
+  )`;
+}
+
+export const postColumns = [
+  'wanted_posts.id',
+  'wanted_posts.author_id',
+  'wanted_posts.title',
+  'wanted_posts.description',
+  'wanted_posts.category_id',
+  'wanted_posts.age_from',
+  'wanted_posts.age_to',
+  'wanted_posts.district_code',
+  'wanted_posts.radius_miles',
+  'wanted_posts.status',
+  'wanted_posts.hidden',
+  'wanted_posts.created_at',
+  'wanted_posts.expires_at',
+] as const;
+
+export type PostRow = Omit<Row<'wanted_posts'>, 'shoe_size'>;
+type ShownRow = PostRow & { author: Parent; offer_count: number };
+
+export function selectPosts(
+  db: Db,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'wanted_posts', ShownRow> {
+  return db
+    .selectFrom('wanted_posts')
+    .select(postColumns)
+    .select([
+      parentJson('wanted_posts.author_id').as('author'),
+      sql<number>`(
+        SELECT count(*) FROM wanted_offers JOIN items ON items.id = item_id
+        WHERE wanted_id = wanted_posts.id AND ${offerShownTo(viewerId)}
+      )`.as('offer_count'),
+    ]);
+}
+
+/** A post is expired from its last moment, however late the job that records it. */
+export function statusOf(row: PostRow, now: Date): WantedPost['status'] {
+  if (row.hidden) return 'hidden';
+  return row.status === 'open' && new Date(row.expires_at) <= now ? 'expired' : row.status;
+}
+
+export function toPost(row: ShownRow, viewer: Viewer, now: Date): WantedPost {
+  return {
+    id: row.id,
+    title: row.title,
+    description: row.description,
+    category_id: row.category_id,
+    age: ageOf(row),
+    status: statusOf(row, now),
+    author: row.author,
+    is_mine: row.author_id === viewer.id,
+    district_code: row.district_code,
+    radius_miles: row.radius_miles,
+    distance_miles: roundedMiles(viewer.district_code, row.district_code),
+    offer_count: row.offer_count,
+    created_at: row.created_at,
+    expires_at: row.expires_at,
+  };
+}
+
+export async function findPost(
+  db: Db,
+  viewer: Viewer,
+  id: string,
+  now: Date,
+): Promise<WantedPost | undefined> {
+  const row = await selectPosts(db, viewer.id)
+    .where('id', '=', id)
+    .where((eb) => eb.or([eb('author_id', '=', viewer.id), isOpenTo(viewer.id, now)]))
+    .executeTakeFirst();
+  return row && toPost(row, viewer, now);
+}
+
+export async function getPost(db: Db, viewer: Viewer, id: string, now: Date): Promise<WantedPost> {
+  const post = await findPost(db, viewer, id, now);
+  if (!post) throw postNotFound();
+  return post;
+}
+
+export async function listMyPosts(
+  db: Db,
+  author: Viewer,
+  query: PageQuery,
+  now: Date,
+): Promise<Page<WantedPost>> {
+  const { after, rowsToFetch, toPage } = pager(timeKey, query);
+  const rows = await selectPosts(db, author.id)
+    .where('author_id', '=', author.id)
+    .where(earlierThan(after, 'created_at', 'id'))
+    .orderBy('created_at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(rowsToFetch)
+    .execute();
+  return toPage(
+    rows,
+    ({ created_at, id }) => ({ at: created_at, id }),
+    (row) => toPost(row, author, now),
+  );
+}
