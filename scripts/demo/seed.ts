@@ -4,6 +4,7 @@ import { recordRecalls, type Server } from '../../apps/server/src';
 import { askAboutOldItems, backdateItem, backdateProfiles } from './backdate';
 import { illustrate } from './illustrate';
 import { listings, type Listing } from './listings';
+import { seedMeetups } from './meetups';
 import { districtOf, emailOf, parentNames, password, type ParentName } from './parents';
 import { play } from './play';
 import { likes, stories } from './stories';
@@ -64,7 +65,7 @@ function lookUp<Value>(map: Map<string, Value>, key: string): Value {
   return value;
 }
 
-/** Does everything as a parent would, through the API. Only the dates are then moved by SQL. */
+/** Does everything as a parent would, through the API. SQL only moves dates and confirms emails. */
 export async function seed({ url, context }: Server): Promise<void> {
   const { db } = context;
   await recordRecalls(context, [inventedRecall]);
@@ -92,4 +93,6 @@ export async function seed({ url, context }: Server): Promise<void> {
     const { id, owner } = lookUp(items, story.title);
     await play(db, story, id, { owner, requester: lookUp(parents, story.requester) });
   }
+
+  await seedMeetups(db, (name) => lookUp(parents, name));
 }

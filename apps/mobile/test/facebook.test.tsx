@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { api, useSession } from '@/core';
@@ -6,6 +6,7 @@ import type { Visit } from '../../server/test/facebook';
 import { openBrowser } from '../../server/test/facebook-browser';
 import { closeApp, openApp, press, see, type } from './app';
 import { device } from './device';
+import { signUp } from './parents';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
@@ -86,4 +87,29 @@ test('throttling is explained on Welcome', async () => {
   await openApp();
   await continueWithFacebook('success', { fails: { at: 'me', with: 4 } });
   await see(/Facebook is busy/);
+});
+
+test('with Facebook and a hand-over, a parent can host a meet-up and put it in the calendar', async () => {
+  await openApp();
+  await continueWithFacebook('success');
+  await type('Postcode district', 'LS6');
+  await press('Continue');
+  await press('Meet-ups', 'tab');
+  const priya = await signUp('Priya');
+  const params = { id: (await priya.listItem()).id };
+  await priya.api.markGiven({
+    params,
+    body: { request_id: (await api.requestItem({ params })).id },
+  });
+
+  await press('Host a meet-up');
+  await type('Title', 'Swap morning');
+  await type('Public venue', 'Headingley Library');
+  await press('Post meet-up');
+  await press(/Add to calendar/);
+  await waitFor(() =>
+    expect(device.calendarForms).toMatchObject([
+      { title: 'Swap morning', location: 'Headingley Library, LS6 Leeds' },
+    ]),
+  );
 });

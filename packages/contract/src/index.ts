@@ -12,7 +12,7 @@ export * from './errors';
 export type { Conversation, Message } from './models/conversation';
 export type { Page, PageQuery } from './models/fields';
 export type { Item, ItemBrief, ItemCard, Recall } from './models/item';
-export type { Meetup } from './models/meetup';
+export type { Meetup, Participant } from './models/meetup';
 export { batchedNoticeKinds } from './models/notice';
 export type { Notice, NoticeKind } from './models/notice';
 export type { HandOver, Pickup, Thanks } from './models/pickup';

@@ -27,6 +27,7 @@ function outdatedBy(event: LiveEvent): QueryKey[] {
         queryKeys.itemDetails,
         queryKeys.myItems,
         queryKeys.likedItems,
+        queryKeys.meetups,
         queryKeys.notices,
       ];
     case 'conversation':
@@ -42,10 +43,16 @@ function outdatedBy(event: LiveEvent): QueryKey[] {
       // A step in one chat also changes the chats that are linked to it.
       return isSystemKind(event.message.kind) ? [queryKeys.items, queryKeys.handOvers] : [];
     case 'notification':
-      // A notice may also say that one of the parent's items was hidden or paused.
+      // A notice may also say that an item was hidden or paused, or that a meet-up changed.
       return event.conversation_id
         ? []
-        : [queryKeys.notices, queryKeys.unreadCount, queryKeys.myItems, queryKeys.itemDetails];
+        : [
+            queryKeys.notices,
+            queryKeys.unreadCount,
+            queryKeys.myItems,
+            queryKeys.itemDetails,
+            queryKeys.meetups,
+          ];
     default:
       return [];
   }

@@ -9,6 +9,7 @@ export const queryKeys = {
   item: (id: string) => ['items', 'detail', id] as const,
   myItems: ['items', 'mine'],
   likedItems: ['items', 'liked'],
+  impact: ['items', 'impact'],
   parentItems: (id: string) => ['items', 'parent', id] as const,
 
   chats: ['chats'],
@@ -22,6 +23,11 @@ export const queryKeys = {
   handOver: (conversationId: string) => ['chats', 'hand-over', conversationId] as const,
 
   chatPhoto: (messageId: string, size: string) => ['chat-photo', messageId, size] as const,
+
+  meetups: ['meetups'],
+  meetupLists: ['meetups', 'list'],
+  meetup: (id: string) => ['meetups', 'detail', id] as const,
+  hosting: ['meetups', 'hosting'],
 
   parents: ['parents'],
   parent: (id: string) => ['parents', 'card', id] as const,

@@ -15,6 +15,7 @@ export { ListRow, SwitchRow } from './ListRow';
 export { Notice, OfflineNotice, tones, type Tone } from './Notice';
 export { Overlay } from './Overlay';
 export { PagedList, type PagedListRef } from './PagedList';
+export { Pane } from './Pane';
 export { RadioList } from './RadioList';
 export { Screen, type ScreenScrollRef } from './Screen';
 export { Sheet } from './Sheet';

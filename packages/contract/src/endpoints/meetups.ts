@@ -1,6 +1,5 @@
 import { byId, districtCode, pageOf, pageQuery } from '../models/fields';
-import { meetup } from '../models/meetup';
-import { parent } from '../models/profile';
+import { meetup, participant } from '../models/meetup';
 import { limits } from '../rules/limits';
 import { hostingNeeds } from '../rules/meetups';
 import * as s from '../schema';
@@ -92,6 +91,6 @@ export const meetupEndpoints = {
     access: 'signed-in',
     params: byId,
     query: s.object(pageQuery),
-    response: pageOf(parent),
+    response: pageOf(participant),
   },
 } satisfies Record<string, Endpoint>;

@@ -1,6 +1,10 @@
 import * as s from '../schema';
 import { parent } from './profile';
 
+/** Hosting and going both end with an account, so neither is ever a "Deleted user". */
+export const participant = s.object({ ...parent.shape, id: s.uuid() });
+export type Participant = s.Infer<typeof participant>;
+
 export const meetup = s.object({
   id: s.uuid(),
   title: s.string(),
@@ -11,7 +15,7 @@ export const meetup = s.object({
   starts_at: s.timestamp(),
   /** Only its host ever sees a hidden one. */
   status: s.oneOf(['scheduled', 'cancelled', 'hidden']),
-  host: parent,
+  host: participant,
   /** Without the host. */
   going_count: s.integer(),
   /** The caller's own part in it. */

@@ -9,7 +9,12 @@ export type Blockable = Pick<Parent, 'display_name'> & { id: string };
  * dropped. Refetching alone would leave them on screen meanwhile, and in lists saved for offline.
  */
 function forgetTheirThings(): void {
-  for (const queryKey of [queryKeys.items, queryKeys.parents, queryKeys.notices]) {
+  for (const queryKey of [
+    queryKeys.items,
+    queryKeys.meetups,
+    queryKeys.parents,
+    queryKeys.notices,
+  ]) {
     queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
     void queryClient.resetQueries({ queryKey });
   }
@@ -25,7 +30,7 @@ async function confirmBlock(
   const { title, lead, cancelLabel } = wording;
   const message = [
     lead,
-    'You won’t see each other’s items or be able to message. Any request, reservation or pickup between you will end.',
+    'You won’t see each other’s items or meet-ups, or be able to message. Any request, reservation or pickup between you will end.',
     `We won’t tell ${name} why. You can undo this in Settings.`,
   ]
     .filter(Boolean)

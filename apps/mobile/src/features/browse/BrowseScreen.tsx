@@ -1,27 +1,13 @@
-import { useScrollToTop } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline, useProfile } from '@/core';
-import { categoryOptions, ItemGrid, useLargeText } from '@/features/items';
-import {
-  Chip,
-  ChipRow,
-  Header,
-  Notice,
-  OfflineNotice,
-  Screen,
-  space,
-  type PagedListRef,
-} from '@/ui';
-import { Correction } from './Correction';
-import { ActiveFilters, FiltersButton } from './FilterControls';
-import { chooseFilters, useFilters } from './filters';
+import { useProfile } from '@/core';
+import { useLargeText } from '@/features/items';
+import { MeetupList } from '@/features/meetups';
+import { Chip, Header, Pane, Screen, space } from '@/ui';
+import { chooseFilters, useFilters, widerRadius } from './filters';
 import { FiltersSheet } from './FiltersSheet';
-import { NoMatches } from './NoMatches';
-import { SearchBar } from './SearchBar';
-import { useSearch } from './use-search';
-
-const categories = [{ value: null, label: 'All' }, ...categoryOptions];
+import { ItemsSegment } from './ItemsSegment';
+import { Segments, type Segment } from './Segments';
 
 export function BrowseScreen(): ReactElement | null {
   const district = useProfile().district_code;
@@ -29,23 +15,21 @@ export function BrowseScreen(): ReactElement | null {
 }
 
 function Browse({ district }: { district: string }): ReactElement {
-  const online = useIsOnline();
   const largeText = useLargeText();
-  const [words, setWords] = useState('');
-  const [insistedOn, setInsistedOn] = useState<string>();
+  const [segment, setSegment] = useState<Segment>('Items');
+  // Each loads when first opened, and then stays, with its words and its scroll position.
+  const [opened, setOpened] = useState([segment]);
   const [filtering, setFiltering] = useState(false);
   const { filters, defaults } = useFilters(district);
-  const exact = words === insistedOn;
-  const { list, answer, substituted, limited } = useSearch({ words, exact, district, filters });
+  const { radius } = filters;
 
-  const grid = useRef<PagedListRef>(null);
-  useScrollToTop(grid);
-  const shown = JSON.stringify(answer?.question);
-  useEffect(() => void grid.current?.scrollToOffset({ offset: 0, animated: false }), [shown]);
+  function open(next: Segment): void {
+    setSegment(next);
+    if (!opened.includes(next)) setOpened([...opened, next]);
+  }
 
   const openFilters = (): void => setFiltering(true);
-  const reach = `${district} · ${filters.radius === null ? 'All UK' : `${filters.radius} mi`}`;
-
+  const reach = `${district} · ${radius === null ? 'All UK' : `${radius} mi`}`;
   const place = (
     <Chip
       icon="location"
@@ -55,67 +39,34 @@ function Browse({ district }: { district: string }): ReactElement {
       onPress={openFilters}
     />
   );
-  const controls = (
+  const top = (
     <View style={largeText && styles.inList}>
       <Header title="Near you" leading="none" trailing={!largeText && place} />
-      <View style={styles.controls}>
-        {largeText && place}
-        <SearchBar
-          searched={words}
-          onSearch={setWords}
-          onRepeat={() => void list.refresh()}
-          beside={<FiltersButton filters={filters} onPress={openFilters} />}
-        />
-        <ChipRow
-          scroll
-          label="Category"
-          options={categories}
-          value={filters.category}
-          onChange={(category) => chooseFilters({ category })}
-        />
-        {!online && (
-          <OfflineNotice
-            detail={
-              substituted
-                ? 'can’t search, so these are your last results'
-                : 'showing your last results'
-            }
-          />
-        )}
-        {online && limited && (
-          <Notice message="Limited results – matching titles only, not sorted by distance" />
-        )}
-      </View>
+      {largeText && <View style={styles.place}>{place}</View>}
+      <Segments value={segment} onChange={open} />
     </View>
   );
-  const aboveResults = (
-    <>
-      {largeText && controls}
-      <ActiveFilters filters={filters} />
-      {answer?.corrected_query ? (
-        <Correction
-          typed={answer.question.words}
-          corrected={answer.corrected_query}
-          onInsist={() => setInsistedOn(answer.question.words)}
-        />
-      ) : null}
-    </>
-  );
 
+  const header = largeText ? top : undefined;
+  const onWiden =
+    radius === null ? undefined : () => chooseFilters({ radius: widerRadius(radius) });
+  const bodies: Record<Segment, ReactElement> = {
+    Items: <ItemsSegment {...{ district, filters, header }} onFilter={openFilters} />,
+    'Meet-ups': <MeetupList {...{ district, radius, header, onWiden }} />,
+  };
   return (
-    <Screen wide header={!largeText && controls}>
-      <ItemGrid
-        ref={grid}
-        list={list}
-        header={aboveResults}
-        empty={
-          answer ? (
-            <NoMatches filters={answer.question.filters} nearest={answer.nearest_match} />
-          ) : null
-        }
-      />
+    <Screen wide header={!largeText && top}>
+      {opened.map((name) => (
+        <Pane key={name} hidden={name !== segment}>
+          {bodies[name]}
+        </Pane>
+      ))}
       {filtering && (
-        <FiltersSheet {...{ district, filters, defaults }} onClose={() => setFiltering(false)} />
+        <FiltersSheet
+          {...{ district, filters, defaults }}
+          distanceOnly={segment !== 'Items'}
+          onClose={() => setFiltering(false)}
+        />
       )}
     </Screen>
   );
@@ -123,10 +74,5 @@ function Browse({ district }: { district: string }): ReactElement {
 
 const styles = StyleSheet.create({
   inList: { marginHorizontal: -space.lg },
-  controls: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.sm,
-  },
+  place: { paddingHorizontal: space.lg },
 });

@@ -39,41 +39,15 @@ function Choice<T>(props: ComponentProps<typeof ChipRow<T>>): ReactElement {
   );
 }
 
-interface Props {
-  district: string;
-  filters: Filters;
-  defaults: Filters;
-  onClose: () => void;
-}
-
-export function FiltersSheet({ district, filters, defaults, onClose }: Props): ReactElement {
-  const [pending, setPending] = useState(filters);
-  const change = (chosen: Partial<Filters>): void => setPending({ ...pending, ...chosen });
-
-  function apply(): void {
-    chooseFilters(pending);
-    onClose();
-  }
-
-  const footer = (
-    <View style={styles.actions}>
-      <Button
-        label="Reset"
-        variant="secondary"
-        onPress={() => setPending({ ...defaults, category: filters.category })}
-        style={styles.reset}
-      />
-      <Button label="Apply" onPress={apply} style={styles.apply} />
-    </View>
-  );
+function ItemFilters({
+  pending,
+  change,
+}: {
+  pending: Filters;
+  change: (chosen: Partial<Filters>) => void;
+}): ReactElement {
   return (
-    <Sheet title="Filters" onClose={onClose} footer={footer}>
-      <Choice
-        label={`Distance from ${districtLabel(district)}`}
-        options={radii}
-        value={pending.radius}
-        onChange={(radius) => change({ radius })}
-      />
+    <>
       <Choice
         label="Listed within"
         options={periods}
@@ -103,6 +77,55 @@ export function FiltersSheet({ district, filters, defaults, onClose }: Props): R
           onChange={(canDropOff) => change({ canDropOff })}
         />
       </Card>
+    </>
+  );
+}
+
+interface Props {
+  district: string;
+  filters: Filters;
+  defaults: Filters;
+  /** Leaves out the filters that only items have. */
+  distanceOnly: boolean;
+  onClose: () => void;
+}
+
+export function FiltersSheet(props: Props): ReactElement {
+  const { district, filters, defaults, distanceOnly, onClose } = props;
+  const [pending, setPending] = useState(filters);
+  const change = (chosen: Partial<Filters>): void => setPending({ ...pending, ...chosen });
+
+  function apply(): void {
+    chooseFilters(pending);
+    onClose();
+  }
+
+  const footer = (
+    <View style={styles.actions}>
+      <Button
+        label="Reset"
+        variant="secondary"
+        onPress={() =>
+          change(
+            distanceOnly
+              ? { radius: defaults.radius }
+              : { ...defaults, category: filters.category },
+          )
+        }
+        style={styles.reset}
+      />
+      <Button label="Apply" onPress={apply} style={styles.apply} />
+    </View>
+  );
+  return (
+    <Sheet title="Filters" onClose={onClose} footer={footer}>
+      <Choice
+        label={`Distance from ${districtLabel(district)}`}
+        options={radii}
+        value={pending.radius}
+        onChange={(radius) => change({ radius })}
+      />
+      {!distanceOnly && <ItemFilters pending={pending} change={change} />}
     </Sheet>
   );
 }

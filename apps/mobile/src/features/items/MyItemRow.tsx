@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mediaUrl, timeAgo, useIsOnline } from '@/core';
+import { AppealButton } from '@/features/reports';
 import { Button, ListRow, space, Thumbnail } from '@/ui';
-import { AppealButton } from './AppealButton';
 import { askedLabel } from './labels';
 import { useRelist } from './owner-actions';
 
@@ -47,7 +47,9 @@ export function MyItemRow({ item }: { item: Item }): ReactElement {
         />
       </View>
       {paused && <RelistButton item={item} />}
-      {hidden && <AppealButton item={item} compact />}
+      {hidden && (
+        <AppealButton subject={{ kind: 'item', id: item.id }} title={item.title} compact />
+      )}
     </View>
   );
 }

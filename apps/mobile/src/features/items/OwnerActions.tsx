@@ -3,9 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/core';
+import { AppealButton } from '@/features/reports';
 import { MarkGivenSheet } from '@/features/requests';
 import { Button, goBack, IconButton, OfflineNotice, space } from '@/ui';
-import { AppealButton } from './AppealButton';
 import { useDelete, useRelist } from './owner-actions';
 
 export function OwnerActions({ item }: { item: Item | ItemCard }): ReactElement {
@@ -56,7 +56,13 @@ export function OwnerActions({ item }: { item: Item | ItemCard }): ReactElement 
               style={styles.major}
             />
           )}
-          {item.status === 'hidden' && <AppealButton item={item} style={styles.major} />}
+          {item.status === 'hidden' && (
+            <AppealButton
+              subject={{ kind: 'item', id: item.id }}
+              title={item.title}
+              style={styles.major}
+            />
+          )}
         </View>
       )}
       {justPublished && (

@@ -21,6 +21,7 @@ import {
   Text,
   Touchable,
 } from '@/ui';
+import { Impact } from './Impact';
 
 const openSettings = (): void => router.push('/settings');
 const openHelp = (): void => router.push('/settings/help');
@@ -65,6 +66,7 @@ function AboutMe(): ReactElement {
           <Icon name="chevron-forward" size={20} colour="muted" />
         </Card>
       </Touchable>
+      <Impact />
     </View>
   );
 }

@@ -1,1 +1,2 @@
+export { AppealButton } from './AppealButton';
 export { ReportSheet } from './ReportSheet';

@@ -29,6 +29,9 @@ export function Routes(): ReactElement {
         <Stack.Screen name="item/[id]/edit" />
         <Stack.Screen name="item/[id]/requests" />
         <Stack.Screen name="chat/[id]" />
+        <Stack.Screen name="meetup/new" />
+        <Stack.Screen name="meetup/[id]/index" />
+        <Stack.Screen name="meetup/[id]/edit" />
         <Stack.Screen name="open-requests" />
         <Stack.Screen name="parent/[id]" />
         <Stack.Screen name="updates" />

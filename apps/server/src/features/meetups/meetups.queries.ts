@@ -6,7 +6,7 @@ import {
   type Meetup,
   type Page,
   type PageQuery,
-  type Parent,
+  type Participant,
 } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { HOUR, shifted } from '../../adapters/clock';
@@ -64,7 +64,7 @@ function shownTo(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'meetups'
     .selectFrom('meetups')
     .select(['id', 'status', ...planColumns])
     .select([
-      parentJson('meetups.host_id').as('host'),
+      parentJson('meetups.host_id').$castTo<Participant>().as('host'),
       sql<number>`(SELECT count(*) FROM ${guests})`.as('going_count'),
       sql<Meetup['role']>`CASE
         WHEN host_id = ${viewerId} THEN 'host'
@@ -135,12 +135,16 @@ export async function listGuests(
   hostId: string,
   id: string,
   query: PageQuery,
-): Promise<Page<Parent>> {
+): Promise<Page<Participant>> {
   await ownMeetup(db, hostId, id);
   const { after, rowsToFetch, toPage } = pager(timeKey, query);
   const rows = await db
     .selectFrom('meetup_guests')
-    .select(['user_id', 'created_at', parentJson('meetup_guests.user_id').as('parent')])
+    .select([
+      'user_id',
+      'created_at',
+      parentJson('meetup_guests.user_id').$castTo<Participant>().as('parent'),
+    ])
     .where('meetup_id', '=', id)
     .where(laterThan(after, 'created_at', 'user_id'))
     .orderBy('created_at')

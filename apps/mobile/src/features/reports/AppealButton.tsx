@@ -1,16 +1,18 @@
-import { endpoints, type ItemBrief } from '@hand-me-down/contract';
+import { endpoints, type ReportSubject } from '@hand-me-down/contract';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { api, useForm } from '@/core';
 import { newId } from '@/platform/ids';
 import { Button, Notice, Sheet, Text, TextField, toast } from '@/ui';
 
 interface Props extends Pick<ComponentProps<typeof Button>, 'compact' | 'style'> {
-  item: ItemBrief;
+  subject: ReportSubject;
+  title: string;
 }
 
 /** The form outlives its sheet, so closing that loses no words and a retry is filed once. */
 function Appeal({
-  item,
+  subject,
+  title,
   id,
   onSent,
   ...button
@@ -18,7 +20,7 @@ function Appeal({
   const [open, setOpen] = useState(false);
   const form = useForm({
     schema: endpoints.sendFeedback.body,
-    initial: { id, text: '', appeal: { kind: 'item', id: item.id } },
+    initial: { id, text: '', appeal: subject },
     async onSubmit(body) {
       await api.sendFeedback({ body });
       toast('Appeal sent. A moderator will look again.');
@@ -36,14 +38,14 @@ function Appeal({
       <Button
         {...button}
         label="Appeal"
-        aria-label={`Appeal about ${item.title}`}
+        aria-label={`Appeal about ${title}`}
         variant={button.compact ? 'soft' : 'primary'}
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title="Appeal" onClose={() => setOpen(false)} footer={footer}>
         <Text colour="muted">
-          “{item.title}” was hidden because it may break our rules. If that is a mistake, a
-          moderator can put it back.
+          “{title}” was hidden because it may break our rules. If that is a mistake, a moderator can
+          put it back.
         </Text>
         <TextField label="Why should it be shown?" multiline {...form.field('text')} />
       </Sheet>

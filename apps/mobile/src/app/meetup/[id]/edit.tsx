@@ -1,0 +1,1 @@
+export { EditMeetupScreen as default } from '@/features/meetups';

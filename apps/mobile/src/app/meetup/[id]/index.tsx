@@ -1,0 +1,1 @@
+export { MeetupScreen as default } from '@/features/meetups';

@@ -1,0 +1,1 @@
+export { HostScreen as default } from '@/features/meetups';

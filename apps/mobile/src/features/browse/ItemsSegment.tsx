@@ -1,0 +1,104 @@
+import { useScrollToTop } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '@/core';
+import { categoryOptions, ItemGrid } from '@/features/items';
+import { ChipRow, Notice, OfflineNotice, space, type PagedListRef } from '@/ui';
+import { Correction } from './Correction';
+import { EmptyTown } from './EmptyTown';
+import { ActiveFilters, FiltersButton } from './FilterControls';
+import { chooseFilters, isNarrowed, type Filters } from './filters';
+import { NoMatches } from './NoMatches';
+import { SearchBar } from './SearchBar';
+import { useSearch } from './use-search';
+
+const categories = [{ value: null, label: 'All' }, ...categoryOptions];
+
+interface Props {
+  district: string;
+  filters: Filters;
+  /** Given with very large text, when it and the controls scroll away with the list. */
+  header?: ReactElement;
+  onFilter: () => void;
+}
+
+export function ItemsSegment({ district, filters, header, onFilter }: Props): ReactElement {
+  const online = useIsOnline();
+  const [words, setWords] = useState('');
+  const [insistedOn, setInsistedOn] = useState<string>();
+  const exact = words === insistedOn;
+  const { list, answer, substituted, limited } = useSearch({ words, exact, district, filters });
+
+  const grid = useRef<PagedListRef>(null);
+  useScrollToTop(grid);
+  const shown = JSON.stringify(answer?.question);
+  useEffect(() => void grid.current?.scrollToOffset({ offset: 0, animated: false }), [shown]);
+
+  const controls = (
+    <View style={[styles.controls, !header && styles.inset]}>
+      <SearchBar
+        searched={words}
+        onSearch={setWords}
+        onRepeat={() => void list.refresh()}
+        beside={<FiltersButton filters={filters} onPress={onFilter} />}
+      />
+      <ChipRow
+        scroll
+        label="Category"
+        options={categories}
+        value={filters.category}
+        onChange={(category) => chooseFilters({ category })}
+      />
+      {!online && (
+        <OfflineNotice
+          detail={
+            substituted
+              ? 'can’t search, so these are your last results'
+              : 'showing your last results'
+          }
+        />
+      )}
+      {online && limited && (
+        <Notice message="Limited results – matching titles only, not sorted by distance" />
+      )}
+    </View>
+  );
+  const aboveResults = (
+    <>
+      {header}
+      {header && controls}
+      <ActiveFilters filters={filters} />
+      {answer?.corrected_query ? (
+        <Correction
+          typed={answer.question.words}
+          corrected={answer.corrected_query}
+          onInsist={() => setInsistedOn(answer.question.words)}
+        />
+      ) : null}
+    </>
+  );
+
+  return (
+    <>
+      {!header && controls}
+      <ItemGrid
+        ref={grid}
+        list={list}
+        header={aboveResults}
+        empty={
+          answer ? (
+            <View>
+              <NoMatches filters={answer.question.filters} nearest={answer.nearest_match} />
+              {!answer.question.words && !isNarrowed(answer.question.filters) && <EmptyTown />}
+            </View>
+          ) : null
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: space.lg },
+  controls: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
+});

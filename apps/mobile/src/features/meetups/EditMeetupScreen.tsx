@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { api, isMissing } from '@/core';
+import { goBack, toast } from '@/ui';
+import { MeetupForm } from './MeetupForm';
+import { MeetupScreen } from './MeetupScreen';
+import { MeetupUnloaded } from './MeetupUnloaded';
+import { useMeetup } from './queries';
+
+export function EditMeetupScreen(): ReactElement {
+  const query = useMeetup(useLocalSearchParams<{ id: string }>().id);
+  if (!query.data || isMissing(query)) return <MeetupUnloaded query={query} />;
+  const { id, title, venue, details, district_code, starts_at, role, going_count } = query.data;
+  if (role !== 'host') return <MeetupScreen />;
+  return (
+    <MeetupForm
+      title="Edit meet-up"
+      submitLabel={going_count > 0 ? 'Save and tell those going' : 'Save changes'}
+      slot={id}
+      start={{ id, title, venue, details, district_code, starts_at }}
+      save={({ id, ...body }) => api.editMeetup({ params: { id }, body })}
+      onSaved={() => {
+        goBack();
+        toast('Changes saved');
+      }}
+    />
+  );
+}

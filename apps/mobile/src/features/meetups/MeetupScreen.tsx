@@ -1,0 +1,99 @@
+import { districtLabel, meetupEnd, type Meetup } from '@hand-me-down/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { avatarUrl, isMissing, useIsOnline } from '@/core';
+import { addToCalendar, timeLabel } from '@/features/calendar';
+import { Avatar, Badge, Card, Header, ListRow, OfflineNotice, Screen, space, Text } from '@/ui';
+import { DateTile } from './DateTile';
+import { Guests } from './Guests';
+import { badgeOf, goingLabel, isOn, placeLabel } from './labels';
+import { actionsFor } from './MeetupActions';
+import { MeetupUnloaded } from './MeetupUnloaded';
+import { MoreOptions } from './MoreOptions';
+import { useMeetup } from './queries';
+
+function saveToCalendar({ id, title, details, venue, district_code, starts_at }: Meetup): void {
+  void addToCalendar({
+    id,
+    title,
+    start: new Date(starts_at),
+    end: meetupEnd(starts_at),
+    location: `${venue}, ${districtLabel(district_code)}`,
+    notes: `${details}\n\nA Hand-Me-Down meet-up. Check the app for changes.`.trim(),
+  });
+}
+
+function Facts({ meetup }: { meetup: Meetup }): ReactElement {
+  const on = isOn(meetup);
+  return (
+    <Card list>
+      <ListRow icon="time-outline" title={timeLabel(meetup.starts_at)} />
+      <ListRow icon="location-outline" title={meetup.venue} subtitle={placeLabel(meetup)} />
+      {on && meetup.role !== 'host' && (
+        <ListRow
+          icon="people-outline"
+          title={goingLabel(meetup.going_count)}
+          subtitle="Only the host sees names"
+        />
+      )}
+      {on && (
+        <ListRow
+          icon="calendar-outline"
+          title="Add to calendar"
+          onPress={() => saveToCalendar(meetup)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function Host({ meetup: { host } }: { meetup: Meetup }): ReactElement {
+  return (
+    <Card list>
+      <ListRow
+        leading={<Avatar name={host.display_name} uri={avatarUrl(host)} />}
+        title={host.display_name}
+        subtitle="Host"
+        onPress={() => router.push(`/parent/${host.id}`)}
+      />
+    </Card>
+  );
+}
+
+export function MeetupScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const online = useIsOnline();
+  const query = useMeetup(id);
+  const meetup = query.data;
+  if (!meetup || isMissing(query)) return <MeetupUnloaded query={query} />;
+
+  const hosting = meetup.role === 'host';
+  const badge = badgeOf(meetup);
+  return (
+    <Screen
+      scroll
+      header={<Header title="Meet-up" trailing={!hosting && <MoreOptions meetup={meetup} />} />}
+      footer={actionsFor(meetup)}
+    >
+      {!online && <OfflineNotice detail="this may have changed" />}
+      <View style={styles.lead}>
+        <DateTile meetup={meetup} />
+        <View style={styles.title}>
+          <Text role="heading" variant="title">
+            {meetup.title}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </View>
+      </View>
+      {meetup.details ? <Text selectable>{meetup.details}</Text> : null}
+      <Facts meetup={meetup} />
+      {hosting ? isOn(meetup) && <Guests meetup={meetup} /> : <Host meetup={meetup} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  title: { flex: 1, gap: space.xs },
+});
