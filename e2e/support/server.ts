@@ -13,6 +13,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer(settings: Record<string, string>) {
   const dataFolder = await mkdtemp(path.join(tmpdir(), 'hmd-e2e-'));
   const mailFolder = path.join(dataFolder, 'mail');
+  let clockAheadMs = 0;
   const server = await startServer(
     readSettings({
       PORT: '0',
@@ -22,6 +23,7 @@ export async function startTestServer(settings: Record<string, string>) {
       LOG_LEVEL: 'error',
       ...settings,
     }),
+    { replace: { clock: { now: () => new Date(Date.now() + clockAheadMs) } } },
   );
 
   async function sql<Row = Record<string, unknown>>(text: string, values: unknown[] = []) {
@@ -65,7 +67,12 @@ export async function startTestServer(settings: Record<string, string>) {
       const job = () => sql('SELECT state FROM pgboss.job WHERE id = $1', [id]);
       await expect.poll(job, { message: name, timeout: 20_000 }).toEqual([{ state: 'completed' }]);
     },
+    /** Moves the server's clock, which runs on from there until the test ends. */
+    setClock(time: string) {
+      clockAheadMs = Date.parse(time) - Date.now();
+    },
     async reset() {
+      clockAheadMs = 0;
       await sql(`TRUNCATE ${parentsTables.join(', ')}`);
       for (const name of await readdir(mailFolder).catch(() => [])) {
         await rm(path.join(mailFolder, name), { force: true });
