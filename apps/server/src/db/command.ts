@@ -4,6 +4,7 @@ import type { MediaStore } from '../adapters/media-store';
 import type { Caller, Context } from '../context';
 import type { JobName, JobPayloads } from '../jobs/payloads';
 import type { Event } from '../realtime/bus';
+import { prepared, type Param } from './prepared';
 import type { Db } from './tables';
 
 /** What a command may use. The pool is left out: on the embedded database it would deadlock. */
@@ -70,14 +71,24 @@ export const signInAgain = (): Refusal => new Refusal('unauthenticated', 'Please
 export const accountRestricted = (): Refusal =>
   new Refusal('account_restricted', 'Account restricted – contact support');
 
-/** Undefined when the account has gone. */
-export function lockProfile(tx: Tx, userId: string): Promise<{ suspended: boolean } | undefined> {
-  return tx.db
+const profileLock = prepared((param: Param<string>, db) =>
+  db
     .selectFrom('profiles')
     .select('suspended')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+    .where(
+      'id',
+      '=',
+      param('uuid', (id) => id),
+    )
+    .forNoKeyUpdate(),
+);
+
+/** Undefined when the account has gone. */
+export async function lockProfile(
+  tx: Tx,
+  userId: string,
+): Promise<{ suspended: boolean } | undefined> {
+  return (await profileLock(tx.db, userId))[0];
 }
 
 /**

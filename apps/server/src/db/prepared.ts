@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
-import { CompiledQuery, sql, type RawBuilder } from 'kysely';
+import { CompiledQuery, sql, type Compilable, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Db } from './tables';
 
-// For the few queries that take longer to plan than to run.
+// For the few hot queries that take longer to build and plan than to run. They must list their
+// columns: Postgres refuses a kept `SELECT *` once a newer instance has added one.
 
 const names = new Map<string, string>();
 
@@ -16,26 +17,35 @@ export class PreparingClient extends pg.Client {
   }) as pg.Client['query'];
 }
 
+/** Runs SQL that never varies as a named statement. */
+export async function runPrepared<Row>(db: Db, text: string, values: unknown[]): Promise<Row[]> {
+  if (!names.has(text)) names.set(text, hash('sha1', text));
+  return (await db.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
+}
+
 /** Stands for a value of this SQL type, which `pick` takes from each call's input. */
-export type Param<Input> = (type: string, pick: (input: Input) => unknown) => RawBuilder<unknown>;
+export type Param<Input> = <T>(type: string, pick: (input: Input) => T) => RawBuilder<T>;
 
 /**
  * A query with one text and one plan. Each value sits in a subquery, where the planner cannot see
  * it, so Postgres finds that planning afresh gains nothing and keeps the plan.
  */
 export function prepared<Input, Row>(
-  build: (param: Param<Input>) => RawBuilder<Row>,
+  build: (param: Param<Input>, db: Db) => RawBuilder<Row> | Compilable<Row>,
 ): (db: Db, input: Input) => Promise<Row[]> {
   const picks: ((input: Input) => unknown)[] = [];
-  const query = build((type, pick) => sql.raw(`(SELECT $${picks.push(pick)}::${type})`));
   let text: string | undefined;
 
-  return async (db, input) => {
-    if (text === undefined) {
-      text = query.compile(db).sql;
-      names.set(text, hash('sha1', text));
-    }
+  function compile(db: Db): string {
+    const query = build((type, pick) => sql.raw(`(SELECT $${picks.push(pick)}::${type})`), db);
+    const compiled = query.compile(db);
+    if (compiled.parameters.length > 0) throw new Error('Give every value through `param`');
+    return compiled.sql;
+  }
+
+  return (db, input) => {
+    text ??= compile(db);
     const values = picks.map((pick) => pick(input) ?? null);
-    return (await db.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
+    return runPrepared(db, text, values);
   };
 }

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { runPrepared } from '../db/prepared';
 import type { Event, OpenTransport } from './bus';
 
 const CHANNEL = 'hand_me_down_events';
+const NOTIFY = `SELECT pg_notify('${CHANNEL}', payload) FROM unnest((SELECT $1::text[])) AS payload`;
 /** Postgres refuses a payload of 8,000 bytes. */
 const MAX_PAYLOAD_BYTES = 7500;
 const SESSIONS_PER_EVENT = 100;
@@ -105,11 +106,7 @@ export function throughPostgres(connectionString: string, log: Logger): OpenTran
     const kept = keepListening(await listen());
     return {
       async send(db, events) {
-        if (events.length > 0) {
-          await sql`SELECT pg_notify(${CHANNEL}, payload) FROM unnest(${toPayloads(events)}::text[]) AS payload`.execute(
-            db,
-          );
-        }
+        if (events.length > 0) await runPrepared(db, NOTIFY, [toPayloads(events)]);
         return () => undefined;
       },
       flush,

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import { realtime, type ClientFrame } from '@hand-me-down/contract';
 import type { FastifyInstance } from 'fastify';
@@ -12,6 +13,9 @@ const AUTH_DEADLINE_MS = 10_000;
 /** Sockets that have not signed in yet. */
 const MAX_WAITING = 2000;
 const MAX_WAITING_PER_NETWORK = 100;
+/** Pinging every socket in one go would hold up messages. */
+const PINGS_AT_ONCE = 10;
+const BETWEEN_PINGS_MS = 5;
 const SERVER_ERROR = 1011;
 const RECONNECT = 1012;
 const TRY_AGAIN_LATER = 1013;
@@ -46,12 +50,18 @@ function startHeartbeat(app: FastifyInstance, ctx: Context): void {
   const silent = new WeakSet<WebSocket>();
   app.websocketServer.on('connection', (socket) => socket.on('pong', () => silent.delete(socket)));
 
-  const timer = setInterval(() => {
+  async function pingAll(): Promise<void> {
+    let pinged = 0;
     for (const socket of app.websocketServer.clients) {
       if (silent.has(socket)) socket.terminate();
       else socket.ping();
       silent.add(socket);
+      if (++pinged % PINGS_AT_ONCE === 0) await sleep(BETWEEN_PINGS_MS, undefined, { ref: false });
     }
+  }
+
+  const timer = setInterval(() => {
+    void pingAll();
     endedAmong(ctx, ctx.sockets.sessionIds()).then(ctx.sockets.closeSessions, (err: unknown) =>
       ctx.log.error({ err }, 'Open sockets could not be checked against their sessions'),
     );

@@ -9,7 +9,8 @@ import type { Caller, Context } from '../../context';
 import type { RawAnswer } from '../../http/handlers';
 import { myConversation } from '../access';
 import { attachPhotos, processPicture, storePhoto } from '../photos';
-import { appendMessage, sendOnce } from './messages';
+import { appendMessage } from './append';
+import { sendOnce } from './messages';
 
 export async function sendPhoto(
   ctx: Context,

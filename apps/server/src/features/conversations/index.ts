@@ -6,7 +6,7 @@ import { countUnreadMessages, getConversation, listConversations } from './conve
 import { markRead, readMessages, sendMessage, unsendMessage, unsentSeqs } from './messages';
 
 export { conversationContent, openConversation } from './conversations';
-export { appendMessage } from './messages';
+export { appendMessage } from './append';
 export { relayToSockets } from './relay';
 
 export const conversationRoutes: Routes<'conversations'> = {

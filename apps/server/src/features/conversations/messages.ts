@@ -2,73 +2,29 @@ import {
   chatPhotoPath,
   limits,
   Refusal,
-  systemMessageBody,
   unsent,
   type Body,
   type Message,
-  type SystemMessageKind,
 } from '@hand-me-down/contract';
 import { sql } from 'kysely';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
-import type { Db, Row } from '../../db/tables';
+import { prepared, type Param } from '../../db/prepared';
+import type { Db } from '../../db/tables';
 import { isChatOpen, myConversation, requireOpenChat } from '../access';
 import { discardPhotos } from '../photos';
+import { appendMessage, messageColumns, parentsIn } from './append';
 
-type Content =
-  | { kind: 'text'; id?: string; body: string }
-  | { kind: 'photo'; id: string; photoPath: string }
-  | { kind: SystemMessageKind; detail?: string };
-
-type NewMessage = Content & { conversationId: string; senderId: string | null; notify?: boolean };
-
-function columnsOf(content: Content): Pick<Message, 'body'> & Partial<Message> {
-  if (content.kind === 'text') return { id: content.id, body: content.body };
-  if (content.kind === 'photo')
-    return { id: content.id, body: 'Photo', photo_path: content.photoPath };
-  return { body: systemMessageBody(content.kind, content.detail), detail: content.detail };
-}
-
-function parentsIn(chat: Pick<Row<'conversations'>, 'owner_id' | 'requester_id'>): string[] {
-  return [chat.owner_id, chat.requester_id].filter((id) => id !== null);
-}
-
-/**
- * The one way into a chat. The conversation's row hands out `seq` and stays locked until commit, so
- * a reader who has seen one message can never be missing an earlier one.
- */
-export async function appendMessage(tx: Tx, draft: NewMessage): Promise<Message> {
-  const { conversationId, senderId, notify = true } = draft;
-  const chat = await tx.db
-    .updateTable('conversations')
-    .set((eb) => ({ last_seq: eb('last_seq', '+', 1), last_message_at: tx.now }))
-    .where('id', '=', conversationId)
-    .returning(['last_seq', 'owner_id', 'requester_id'])
-    .executeTakeFirstOrThrow();
-  const message = await tx.db
-    .with('counted', (db) =>
-      db
-        .updateTable('inbox')
-        .set({
-          last_message_at: tx.now,
-          unread_count: sql`unread_count + (user_id IS DISTINCT FROM ${senderId})::int`,
-        })
-        .where('conversation_id', '=', conversationId),
-    )
-    .insertInto('messages')
-    .values({
-      conversation_id: conversationId,
-      seq: chat.last_seq,
-      kind: draft.kind,
-      sender_id: senderId,
-      created_at: tx.now,
-      ...columnsOf(draft),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  tx.record({ type: 'message', messageId: message.id, notify, parents: parentsIn(chat) });
-  return message;
-}
+const messageById = prepared((param: Param<string>, db) =>
+  db
+    .selectFrom('messages')
+    .select(messageColumns)
+    .where(
+      'id',
+      '=',
+      param('uuid', (id) => id),
+    ),
+);
 
 /** Runs `append` unless this id has been sent already, or the chat has closed. */
 export function sendOnce(
@@ -80,11 +36,7 @@ export function sendOnce(
 ): Promise<Message> {
   return command(ctx, caller, async (tx) => {
     const chat = await myConversation(tx.db, caller.id, conversationId, { lock: true });
-    const earlier = await tx.db
-      .selectFrom('messages')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
+    const [earlier] = await messageById(tx.db, id);
     if (earlier?.sender_id === caller.id && earlier.conversation_id === chat.id) return earlier;
     if (earlier) throw new Refusal('id_taken', 'Another message already has that id');
     await requireOpenChat(tx.db, chat);

@@ -1,15 +1,23 @@
 import type { Context } from '../../context';
+import { prepared, type Param } from '../../db/prepared';
 import type { Event } from '../../realtime/bus';
+import { messageColumns } from './append';
 
-async function relayMessage(ctx: Context, messageId: string, parents: string[]): Promise<void> {
-  const row = await ctx.db
+const messageWithItem = prepared((param: Param<string>, db) =>
+  db
     .selectFrom('messages')
     .innerJoin('conversations', 'conversations.id', 'messages.conversation_id')
     .innerJoin('requests', 'requests.id', 'conversations.request_id')
-    .selectAll('messages')
-    .select('requests.item_id')
-    .where('messages.id', '=', messageId)
-    .executeTakeFirst();
+    .select([...messageColumns, 'requests.item_id'])
+    .where(
+      'messages.id',
+      '=',
+      param('uuid', (id) => id),
+    ),
+);
+
+async function relayMessage(ctx: Context, messageId: string, parents: string[]): Promise<void> {
+  const [row] = await messageWithItem(ctx.db, messageId);
   if (!row) return;
   const { item_id, ...message } = row;
   for (const parent of parents) {

@@ -4,6 +4,7 @@ import {
   type NotificationSettings,
 } from '@hand-me-down/contract';
 import { sql, type SqlBool } from 'kysely';
+import { prepared, type Param } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 import { parentJson, viewable } from '../access';
 import type { Addressed } from '../notices';
@@ -36,9 +37,8 @@ const wordings: Record<MessageKind, Wording> = {
   thanked: { setting: 'messages' },
 };
 
-/** For whoever did not send each message, unless they have turned its kind off. */
-export async function messageNotifications(db: Db, ids: string[]): Promise<Addressed[]> {
-  const recipients = await db
+const recipientsOf = prepared((param: Param<string[]>, db) =>
+  db
     .selectFrom('messages')
     .innerJoin('conversations', 'conversations.id', 'messages.conversation_id')
     .innerJoin('requests', 'requests.id', 'conversations.request_id')
@@ -61,12 +61,15 @@ export async function messageNotifications(db: Db, ids: string[]): Promise<Addre
       viewable(null).as('viewable'),
       parentJson('messages.sender_id').as('sender'),
     ])
-    .where(sql<SqlBool>`messages.id = ANY(${ids})`)
+    .where(sql<SqlBool>`messages.id = ANY(${param('uuid[]', (ids) => ids)}::uuid[])`)
     .whereRef('inbox.user_id', 'is distinct from', 'messages.sender_id')
     .orderBy('messages.created_at')
-    .orderBy('messages.seq')
-    .execute();
+    .orderBy('messages.seq'),
+);
 
+/** For whoever did not send each message, unless they have turned its kind off. */
+export async function messageNotifications(db: Db, ids: string[]): Promise<Addressed[]> {
+  const recipients = await recipientsOf(db, ids);
   return recipients
     .filter((recipient) => recipient[wordings[recipient.kind].setting])
     .map((recipient) => {

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { DAY, shifted } from '../../adapters/clock';
 import type { Caller, Context } from '../../context';
 import type { Tx } from '../../db/command';
+import { prepared, type Param } from '../../db/prepared';
 import { loadProfile, profileColumns } from './own-profile';
 
 /** A session ends after this long without use. */
@@ -38,9 +39,8 @@ interface Session {
   moderationPending: boolean;
 }
 
-export async function findSession(ctx: Context, token: string): Promise<Session | undefined> {
-  const now = ctx.clock.now();
-  const row = await ctx.db
+const liveSession = prepared((param: Param<{ token: string; now: Date }>, db) =>
+  db
     .selectFrom('sessions')
     .innerJoin('profiles', 'profiles.id', 'sessions.user_id')
     .innerJoin('credentials', 'credentials.user_id', 'sessions.user_id')
@@ -50,9 +50,21 @@ export async function findSession(ctx: Context, token: string): Promise<Session 
       'sessions.expires_at',
       sql<boolean>`EXISTS (SELECT FROM moderation_follow_ups)`.as('moderationPending'),
     ])
-    .where('token_hash', '=', hashSecret(token))
-    .where('expires_at', '>', now.toISOString())
-    .executeTakeFirst();
+    .where(
+      'token_hash',
+      '=',
+      param('bytea', ({ token }) => hashSecret(token)),
+    )
+    .where(
+      'expires_at',
+      '>',
+      param('timestamptz', ({ now }) => now.toISOString()),
+    ),
+);
+
+export async function findSession(ctx: Context, token: string): Promise<Session | undefined> {
+  const now = ctx.clock.now();
+  const [row] = await liveSession(ctx.db, { token, now });
   if (!row) return undefined;
 
   const { expires_at, moderationPending, ...caller } = row;

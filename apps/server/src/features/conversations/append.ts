@@ -1,0 +1,80 @@
+import { systemMessageBody, type Message, type SystemMessageKind } from '@hand-me-down/contract';
+import { sql } from 'kysely';
+import type { Tx } from '../../db/command';
+import { prepared, type Param } from '../../db/prepared';
+import type { Row } from '../../db/tables';
+
+type Content =
+  | { kind: 'text'; id?: string; body: string }
+  | { kind: 'photo'; id: string; photoPath: string }
+  | { kind: SystemMessageKind; detail?: string };
+
+type NewMessage = Content & { conversationId: string; senderId: string | null; notify?: boolean };
+
+function columnsOf(content: Content): Pick<Message, 'body'> & Partial<Message> {
+  if (content.kind === 'text') return { id: content.id, body: content.body };
+  if (content.kind === 'photo')
+    return { id: content.id, body: 'Photo', photo_path: content.photoPath };
+  return { body: systemMessageBody(content.kind, content.detail), detail: content.detail };
+}
+
+type Parents = Pick<Row<'conversations'>, 'owner_id' | 'requester_id'>;
+
+export function parentsIn(chat: Parents): string[] {
+  return [chat.owner_id, chat.requester_id].filter((id) => id !== null);
+}
+
+export const messageColumns = [
+  'messages.id',
+  'messages.conversation_id',
+  'messages.seq',
+  'messages.kind',
+  'messages.sender_id',
+  'messages.body',
+  'messages.detail',
+  'messages.photo_path',
+  'messages.created_at',
+  'messages.read_at',
+] as const;
+
+const append = prepared((param: Param<Partial<Message>>) => {
+  const value = (column: keyof Message, type = 'text'): unknown =>
+    param(type, (row) => row[column]);
+  const [sender, now] = [value('sender_id', 'uuid'), value('created_at', 'timestamptz')];
+  return sql<Message & Parents>`
+    WITH chat AS (
+      UPDATE conversations SET last_seq = last_seq + 1, last_message_at = ${now}
+      WHERE id = ${value('conversation_id', 'uuid')}
+      RETURNING id, last_seq, owner_id, requester_id
+    ), counted AS (
+      UPDATE inbox
+      SET last_message_at = ${now}, unread_count = unread_count + (user_id IS DISTINCT FROM ${sender})::int
+      FROM chat WHERE conversation_id = chat.id
+    )
+    INSERT INTO messages (id, conversation_id, seq, kind, sender_id, body, detail, photo_path, created_at)
+    SELECT coalesce(${value('id', 'uuid')}, gen_random_uuid()), chat.id, last_seq, ${value('kind')},
+      ${sender}, ${value('body')}, ${value('detail')}, ${value('photo_path')}, ${now}
+    FROM chat
+    RETURNING ${sql.join(messageColumns.map((column) => sql.ref(column)))},
+      (SELECT owner_id FROM chat), (SELECT requester_id FROM chat)
+  `;
+});
+
+/**
+ * The one way into a chat. The conversation's row hands out `seq` and stays locked until commit, so
+ * a reader who has seen one message can never be missing an earlier one.
+ */
+export async function appendMessage(tx: Tx, draft: NewMessage): Promise<Message> {
+  const { conversationId, senderId, kind, notify = true } = draft;
+  const [row] = await append(tx.db, {
+    conversation_id: conversationId,
+    kind,
+    sender_id: senderId,
+    created_at: tx.now.toISOString(),
+    ...columnsOf(draft),
+  });
+  if (!row) throw new Error(`There is no conversation ${conversationId}`);
+  const { owner_id, requester_id, ...message } = row;
+  tx.record({ type: 'message', messageId: message.id, notify, parents: parentsIn(row) });
+  return message;
+}
