@@ -15,7 +15,7 @@ interface Gathering extends Omit<Body<'hostMeetup'>, 'id' | 'starts_at'> {
 const gatherings: Gathering[] = [
   {
     host: 'Grace',
-    title: 'Baby clothes swap, 0–2 years',
+    title: 'Baby clothes swap',
     venue: 'Oakwood Library',
     details:
       'Bring a bag of what yours have outgrown and go home with the next size up. There’s room for pushchairs. Come even if you have nothing to bring.',

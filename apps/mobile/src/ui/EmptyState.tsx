@@ -10,12 +10,14 @@ interface Props {
   title: string;
   message?: string;
   action?: { label: string; onPress: () => void };
+  /** Leaves room for more beneath it. */
+  compact?: boolean;
 }
 
-export function EmptyState({ illustration, title, message, action }: Props): ReactElement {
+export function EmptyState({ illustration, title, message, action, compact }: Props): ReactElement {
   return (
-    <View style={styles.state}>
-      <Illustration name={illustration} />
+    <View style={[styles.state, compact && styles.compact]}>
+      <Illustration name={illustration} size={compact ? 80 : undefined} />
       <View style={styles.words}>
         <Text variant="heading" centred>
           {title}
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xxl,
   },
+  compact: { gap: space.md, paddingTop: space.md, paddingBottom: space.xl },
   words: { maxWidth: 320, gap: space.xs },
   action: { paddingHorizontal: space.xl },
 });

@@ -5,9 +5,8 @@ import { useIsOnline } from '@/core';
 import { categoryOptions, ItemGrid } from '@/features/items';
 import { ChipRow, Notice, OfflineNotice, space, type PagedListRef } from '@/ui';
 import { Correction } from './Correction';
-import { EmptyTown } from './EmptyTown';
 import { ActiveFilters, FiltersButton } from './FilterControls';
-import { chooseFilters, isNarrowed, type Filters } from './filters';
+import { chooseFilters, type Filters } from './filters';
 import { NoMatches } from './NoMatches';
 import { SearchBar } from './SearchBar';
 import { useSearch } from './use-search';
@@ -85,14 +84,7 @@ export function ItemsSegment({ district, filters, header, onFilter }: Props): Re
         ref={grid}
         list={list}
         header={aboveResults}
-        empty={
-          answer ? (
-            <View>
-              <NoMatches filters={answer.question.filters} nearest={answer.nearest_match} />
-              {!answer.question.words && !isNarrowed(answer.question.filters) && <EmptyTown />}
-            </View>
-          ) : null
-        }
+        empty={answer ? <NoMatches {...answer.question} nearest={answer.nearest_match} /> : null}
       />
     </>
   );

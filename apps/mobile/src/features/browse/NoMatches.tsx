@@ -1,7 +1,9 @@
 import { districtLabel, type SearchResults } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
 import { EmptyState } from '@/ui';
+import { EmptyTown } from './EmptyTown';
 import {
   chooseFilters,
   isNarrowed,
@@ -14,7 +16,8 @@ import {
 type Advice = Pick<ComponentProps<typeof EmptyState>, 'message' | 'action'>;
 
 interface Props {
-  /** Those that the empty answer was for. */
+  /** What the empty answer was for. */
+  words: string;
   filters: Filters;
   nearest: SearchResults['nearest_match'];
 }
@@ -27,7 +30,7 @@ function widenTo(radius: number | null): Advice['action'] {
 }
 
 /** Offers the one step most likely to find something. With none left, it invites a listing. */
-function advice({ filters, nearest }: Props): Advice {
+function advice({ words, filters, nearest }: Props): Advice {
   if (nearest) {
     const place = districtLabel(nearest.district_code);
     return {
@@ -42,18 +45,26 @@ function advice({ filters, nearest }: Props): Advice {
     };
   }
   if (filters.radius !== null) return { action: widenTo(widerRadius(filters.radius)) };
+  if (!words) return {};
   return { action: { label: 'List something of yours', onPress: () => router.push('/give') } };
 }
 
 export function NoMatches(props: Props): ReactElement {
   const everywhere = props.filters.radius === null;
+  const nothingListed = !props.words && !isNarrowed(props.filters);
   return (
-    <EmptyState
-      illustration="search"
-      title={
-        everywhere ? 'No items match anywhere in the UK.' : 'No items match – try a wider distance.'
-      }
-      {...advice(props)}
-    />
+    <View>
+      <EmptyState
+        compact={nothingListed}
+        illustration="search"
+        title={
+          everywhere
+            ? 'No items match anywhere in the UK.'
+            : 'No items match – try a wider distance.'
+        }
+        {...advice(props)}
+      />
+      {nothingListed && <EmptyTown />}
+    </View>
   );
 }

@@ -22,6 +22,7 @@ function Checklist({ missing }: { missing: HostingNeed[] }): ReactElement {
   return (
     <>
       <EmptyState
+        compact
         illustration="house"
         title="Before you host"
         message="Families will be coming to meet you, so we ask two things of every host."

@@ -58,10 +58,10 @@ function Fields(props: Props & { onStartAgain: () => void }): ReactElement {
         icon="shield-checkmark-outline"
         message="Public places only, such as a library, park or café. Never anyone’s home."
       />
-      <TextField label="Title" placeholder="Baby clothes swap" {...form.field('title')} />
+      <TextField label="Title" placeholder="Swap morning, play date…" {...form.field('title')} />
       <TextField
         label="Public venue"
-        placeholder="Central Library"
+        placeholder="The library, park or café’s name"
         autoCapitalize="words"
         {...form.field('venue')}
       />
