@@ -3,7 +3,7 @@ import { systemClock } from './adapters/clock';
 import { createExpoNotifier } from './adapters/expo-push';
 import { createFacebook } from './adapters/facebook';
 import { createMailer } from './adapters/mailer';
-import { createMediaStore } from './adapters/media-store';
+import { createMediaStore } from './adapters/choose-media-store';
 import { inAppNotifier } from './adapters/push-notifier';
 import type { Context } from './context';
 import { connect } from './db/connect';

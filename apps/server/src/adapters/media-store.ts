@@ -1,6 +1,5 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Settings } from '../settings';
 
 /** Keeps bytes by path. The database says which paths exist and who may see them. */
 export interface MediaStore {
@@ -24,20 +23,5 @@ export function diskMediaStore(folder: string): MediaStore {
     },
     get: (mediaPath) => readFile(fileOf(mediaPath)),
     remove: (mediaPath) => rm(fileOf(mediaPath), { force: true }),
-  };
-}
-
-export async function createMediaStore(settings: Settings): Promise<MediaStore> {
-  // The S3 client takes a while to load, so only those who use it wait.
-  const store = settings.S3_BUCKET
-    ? (await import('./s3-media-store')).s3MediaStore(settings)
-    : diskMediaStore(path.join(settings.DATA_DIR, 'media'));
-  const fail = (cause: unknown): never => {
-    throw new MediaFailure(`The media store failed: ${String(cause)}`, { cause });
-  };
-  return {
-    put: (mediaPath, bytes) => store.put(mediaPath, bytes).catch(fail),
-    get: (mediaPath) => store.get(mediaPath).catch(fail),
-    remove: (mediaPath) => store.remove(mediaPath).catch(fail),
   };
 }

@@ -6,7 +6,8 @@ import { promisify } from 'node:util';
 import { thumbnailPath } from '@hand-me-down/contract';
 import pLimit from 'p-limit';
 import pg from 'pg';
-import { createMediaStore, diskMediaStore, type MediaStore } from '../adapters/media-store';
+import { createMediaStore } from '../adapters/choose-media-store';
+import { diskMediaStore, type MediaStore } from '../adapters/media-store';
 import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
 
