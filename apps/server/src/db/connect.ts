@@ -73,7 +73,7 @@ export async function connect(settings: Settings, log: Logger): Promise<Database
     db,
     async withoutTimeouts(work) {
       if (embedded) return work(db);
-      const patient = new pg.Pool({ types, connectionString: settings.DATABASE_URL, max: 1 });
+      const patient = new pg.Pool({ types, connectionString: settings.DATABASE_URL });
       await work(kyselyOver(patient)).finally(() => patient.end());
     },
     pool,

@@ -23,8 +23,10 @@ export interface Clue {
 export interface Estimate {
   /** The search's terms, without the wordings that no listing has. */
   terms: Term[];
-  /** Rarest first. */
+  /** Rarest first. Most scooters are in Toys, so beside words a category is no clue at first. */
   clues: Clue[];
+  /** With the category, for when matches prove scarcer than the words suggest. */
+  allClues: Clue[];
   /** The likely share of listings that match. */
   share: number;
 }
@@ -34,7 +36,7 @@ const SHORT_PREFIX_SHARE = 0.1;
 /** Words that are searched for together tend to be listed together, so each counts for less. */
 const BACK_OFF = 0.9;
 
-/** A size has no facet for the band that it only touches, so this starts a month early. */
+/** A size has no facet for the band that it only touches, so this takes in the band below. */
 function ageFacets({ from, to }: AgeRange): Wording {
   const bands = ageBands.filter((band) => band.from <= to && band.to >= from);
   return anyOf(bands.map((band) => `#age${band.from}`));
@@ -99,6 +101,8 @@ function clueFor(term: Term, field: Field, known: KnownWords): Clue {
   };
 }
 
+const hasStems = ({ stems }: Clue): boolean => stems.length > 0;
+
 /** Null when no listing can match. */
 export function estimate(search: ParsedSearch, field: Field, known: KnownWords): Estimate | null {
   const terms = search.terms.map((term) => prune(term, field, known));
@@ -109,5 +113,13 @@ export function estimate(search: ParsedSearch, field: Field, known: KnownWords):
     ...terms.map((term) => clueFor(term, field, known)),
     ...implied.map((term) => clueFor(term, 'anywhere', known)),
   ].sort((a, b) => a.share - b.share);
-  return { terms, clues: clues.filter(({ stems }) => stems.length > 0), share: together(clues) };
+  const category = `#${search.category_id}`;
+  const others = clues.filter(({ stems }) => stems[0]?.word !== category);
+  const telling = terms.length > 0 && others.length > 0 ? others : clues;
+  return {
+    terms,
+    clues: telling.filter(hasStems),
+    allClues: clues.filter(hasStems),
+    share: together(telling),
+  };
 }

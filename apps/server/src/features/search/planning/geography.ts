@@ -32,11 +32,12 @@ export function distanceFrom(
     ELSE ${centimetresFrom(lat, lng)} END`;
 }
 
+const hav = (degrees: number): number => Math.sin((degrees * RADIANS) / 2) ** 2;
+
 function distanceBetween(from: District, to: District): number {
   if (from === to) return OWN_DISTRICT;
-  const half = (degrees: number): number => Math.sin((degrees * RADIANS) / 2) ** 2;
   const across = Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS);
-  const haversine = half(to.lat - from.lat) + across * half(to.lng - from.lng);
+  const haversine = hav(to.lat - from.lat) + across * hav(to.lng - from.lng);
   return Math.round(EARTH_DIAMETER * Math.asin(Math.sqrt(haversine)));
 }
 
@@ -80,15 +81,33 @@ const places = districts.map((district): DistrictPlace => {
 /** Two bytes a district, so all 2,816 origins together come to 16 MB. */
 const orders = new Map<District, Uint16Array>();
 
+/** Room for a district's index below its distance, so that plain numbers can be sorted. */
+const INDEXES = 4096;
+
 function nearestFirst(origin: District): Uint16Array {
   let order = orders.get(origin);
   if (!order) {
-    const distances = districts.map((district) => distanceBetween(origin, district));
-    order = Uint16Array.from(districts.keys());
-    order.sort((a, b) => (distances[a] ?? 0) - (distances[b] ?? 0));
+    const keys = new Float64Array(
+      districts.map((to, index) => (distanceBetween(origin, to) - OWN_DISTRICT) * INDEXES + index),
+    );
+    order = new Uint16Array(keys.sort().map((key) => key % INDEXES));
     orders.set(origin, order);
   }
   return order;
+}
+
+const placeAt = (order: Uint16Array, rank: number): DistrictPlace =>
+  places[order[rank] ?? 0] as DistrictPlace;
+
+function countWithin(origin: District, distance: number): number {
+  const order = nearestFirst(origin);
+  let low = 0;
+  for (let high = order.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (distanceBetween(origin, placeAt(order, middle).district) <= distance) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /** The districts from one distance to another, both included. */
@@ -110,26 +129,16 @@ export function growRing(
   wantedShare = Infinity,
 ): Ring {
   const order = nearestFirst(origin);
-  const placeAt = (rank: number): DistrictPlace => places[order[rank] ?? 0] as DistrictPlace;
-  const distanceAt = (rank: number): number => distanceBetween(origin, placeAt(rank).district);
-  const countWithin = (distance: number): number => {
-    let [low, high] = [0, order.length];
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (distanceAt(middle) <= distance) low = middle + 1;
-      else high = middle;
-    }
-    return low;
-  };
-
   const ring: Ring = { origin, inner, outer, places: [], share: 0 };
-  let end = countWithin(outer);
-  for (let rank = countWithin(inner - 1); rank < end; rank++) {
-    ring.places.push(placeAt(rank));
-    ring.share += placeAt(rank).share;
+  let end = countWithin(origin, outer);
+  for (let rank = countWithin(origin, inner - 1); rank < end; rank++) {
+    const place = placeAt(order, rank);
+    ring.places.push(place);
+    ring.share += place.share;
     if (ring.share >= wantedShare && rank + 1 < end) {
-      ring.outer = distanceAt(rank);
-      end = countWithin(ring.outer);
+      // Districts at just the same distance stay in one ring.
+      ring.outer = distanceBetween(origin, place.district);
+      end = countWithin(origin, ring.outer);
     }
   }
   return ring;

@@ -5,7 +5,7 @@ import type { KnownWords } from './known-words';
 import type { SliceQuery } from './read-slice';
 
 /** The listings that one sweep looks for. */
-export type Group = Pick<SliceQuery, 'search' | 'inTitle'> & Pick<Estimate, 'clues' | 'share'>;
+export type Group = Pick<SliceQuery, 'search' | 'inTitle'> & Omit<Estimate, 'terms'>;
 
 interface Groups {
   all: Group;
@@ -36,7 +36,7 @@ export function groupsOf(parsed: ParsedSearch, known: KnownWords): Groups | null
     all: { ...anywhere, search, inTitle: titleWords },
     title: { ...title, search: { ...search, words: titleWords }, inTitle: true },
     rest: {
-      clues: anywhere.clues,
+      ...anywhere,
       share: Math.max(anywhere.share - title.share, anywhere.share / 10),
       search: { ...search, words: `${words}&!(${titleWords})` },
       inTitle: false,

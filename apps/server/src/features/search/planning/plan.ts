@@ -40,8 +40,7 @@ export function shareOfTime({ since, until }: Omit<Slice, 'ring'>, census: Censu
 function byTime({ slice, inTimeOrder, wanted, share, census }: Demand): Offer {
   const all = census.listings * shareOfTime(slice, census);
   const untilFull = inTimeOrder ? wanted / (share * slice.ring.share) : Infinity;
-  // Listings are stored in the order they arrive, so these rows lie together.
-  const cost = (Math.min(all, untilFull) * COST.row) / 3;
+  const cost = Math.min(all, untilFull) * COST.walkedRow;
   return { plan: { by: 'time', stopsEarly: inTimeOrder }, cost };
 }
 
@@ -49,7 +48,7 @@ function byDistrict({ slice, wanted, share, census }: Demand): Offer {
   const { length } = slice.ring.places;
   const all = census.listings * slice.ring.share * shareOfTime(slice, census);
   const rows = Math.min(all, (length * wanted) / share);
-  return { plan: { by: 'district' }, cost: length * COST.key + rows * COST.row };
+  return { plan: { by: 'district' }, cost: length * COST.district + rows * COST.walkedRow };
 }
 
 function byWords({ slice: { ring, since, until }, clues, census }: Demand): Offer[] {

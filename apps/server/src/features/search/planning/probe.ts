@@ -22,17 +22,20 @@ export interface Probe {
 
 const MOST_DAYS = 32;
 
-/** Microseconds, roughly, as measured on a warm database. Only their ratios matter. */
+/** Microseconds, fitted to timings of many plans on the benchmark’s data. Only their ratios matter. */
 export const COST = {
   row: 3,
-  scan: 15,
-  key: 5,
+  /** A row met while walking a btree, which is cheaper than one fetched by a bitmap. */
+  walkedRow: 1.5,
+  district: 7,
+  scan: 5,
+  key: 3.5,
   /** Reading past a listing in an exact key's list. */
-  posting: 0.015,
+  posting: 0.008,
   /** The same under a prefix, whose lists are first gathered into a bitmap. */
-  prefixPosting: 0.3,
+  prefixPosting: 0.24,
   /** Testing a listing of the rarest clue against each key. */
-  test: 0.04,
+  test: 0.018,
 };
 
 function scansOf(ring: Ring): Pick<Probe, 'scale' | 'scans'>[] {

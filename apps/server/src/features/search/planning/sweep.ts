@@ -28,7 +28,7 @@ type Ground = Pick<Ring, 'origin' | 'inner' | 'outer'> & Omit<Slice, 'ring'>;
 const MARGIN = 1.6;
 const SPARE = 3;
 /** With no more likely matches than this, one query reads and sorts them all. */
-const FEW = 100;
+const FEW = 120;
 
 function groundOf({ from, search, now }: Hunt): Ground {
   return {
@@ -82,10 +82,11 @@ async function read(hunt: Hunt, query: Group & Want, slice: Slice, plan: Plan): 
 
 const allOf = (ground: Ground): Slice => ({ ...ground, ring: growRing(ground) });
 
-/** Whether a plan reads the same rows whatever the size of the slice, so might as well take all. */
-function readsAll(plan: Plan, { newestFirst }: Want): boolean {
-  if (plan.by === 'time') return plan.stopsEarly || !newestFirst;
-  if (plan.by === 'district') return false;
+/** Whether a plan costs much the same whatever the size of the slice, so might as well take all. */
+function readsAll(plan: Plan, { newestFirst }: Want, likelyMatches: number): boolean {
+  if (plan.by === 'time' && plan.stopsEarly) return true;
+  if (plan.by === 'district' || likelyMatches > FEW) return false;
+  if (plan.by === 'time') return !newestFirst;
   return newestFirst ? plan.probe.days.length === 0 : plan.probe.scale === 'everywhere';
 }
 
@@ -98,11 +99,12 @@ async function sweep(hunt: Hunt, group: Group, start: Ground, want: Want): Promi
   let covered = 0;
   let ground: Ground | null = groundAfter(start, want);
   while (ground && found.length < want.wanted) {
-    const query = { ...group, ...want, share, wanted: want.wanted - found.length };
+    const clues = share < group.share / 4 ? group.allClues : group.clues;
+    const query = { ...group, ...want, clues, share, wanted: want.wanted - found.length };
     const size = Math.max((MARGIN * query.wanted + SPARE) / share / census.listings, covered / 2);
     const [slice, rest] = next(ground, size, census);
     const plan = planFor(hunt, query, slice, query);
-    const takesAll: boolean = rest !== null && readsAll(plan, want);
+    const takesAll: boolean = rest !== null && readsAll(plan, want, share * census.listings);
     found.push(...(await read(hunt, query, takesAll ? allOf(ground) : slice, plan)));
     ground = takesAll ? null : rest;
     covered += size;
