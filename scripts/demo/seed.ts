@@ -8,6 +8,7 @@ import { seedMeetups } from './meetups';
 import { districtOf, emailOf, parentNames, password, type ParentName } from './parents';
 import { play } from './play';
 import { likes, stories } from './stories';
+import { seedWanted } from './wanted';
 
 /** The brand does not exist, so the link is to GOV.UK's whole list. */
 const inventedRecall = {
@@ -95,4 +96,9 @@ export async function seed({ url, context }: Server): Promise<void> {
   }
 
   await seedMeetups(db, (name) => lookUp(parents, name));
+  await seedWanted(
+    db,
+    (name) => lookUp(parents, name),
+    (title) => lookUp(items, title),
+  );
 }

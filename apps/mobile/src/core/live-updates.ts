@@ -29,6 +29,7 @@ function outdatedBy(event: LiveEvent): QueryKey[] {
         queryKeys.likedItems,
         queryKeys.meetups,
         queryKeys.notices,
+        queryKeys.wanted,
       ];
     case 'conversation':
       return [
@@ -51,6 +52,7 @@ function outdatedBy(event: LiveEvent): QueryKey[] {
             queryKeys.unreadCount,
             queryKeys.myItems,
             queryKeys.itemDetails,
+            queryKeys.wanted,
             queryKeys.meetups,
           ];
     default:

@@ -10,6 +10,7 @@ export const queryKeys = {
   myItems: ['items', 'mine'],
   likedItems: ['items', 'liked'],
   impact: ['items', 'impact'],
+  alertItems: (id: string) => ['items', 'alert', id] as const,
   parentItems: (id: string) => ['items', 'parent', id] as const,
 
   chats: ['chats'],
@@ -28,6 +29,11 @@ export const queryKeys = {
   meetupLists: ['meetups', 'list'],
   meetup: (id: string) => ['meetups', 'detail', id] as const,
   hosting: ['meetups', 'hosting'],
+
+  alerts: ['alerts'],
+  wanted: ['wanted'],
+  wantedLists: ['wanted', 'list'],
+  wantedPost: (id: string) => ['wanted', 'detail', id] as const,
 
   parents: ['parents'],
   parent: (id: string) => ['parents', 'card', id] as const,

@@ -1,9 +1,12 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import bed from './illustrations/bed.svg';
 import books from './illustrations/books.svg';
+import bottle from './illustrations/bottle.svg';
 import cloud from './illustrations/cloud.svg';
 import coat from './illustrations/coat.svg';
+import football from './illustrations/football.svg';
 import heart from './illustrations/heart.svg';
 import house from './illustrations/house.svg';
 import kite from './illustrations/kite.svg';
@@ -15,9 +18,12 @@ import { useColours } from './theme';
 import { radius, type Colour } from './tokens';
 
 const pictures = {
+  bed: [bed, 'lilac'],
   books: [books, 'lilac'],
+  bottle: [bottle, 'peach'],
   cloud: [cloud, 'lilac'],
   coat: [coat, 'soft'],
+  football: [football, 'soft'],
   heart: [heart, 'peach'],
   house: [house, 'soft'],
   kite: [kite, 'soft'],

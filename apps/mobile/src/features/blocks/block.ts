@@ -11,6 +11,7 @@ export type Blockable = Pick<Parent, 'display_name'> & { id: string };
 function forgetTheirThings(): void {
   for (const queryKey of [
     queryKeys.items,
+    queryKeys.wanted,
     queryKeys.meetups,
     queryKeys.parents,
     queryKeys.notices,
@@ -30,7 +31,7 @@ async function confirmBlock(
   const { title, lead, cancelLabel } = wording;
   const message = [
     lead,
-    'You won’t see each other’s items or meet-ups, or be able to message. Any request, reservation or pickup between you will end.',
+    'You won’t see each other’s items, wanted posts or meet-ups, or be able to message. Any request, reservation or pickup between you will end.',
     `We won’t tell ${name} why. You can undo this in Settings.`,
   ]
     .filter(Boolean)

@@ -8,6 +8,7 @@ import { chooseFilters, useFilters, widerRadius } from './filters';
 import { FiltersSheet } from './FiltersSheet';
 import { ItemsSegment } from './ItemsSegment';
 import { Segments, type Segment } from './Segments';
+import { WantedSegment } from './WantedSegment';
 
 export function BrowseScreen(): ReactElement | null {
   const district = useProfile().district_code;
@@ -52,6 +53,7 @@ function Browse({ district }: { district: string }): ReactElement {
     radius === null ? undefined : () => chooseFilters({ radius: widerRadius(radius) });
   const bodies: Record<Segment, ReactElement> = {
     Items: <ItemsSegment {...{ district, filters, header }} onFilter={openFilters} />,
+    Wanted: <WantedSegment {...{ district, radius, header, onWiden }} />,
     'Meet-ups': <MeetupList {...{ district, radius, header, onWiden }} />,
   };
   return (

@@ -6,10 +6,11 @@ import { categoryOptions, ItemGrid } from '@/features/items';
 import { ChipRow, Notice, OfflineNotice, space, type PagedListRef } from '@/ui';
 import { Correction } from './Correction';
 import { ActiveFilters, FiltersButton } from './FilterControls';
-import { chooseFilters, type Filters } from './filters';
+import { chooseFilters, isNarrowed, type Filters } from './filters';
 import { NoMatches } from './NoMatches';
 import { SearchBar } from './SearchBar';
-import { useSearch } from './use-search';
+import { queryOf, useSearch } from './use-search';
+import { AlertOffer } from './WaysToWait';
 
 const categories = [{ value: null, label: 'All' }, ...categoryOptions];
 
@@ -32,6 +33,8 @@ export function ItemsSegment({ district, filters, header, onFilter }: Props): Re
   useScrollToTop(grid);
   const shown = JSON.stringify(answer?.question);
   useEffect(() => void grid.current?.scrollToOffset({ offset: 0, animated: false }), [shown]);
+
+  const narrowed = !!answer && (!!answer.question.words || isNarrowed(answer.question.filters));
 
   const controls = (
     <View style={[styles.controls, !header && styles.inset]}>
@@ -74,6 +77,7 @@ export function ItemsSegment({ district, filters, header, onFilter }: Props): Re
           onInsist={() => setInsistedOn(answer.question.words)}
         />
       ) : null}
+      {narrowed && list.items.length > 0 && <AlertOffer search={queryOf(answer.question)} />}
     </>
   );
 
@@ -84,7 +88,15 @@ export function ItemsSegment({ district, filters, header, onFilter }: Props): Re
         ref={grid}
         list={list}
         header={aboveResults}
-        empty={answer ? <NoMatches {...answer.question} nearest={answer.nearest_match} /> : null}
+        empty={
+          answer ? (
+            <NoMatches
+              {...answer.question}
+              search={queryOf(answer.question)}
+              nearest={answer.nearest_match}
+            />
+          ) : null
+        }
       />
     </>
   );

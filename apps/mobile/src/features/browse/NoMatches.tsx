@@ -1,4 +1,4 @@
-import { districtLabel, type SearchResults } from '@hand-me-down/contract';
+import { districtLabel, type SearchFilters, type SearchResults } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,6 +12,7 @@ import {
   widerRadius,
   type Filters,
 } from './filters';
+import { WaysToWait } from './WaysToWait';
 
 type Advice = Pick<ComponentProps<typeof EmptyState>, 'message' | 'action'>;
 
@@ -19,6 +20,7 @@ interface Props {
   /** What the empty answer was for. */
   words: string;
   filters: Filters;
+  search: SearchFilters;
   nearest: SearchResults['nearest_match'];
 }
 
@@ -55,7 +57,7 @@ export function NoMatches(props: Props): ReactElement {
   return (
     <View>
       <EmptyState
-        compact={nothingListed}
+        compact
         illustration="search"
         title={
           everywhere
@@ -64,7 +66,7 @@ export function NoMatches(props: Props): ReactElement {
         }
         {...advice(props)}
       />
-      {nothingListed && <EmptyTown />}
+      {nothingListed ? <EmptyTown search={props.search} /> : <WaysToWait search={props.search} />}
     </View>
   );
 }

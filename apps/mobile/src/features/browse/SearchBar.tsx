@@ -12,6 +12,7 @@ interface Props {
   /** Called when the same words are submitted again. */
   onRepeat: () => void;
   searched: string;
+  placeholder?: string;
   /** Sits after the field, such as the filter button. */
   beside?: ReactNode;
 }
@@ -35,7 +36,8 @@ function RecentSearches({ onPick }: { onPick: (words: string) => void }): ReactE
   );
 }
 
-export function SearchBar({ searched, onSearch, onRepeat, beside }: Props): ReactElement {
+export function SearchBar(props: Props): ReactElement {
+  const { searched, onSearch, onRepeat, beside, placeholder = 'Search prams, toys…' } = props;
   const [typed, setTyped] = useState(searched);
   // Not undone by leaving the field, which would move the screen under a finger on its way down.
   const [used, setUsed] = useState(false);
@@ -66,7 +68,7 @@ export function SearchBar({ searched, onSearch, onRepeat, beside }: Props): Reac
             hideLabel
             role="searchbox"
             icon="search-outline"
-            placeholder="Search prams, toys…"
+            placeholder={placeholder}
             value={typed}
             onChangeText={setTyped}
             onFocus={() => setUsed(true)}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, space, Text, Touchable } from '@/ui';
 
-export const segments = ['Items', 'Meet-ups'] as const;
+export const segments = ['Items', 'Wanted', 'Meet-ups'] as const;
 export type Segment = (typeof segments)[number];
 
 interface Props {

@@ -23,7 +23,7 @@ interface Search {
   limited: boolean;
 }
 
-function queryOf({ words, exact, district, filters }: Question): SearchFilters {
+export function queryOf({ words, exact, district, filters }: Question): SearchFilters {
   return {
     query: words || undefined,
     exact: exact || undefined,

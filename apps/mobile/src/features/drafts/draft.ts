@@ -21,6 +21,8 @@ export interface Draft extends Guesses {
   /** Null follows the profile's district. */
   district_code: string | null;
   history_confirmed: boolean;
+  /** The wanted post that it will be offered for. */
+  wanted?: { id: string; author: string };
   photos: DraftPhoto[];
   /** The highest upload number used, so that a removed photo's is never given to another. */
   lastNumber: number;

@@ -4,8 +4,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { blankDraft, useDrafts } from '@/features/drafts';
 import { cachedItem } from '@/features/items';
 import { offerNotifications } from '@/features/notifications';
+import { cachedPost } from '@/features/wanted';
 import { newId } from '@/platform/ids';
 import { toast } from '@/ui';
+import { answering } from './answering';
 import { EditorScreen } from './EditorScreen';
 
 function showPublished(item: Item): void {
@@ -15,11 +17,14 @@ function showPublished(item: Item): void {
 }
 
 export function GiveScreen(): ReactElement {
-  const { draft: linked, after = '' } = useLocalSearchParams<{ draft?: string; after?: string }>();
+  const params = useLocalSearchParams<{ draft?: string; after?: string; for?: string }>();
+  const { draft: linked, after = '', for: postId = '' } = params;
   const storedId = (id: string | undefined): string | undefined =>
     useDrafts.getState().drafts.find((draft) => draft.id === id && !draft.published)?.id;
   // A link to a draft that has gone starts afresh, because an item's id is never reused.
-  const [start] = useState(() => blankDraft(storedId(linked) ?? newId(), cachedItem(after)));
+  const [start] = useState(() =>
+    answering(cachedPost(postId), blankDraft(storedId(linked) ?? newId(), cachedItem(after))),
+  );
   const stored = useDrafts(({ drafts }) => drafts.some(({ id }) => id === start.id));
 
   // With the draft in the address, a browser that reloads comes back to it.

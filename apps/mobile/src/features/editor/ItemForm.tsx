@@ -1,7 +1,9 @@
 import { mentionsPrice } from '@hand-me-down/contract';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { draftFields } from '@/features/drafts';
 import { ContactWarning, GoodsCheck } from '@/features/safety';
+import { WantedNearby } from '@/features/wanted';
 import { Notice, TextField, type TextFieldRef } from '@/ui';
 import { ListingDetails } from './ListingDetails';
 import { PhotoField } from './PhotoField';
@@ -25,6 +27,14 @@ export function ItemForm({ editor }: { editor: Editor }): ReactElement {
           submitBehavior="submit"
           onSubmitEditing={() => description.current?.focus()}
         />
+        {draft.wanted && (
+          <Notice
+            tone="good"
+            icon="gift-outline"
+            message={`We’ll offer this to ${draft.wanted.author} when you publish.`}
+          />
+        )}
+        {!draft.wanted && !draft.published && <WantedNearby listing={draftFields(draft)} />}
         {mentionsPrice(draft.title) && (
           <Notice
             icon="pricetag-outline"

@@ -11,7 +11,7 @@ import { api } from '@/core';
 import { draftFields, latestDraft, type Draft, type DraftPhoto } from '@/features/drafts';
 import { changePhoto } from './upload-photo';
 
-type Listing = Body<'publishItem'>;
+type Listing = Omit<Body<'publishItem'>, 'wanted_id'>;
 
 /** Photos that are still to go up count by the paths that they will have. */
 function listingOf(draft: Draft): Listing {
@@ -36,7 +36,7 @@ function shows(item: Item, listing: Listing): boolean {
 async function send(draft: Draft): Promise<Item> {
   const listing = listingOf(draft);
   if (!draft.published) {
-    const item = await api.publishItem({ body: listing });
+    const item = await api.publishItem({ body: { ...listing, wanted_id: draft.wanted?.id } });
     // An earlier try whose answer was lost may have published an older version of the draft.
     if (shows(item, listing)) return item;
   }

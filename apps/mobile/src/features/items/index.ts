@@ -1,9 +1,9 @@
 export { AgeField, ShoeSizeField } from './DetailFields';
-export { cachedItem, rememberItem, useItem } from './item-queries';
+export { cachedItem, rememberItem, useItem, useRefreshOnFocus } from './item-queries';
 export { ItemGrid, useLargeText } from './ItemGrid';
 export { ItemScreen } from './ItemScreen';
 export { ItemUnloaded } from './ItemUnloaded';
-export { categoryOptions } from './labels';
+export { categoryOptions, dotted, milesLabel } from './labels';
 export { LikedScreen } from './LikedScreen';
 export { MyItems } from './MyItems';
 export { StillAvailableScreen } from './StillAvailableScreen';

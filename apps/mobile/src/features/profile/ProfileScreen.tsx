@@ -79,6 +79,16 @@ function Settings(): ReactElement {
         icon="hand-left-outline"
         onPress={() => router.push('/open-requests')}
       />
+      <ListRow
+        title="Alerts"
+        icon="notifications-outline"
+        onPress={() => router.push('/saved-searches')}
+      />
+      <ListRow
+        title="My wanted posts"
+        icon="megaphone-outline"
+        onPress={() => router.push('/want/mine')}
+      />
       <ListRow title="Edit profile" icon="person-outline" onPress={openSettings} />
       <ListRow title="Feedback and help" icon="help-circle-outline" onPress={openHelp} />
       <ListRow

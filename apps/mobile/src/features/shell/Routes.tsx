@@ -34,6 +34,11 @@ export function Routes(): ReactElement {
         <Stack.Screen name="meetup/[id]/edit" />
         <Stack.Screen name="open-requests" />
         <Stack.Screen name="parent/[id]" />
+        <Stack.Screen name="want/[id]" />
+        <Stack.Screen name="want/new" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="want/mine" />
+        <Stack.Screen name="saved-searches/index" />
+        <Stack.Screen name="saved-searches/[id]" />
         <Stack.Screen name="updates" />
         <Stack.Screen name="still-available" />
         <Stack.Screen name="settings" />

@@ -6,8 +6,9 @@ import { waitingLink } from '@/platform/waiting-link';
 /** The screen that a path, a web address or a `handmedown://` link leads to, if worth waiting for. */
 function targetOf(link: string): string | null {
   return (
-    /\/((item|chat|meetup|parent)\/[\w/-]+|updates|settings\/delete-account)/.exec(link)?.[0] ??
-    null
+    /\/((item|want|chat|meetup|parent)\/[\w/-]+|updates|settings\/delete-account)/.exec(
+      link,
+    )?.[0] ?? null
   );
 }
 

@@ -16,6 +16,9 @@ const looks: Partial<Record<NoticeKind, Look>> = {
   meetup_reminder: ['alarm-outline', 'soft'],
   meetup_changed: ['people-outline', 'butter'],
   meetup_cancelled: ['people-outline', 'peach'],
+  wanted_offer: ['gift-outline', 'soft'],
+  wanted_nearby: ['heart-outline', 'peach'],
+  wanted_closed: ['megaphone-outline', 'butter'],
   still_available: ['time-outline', 'butter'],
   paused: ['pause-outline', 'butter'],
 };

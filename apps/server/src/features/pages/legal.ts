@@ -65,7 +65,8 @@ export function privacyPage(contact = NO_CONTACT): RawAnswer {
         Other parents see your name, photo, joining date, listings with their district, thank-yous
         and counts of things given. A giver whom you ask also sees roughly how far away you are, how
         many things you have received, and repeated missed pickups. A meet-up’s host sees your name
-        if you say that you are going. Anyone with a listing’s link sees its title, photo and
+        if you say that you are going. Other parents see your open wanted posts; your alerts, and
+        any age in them, are shown to nobody. Anyone with a listing’s link sees its title, photo and
         district. Moderators read a chat only when one of its parents reports it. Our processors are
         [hosting, email and push providers].
       </p>
@@ -75,6 +76,7 @@ export function privacyPage(contact = NO_CONTACT): RawAnswer {
         <li>Messages that you sent: until the other parent has also left.</li>
         <li>Photos that you never published: 24 hours.</li>
         <li>A sign-in: until 180 days after its last use. An emailed code: 24 hours at most.</li>
+        <li>A wanted post: 90 days after it expires.</li>
         <li>A meet-up, and who was going: 30 days after its date.</li>
         <li>A report, with a copy of what was reported: 12 months after it is resolved.</li>
         <li>

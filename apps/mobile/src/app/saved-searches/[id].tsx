@@ -1,0 +1,1 @@
+export { AlertResultsScreen as default } from '@/features/alerts';

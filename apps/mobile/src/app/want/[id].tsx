@@ -1,0 +1,1 @@
+export { WantedScreen as default } from '@/features/wanted';

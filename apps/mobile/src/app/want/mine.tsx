@@ -1,0 +1,1 @@
+export { MyWantedScreen as default } from '@/features/wanted';

@@ -1,0 +1,3 @@
+export { AlertButton } from './AlertButton';
+export { AlertResultsScreen } from './AlertResultsScreen';
+export { AlertsScreen } from './AlertsScreen';

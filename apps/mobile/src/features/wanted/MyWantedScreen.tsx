@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { api, queryKeys, useIsOnline, usePagedList } from '@/core';
+import { useRefreshOnFocus } from '@/features/items';
+import { Button, EmptyState, Header, OfflineNotice, PagedList, Screen } from '@/ui';
+import { startAsking } from './queries';
+import { WantedCard } from './WantedCard';
+
+export function MyWantedScreen(): ReactElement {
+  const online = useIsOnline();
+  useRefreshOnFocus(queryKeys.wantedLists);
+  const list = usePagedList([...queryKeys.wantedLists, 'mine'], (cursor, signal) =>
+    api.listMyWanted({ query: { cursor }, signal }),
+  );
+  const footer = (
+    <>
+      {!online && <OfflineNotice detail="these may have changed" />}
+      <Button label="Ask for something" icon="add" onPress={() => startAsking()} />
+    </>
+  );
+  return (
+    <Screen header={<Header title="My wanted posts" />} footer={footer}>
+      <PagedList
+        list={list}
+        renderRow={(post) => <WantedCard post={post} />}
+        empty={
+          <EmptyState
+            illustration="teddy"
+            title="You haven’t asked for anything"
+            message="Say what you need, and parents nearby can offer theirs."
+          />
+        }
+      />
+    </Screen>
+  );
+}
