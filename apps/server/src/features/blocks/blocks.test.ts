@@ -107,3 +107,13 @@ describe('a block', () => {
     }
   });
 });
+
+test('a blocked giver cannot follow a parent’s moves through an old request', async () => {
+  const { priya, sam, his } = await neighbours();
+  const asked = async () => (await sam.api.listItemRequests(byId(his))).items;
+  expect(await asked()).toMatchObject([{ distance_miles: 0 }]);
+
+  await priya.api.blockUser(byId(sam));
+  await priya.api.updateMe({ body: { district_code: 'M1' } });
+  expect(await asked()).toMatchObject([{ status: 'withdrawn', distance_miles: null }]);
+});

@@ -13,6 +13,7 @@ import {
   countsTowardsRequestLimit,
   givenCount,
   parentJson,
+  parentVisible,
   receivedCount,
   requestJson,
   type ItemRow,
@@ -62,7 +63,12 @@ export async function listReceivedRequests(
   const rows = await db
     .selectFrom('requests')
     .innerJoin('conversations', 'conversations.request_id', 'requests.id')
-    .leftJoin('profiles', 'profiles.id', 'requests.requester_id')
+    // After a block, an old request must not go on telling the owner how far away its parent lives.
+    .leftJoin('profiles', (join) =>
+      join
+        .onRef('profiles.id', '=', 'requests.requester_id')
+        .on(parentVisible(sql.ref('conversations.owner_id'), 'profiles.id')),
+    )
     .leftJoin('messages as note', (join) =>
       join
         .onRef('note.conversation_id', '=', 'conversations.id')
