@@ -73,15 +73,21 @@ export async function signIn(ctx: Context, { email, password }: Body<'signIn'>):
   });
 }
 
-async function requirePassword(
-  db: Db,
+/** A command that needs the caller's password, which a reset may replace while it is compared. */
+async function commandWithPassword<T>(
+  ctx: Context,
   caller: Caller,
-  typed: string,
-  field: string,
-): Promise<void> {
-  if (!(await isPassword(typed, await storedPassword(db, caller.id)))) {
-    throw Refusal.ofField('wrong_password', field, 'That isn’t your current password');
-  }
+  { field, typed }: { field: string; typed: string },
+  work: (tx: Tx) => Promise<T>,
+): Promise<T> {
+  const refusal = Refusal.ofField('wrong_password', field, 'That isn’t your current password');
+  const stored = await storedPassword(ctx.db, caller.id);
+  if (!(await isPassword(typed, stored))) throw refusal;
+
+  return command(ctx, caller, async (tx) => {
+    if ((await storedPassword(tx.db, caller.id)) !== stored) throw refusal;
+    return work(tx);
+  });
 }
 
 /** Whoever knew the old password, or holds a reset code, loses the account. */
@@ -109,33 +115,39 @@ export async function changePassword(
   caller: Caller,
   form: Body<'changePassword'>,
 ): Promise<void> {
-  await requirePassword(ctx.db, caller, form.current_password, 'current_password');
   const hash = await hashNewPassword(form.new_password, 'new_password');
-  await command(ctx, caller, (tx) => replacePassword(tx, caller.id, hash, caller.sessionId));
+  const current = { field: 'current_password', typed: form.current_password };
+  await commandWithPassword(ctx, caller, current, (tx) =>
+    replacePassword(tx, caller.id, hash, caller.sessionId),
+  );
 }
 
-export async function changeEmail(
+async function replaceEmail(tx: Tx, userId: string, email: string): Promise<Profile> {
+  await refuseIfBarred(tx, { email });
+  const changed = await tx.db
+    .updateTable('credentials')
+    .set({ email, email_confirmed_at: null })
+    .where('user_id', '=', userId)
+    .where('email', 'is distinct from', email)
+    .returning('user_id')
+    .executeTakeFirst()
+    .catch(refuseTakenEmail);
+  if (changed) {
+    await tx.db.deleteFrom('email_codes').where('user_id', '=', userId).execute();
+    await tx.enqueue('mail-confirmation-code', { userId });
+  }
+  return loadProfile(tx.db, userId);
+}
+
+export function changeEmail(
   ctx: Context,
   caller: Caller,
   { email, password = '' }: Body<'changeEmail'>,
 ): Promise<Profile> {
-  if (caller.has_password) await requirePassword(ctx.db, caller, password, 'password');
-  return command(ctx, caller, async (tx) => {
-    await refuseIfBarred(tx, { email });
-    const changed = await tx.db
-      .updateTable('credentials')
-      .set({ email, email_confirmed_at: null })
-      .where('user_id', '=', caller.id)
-      .where('email', 'is distinct from', email)
-      .returning('user_id')
-      .executeTakeFirst()
-      .catch(refuseTakenEmail);
-    if (changed) {
-      await tx.db.deleteFrom('email_codes').where('user_id', '=', caller.id).execute();
-      await tx.enqueue('mail-confirmation-code', { userId: caller.id });
-    }
-    return loadProfile(tx.db, caller.id);
-  });
+  const change = (tx: Tx): Promise<Profile> => replaceEmail(tx, caller.id, email);
+  return caller.has_password
+    ? commandWithPassword(ctx, caller, { field: 'password', typed: password }, change)
+    : command(ctx, caller, change);
 }
 
 export const accountContent = {

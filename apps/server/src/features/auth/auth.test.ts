@@ -160,6 +160,27 @@ describe('resetting a password', () => {
     expect((await signIn(sam.email, NEW_PASSWORD)).profile.email_confirmed).toBe(true);
   });
 
+  test.each([
+    [
+      'password',
+      ({ api }) =>
+        api.changePassword({
+          body: { current_password: PASSWORD, new_password: 'an intruder’s choice' },
+        }),
+    ],
+    [
+      'email',
+      ({ api }) => api.changeEmail({ body: { email: 'intruder@example.com', password: PASSWORD } }),
+    ],
+  ])('defeats a change of %s that was under way with the old password', async (_, change) => {
+    const sam = await world.parent();
+    const code = await mailedResetCode(sam);
+    vi.spyOn(world.context, 'inTurn').mockImplementationOnce((_id, run) => reset(code).then(run));
+
+    expect(await refusal(change(sam))).toMatchObject({ code: 'wrong_password' });
+    expect((await signIn(sam.email, NEW_PASSWORD)).profile.id).toBe(sam.id);
+  });
+
   test('expires after an hour', async () => {
     const code = await mailedResetCode(await world.parent());
     world.travel(HOUR);
