@@ -30,13 +30,22 @@ export function sendReport(ctx: Context, caller: Caller, form: Body<'sendReport'
   const subject = subjectOf(form);
   const danger = reportsDanger(form.reason);
   return command(ctx, caller, async (tx) => {
+    // Before the snapshot, since what was reported may have gone out of sight by the time of a retry.
+    const earlier = await tx.db
+      .selectFrom('reports')
+      .select('id')
+      .where('id', '=', form.id)
+      .where('reporter_id', '=', caller.id)
+      .executeTakeFirst();
+    if (earlier) return;
+
     const snapshot = await reportable[subject.kind].snapshot(tx, caller.id, subject.id);
     // Copies, which `/media` never serves, outlive the listing and its owner's account.
     const copies = snapshot.photoPaths.map((from, i) => ({
       from,
       to: `reports/${form.id}/${i + 1}.jpg`,
     }));
-    const isNew = await tx.db
+    await tx.db
       .insertInto('reports')
       .values({
         id: form.id,
@@ -53,8 +62,7 @@ export function sendReport(ctx: Context, caller: Caller, form: Body<'sendReport'
       })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
-      .executeTakeFirst();
-    if (!isNew) return;
+      .executeTakeFirstOrThrow(() => new Refusal('id_taken', 'Another report already has that id'));
     for (const { from, to } of copies) await tx.media.put(to, await tx.media.get(from));
     if (danger) await tx.enqueue('mail-danger-report', { reportId: form.id });
   });

@@ -60,3 +60,15 @@ test('feedback sent twice is stored once', async () => {
     body,
   ]);
 });
+
+test('a report can be retried once its subject is hidden, and is never dropped in silence', async () => {
+  const [priya, sam, chloe] = [await world.parent(), await world.parent(), await world.parent()];
+  const item = await priya.list();
+  const body = { id: randomUUID(), reason: 'Selling', item_id: item.id };
+  await sam.api.sendReport({ body });
+  expect(await refusal(chloe.api.sendReport({ body }))).toMatchObject({ code: 'id_taken' });
+
+  await world.sql(`UPDATE items SET status = 'hidden' WHERE id = $1`, item.id);
+  await sam.api.sendReport({ body });
+  expect(await stored(body.id)).toMatchObject([{ reporter_id: sam.id }]);
+});
