@@ -171,11 +171,12 @@ export function editItem(
   });
 }
 
+/** Paused ones too, or relisting would offer them in the place that their owner has left. */
 export async function moveLiveItems(tx: Tx, ownerId: string, districtCode: string): Promise<void> {
   await tx.db
     .updateTable('items')
     .set({ ...placeOf(districtCode), updated_at: tx.now })
     .where('owner_id', '=', ownerId)
-    .where('status', 'in', liveItemStatuses)
+    .where('status', 'in', [...liveItemStatuses, 'paused'])
     .execute();
 }

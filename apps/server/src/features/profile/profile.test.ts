@@ -108,3 +108,11 @@ describe('deleting an account', () => {
     await signUp(bad.email);
   });
 });
+
+test('a paused listing moves with the rest, so that it is relisted in the new district', async () => {
+  const priya = await world.parent();
+  const item = await priya.list();
+  await world.sql(`UPDATE items SET status = 'paused' WHERE id = $1`, item.id);
+  await priya.api.updateMe({ body: { district_code: 'M1', move_listings: true } });
+  expect(await priya.api.relistItem(byId(item))).toMatchObject({ district_code: 'M1' });
+});
