@@ -81,9 +81,10 @@ export const itemEndpoints = {
   deleteItem: {
     method: 'DELETE',
     path: '/items/:id',
-    summary: 'Delete an item and its photos, declining its live requests',
+    summary: 'Delete an item and its photos, declining its live requests. The answer is its stub',
     access: 'good-standing',
     params: byId,
+    response: item,
   },
   confirmItems: {
     method: 'POST',

@@ -1,3 +1,4 @@
+import { profile } from '../models/profile';
 import type { Endpoint } from './endpoint';
 
 export const rightsEndpoints = {
@@ -13,5 +14,6 @@ export const rightsEndpoints = {
     path: '/me',
     summary: 'Delete the account. Sent messages remain, from “Deleted user”',
     access: 'signed-in',
+    response: profile,
   },
 } satisfies Record<string, Endpoint>;

@@ -91,10 +91,11 @@ async function removeItem(tx: Tx, item: ItemRow): Promise<void> {
   await forgetRecalls(tx, item.id);
 }
 
-export function deleteItem(ctx: Context, caller: Caller, id: string): Promise<void> {
-  return command(ctx, caller, async (tx) =>
-    removeItem(tx, await ownItem(tx.db, caller.id, id, { lock: true })),
-  );
+export function deleteItem(ctx: Context, caller: Caller, id: string): Promise<Item> {
+  return command(ctx, caller, async (tx) => {
+    await removeItem(tx, await ownItem(tx.db, caller.id, id, { lock: true }));
+    return getItem(tx.db, caller, id);
+  });
 }
 
 export const itemContent = {

@@ -106,9 +106,9 @@ test('deleting leaves a stub, removes the photos and tells those who asked', asy
   await sam.api.likeItem(byId(item));
   await priya.api.chooseRequest(byId(request));
   await priya.api.deleteItem(byId(item));
-  await priya.api.deleteItem(byId(item));
 
   const stub = { title: 'Red scooter', status: 'deleted', thumbnail_path: null };
+  expect(await priya.api.deleteItem(byId(item))).toMatchObject(stub);
   expect((await sam.api.listLikedItems()).items).toMatchObject([
     { ...stub, description: '', photo_paths: [], district_code: null },
   ]);

@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import { command } from '../../db/command';
 import type { Routes } from '../../http/handlers';
 import type { Workers } from '../../jobs/queue';
+import { profileOf } from '../sessions';
 import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
 import { removeExpired } from './retention';
@@ -10,7 +11,10 @@ export { deleteAccount };
 
 export const rightsRoutes: Routes<'rights'> = {
   exportMe: ({ ctx, caller }) => exportAccount(ctx, caller.id),
-  deleteMe: ({ ctx, caller }) => command(ctx, caller, (tx) => deleteAccount(tx, caller.id)),
+  async deleteMe({ ctx, caller }) {
+    await command(ctx, caller, (tx) => deleteAccount(tx, caller.id));
+    return profileOf(caller);
+  },
 };
 
 export function rightsWorkers(ctx: Context): Pick<Workers, 'remove-expired'> {
