@@ -82,9 +82,11 @@ export function markGiven(
 async function removeItem(tx: Tx, item: ItemRow): Promise<void> {
   if (item.status === 'deleted') return;
   await settleRequests(tx, item, 'removed');
+  // Anyone may see a stub, so it must not bring back a title that a moderator hid.
+  const title = item.status === 'hidden' ? '' : item.title;
   await tx.db
     .updateTable('items')
-    .set({ ...stubFields, updated_at: tx.now })
+    .set({ ...stubFields, title, updated_at: tx.now })
     .where('id', '=', item.id)
     .execute();
   await discardPhotos(tx, { itemId: item.id });

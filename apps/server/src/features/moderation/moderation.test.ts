@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { byId, PASSWORD } from '../../../test/parents';
 import { refusal, startWorld } from '../../../test/world';
@@ -96,4 +97,17 @@ test('a suspended parent loses their reservation, can sign in, and cannot write'
 
   await suspend(sam, false);
   expect((await sam.say(request, 'Hello')).body).toBe('Hello');
+});
+
+test('deleting a hidden item does not bring its title back', async () => {
+  const watcher = await world.parent();
+  await watcher.api.saveAlert({ body: { id: randomUUID(), query: 'scooter' } });
+  const { priya, sam, item, request } = await reservation();
+  expect((await watcher.api.listNotices()).items).toMatchObject([{ item_id: item.id }]);
+  await hide(item);
+  await priya.api.deleteItem(byId(item));
+
+  expect((await watcher.api.listNotices()).items).toEqual([]);
+  expect((await sam.chat(request)).item).toMatchObject({ status: 'deleted', title: '' });
+  expect((await sam.api.listLikedItems()).items).toMatchObject([{ title: '' }]);
 });

@@ -9,7 +9,7 @@ import type { UserContent } from '../user-content';
 
 export interface NewNotice extends Pick<Notice, 'kind' | 'title' | 'body' | 'link'> {
   user_id: string;
-  /** It is shown only while this item is viewable. */
+  /** It is shown only while this item is viewable, and has kept its title. */
   item_id?: string;
   /** Another parent whose words it repeats. It is shown only while they are visible. */
   about_user_id?: string;
@@ -29,9 +29,15 @@ const noticeColumns = [
 ] as const;
 
 const recipient = sql.ref('notices.user_id');
+/** A recall always shows: whoever took the item still has it, whatever has become of its giver. */
 const stillVisible: RawBuilder<SqlBool> = sql`(
-  ${parentVisible(recipient, 'notices.about_user_id')}
-  AND NOT EXISTS (SELECT FROM items WHERE items.id = notices.item_id AND NOT ${viewable(recipient)})
+  notices.kind = 'recall' OR (
+    ${parentVisible(recipient, 'notices.about_user_id')}
+    AND NOT EXISTS (
+      SELECT FROM items
+      WHERE items.id = notices.item_id AND (items.title = '' OR NOT ${viewable(recipient)})
+    )
+  )
 )`;
 
 /** Tells parents something outside any chat. */

@@ -79,6 +79,18 @@ test('a later recall reaches a listing, and whoever took one that was given', as
   expect(await noticesOf(taker)).toMatchObject([{ item_id: given.id }]);
 });
 
+test('whoever took an item hears of its recall although its giver has been suspended', async () => {
+  const [giver, taker] = [await world.parent(), await world.parent()];
+  const item = await giver.list('Quillby high chair');
+  const request = await taker.request(item);
+  await giver.api.markGiven({ ...byId(item), body: { request_id: request.id } });
+  await world.sql('UPDATE profiles SET suspended = true WHERE id = $1', giver.id);
+
+  feed.results.unshift(govUkRecall('Quillby High Chair'));
+  await syncWith();
+  expect(await noticesOf(taker)).toMatchObject([{ kind: 'recall', item_id: item.id }]);
+});
+
 test('a sweep reaches listings beyond its first batch', async () => {
   const item = await (await world.parent()).list('Wrenlow hoodie');
   await world.sql(
