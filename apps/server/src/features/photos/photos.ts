@@ -87,7 +87,6 @@ export async function discardPhotos(tx: Tx, which: Selection): Promise<void> {
   const discarded = await tx.db
     .updateTable('photos')
     .set({ state: 'removed' })
-    .where('state', '<>', 'removed')
     .where((eb) => {
       if ('paths' in which) return eb('path', '=', eb.fn.any(eb.val(which.paths)));
       if ('itemId' in which) return eb('item_id', '=', which.itemId);

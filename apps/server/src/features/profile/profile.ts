@@ -63,7 +63,16 @@ export function removeAvatar(ctx: Context, caller: Caller): Promise<Profile> {
 }
 
 export const profileContent = {
-  export: async (db, userId) => ({ records: { profile: await loadProfile(db, userId) } }),
+  export: async (db, userId) => ({
+    records: {
+      profile: await loadProfile(db, userId),
+      devices: await db
+        .selectFrom('push_tokens')
+        .select(['token', 'platform'])
+        .where('user_id', '=', userId)
+        .execute(),
+    },
+  }),
 
   async snapshot(tx, _reporterId, id) {
     const { display_name, avatar_path } = await existingParent(tx.db, id, { keep: true });

@@ -19,6 +19,7 @@ test('an export has a parent’s own data and photos, and nothing about them fro
   await priya.api.likeItem(byId(liked));
   await priya.say(await priya.request(liked), 'Is Saturday any good?');
   await priya.api.sendFeedback({ body: { id: randomUUID(), text: 'Lovely app' } });
+  await priya.api.registerDevice({ body: { token: 'ExponentPushToken[priya]', platform: 'ios' } });
   await priya.api.blockUser(byId(sam));
   await chloe.api.blockUser(byId(priya));
   await chloe.api.sendReport({
@@ -33,6 +34,7 @@ test('an export has a parent’s own data and photos, and nothing about them fro
   expect(json('requests')).toMatchObject([{ item_id: liked.id }]);
   expect(json('messages')[1]).toMatchObject({ body: 'Is Saturday any good?' });
   expect(json('feedback')).toMatchObject([{ text: 'Lovely app' }]);
+  expect(json('devices')).toEqual([{ token: 'ExponentPushToken[priya]', platform: 'ios' }]);
   expect(json('blocks')).toMatchObject([{ blocked_id: sam.id }]);
   for (const path of [avatar_path, item.photo_paths[0]]) {
     expect(files[`photos/${path}`]).toEqual(await (await world.media(path)).bytes());
@@ -43,6 +45,18 @@ test('an export has a parent’s own data and photos, and nothing about them fro
   for (const secret of [chloe.id, 'A secret reason', sam.email, 'argon2', '_hash']) {
     expect(everything).not.toContain(secret);
   }
+});
+
+test('deleting an account leaves no record of a photo that was edited out earlier', async () => {
+  const priya = await world.parent();
+  const item = await priya.list();
+  const photo_paths = [await priya.upload(item.id, 2, 'blue')];
+  await priya.api.editItem({ ...byId(item), body: { photo_paths } });
+  await world.settle();
+
+  expect(await priya.api.deleteMe()).toMatchObject({ id: priya.id });
+  await world.settle();
+  expect(await world.sql('SELECT path FROM photos WHERE item_id = $1', item.id)).toEqual([]);
 });
 
 test('the clean-up removes what has expired, and nothing else', async () => {
