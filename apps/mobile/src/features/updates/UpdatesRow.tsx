@@ -23,7 +23,7 @@ export function UpdatesRow(): ReactElement | null {
           colour={unread > 0 ? 'text' : 'muted'}
           numberOfLines={2}
         >
-          {latest.body}
+          {latest.title} · {latest.body}
         </Text>
       </View>
       {unread > 0 ? (
