@@ -37,6 +37,7 @@ export function openChats({ api, storage, files, onChange, retryDelayMs }: Chats
     // Only a copy: the server has these messages too.
     save: (saved) => void storage.write('threads', JSON.stringify(saved)).catch(() => undefined),
     onChange: (messages) => onChange({ messages }),
+    retryDelayMs,
   });
   const outbox = new Outbox({
     api,

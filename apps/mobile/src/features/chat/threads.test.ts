@@ -1,6 +1,8 @@
-import { limits } from '@hand-me-down/contract';
+import { limits, Unreachable } from '@hand-me-down/contract';
 import { signUp } from '../../../test/parents';
 import { Threads, type ThreadMap } from './threads';
+
+const rest = { save: () => {}, retryDelayMs: () => 1 };
 
 test('a message removed while offline goes, however far back, and no late copy returns it', async () => {
   const [priya, sam] = [await signUp('Priya'), await signUp('Sam')];
@@ -12,9 +14,25 @@ test('a message removed while offline goes, however far back, and no late copy r
 
   let shown: ThreadMap = {};
   const onChange = (threads: ThreadMap) => (shown = threads);
-  const threads = new Threads({ api: sam.api, saved: { [id]: held }, save: () => {}, onChange });
+  const threads = new Threads({ api: sam.api, saved: { [id]: held }, ...rest, onChange });
   await threads.catchUp(id);
   threads.receive(address);
   expect(shown[id]?.[0]).toMatchObject({ id: address.id, kind: 'unsent' });
   expect(JSON.stringify(shown)).not.toContain('Acacia');
+});
+
+test('a catch-up that finds the server away tries again by itself', async () => {
+  const [priya, sam] = [await signUp('Priya'), await signUp('Sam')];
+  const { conversation_id: id } = await sam.request((await priya.listItem()).id);
+  const missed = await priya.say(id, 'Come at five');
+  const listMessages = jest
+    .fn(sam.api.listMessages)
+    .mockRejectedValueOnce(new Unreachable('502'))
+    .mockRejectedValueOnce(new Unreachable('502'));
+
+  const shown = await new Promise<ThreadMap>((resolve) => {
+    const onChange = (threads: ThreadMap) => threads[id] && resolve(threads);
+    new Threads({ api: { listMessages }, saved: {}, ...rest, onChange }).catchUpQuietly(id);
+  });
+  expect(shown[id]?.at(-1)).toEqual(missed);
 });

@@ -1,4 +1,4 @@
-import { limits, unsent, type Client, type Message } from '@hand-me-down/contract';
+import { limits, Refusal, unsent, type Client, type Message } from '@hand-me-down/contract';
 
 /** Each chat's messages in rising `seq`, by conversation id. */
 export type ThreadMap = Partial<Record<string, Message[]>>;
@@ -8,6 +8,7 @@ interface ThreadsOptions {
   saved: ThreadMap;
   save: (threads: ThreadMap) => void;
   onChange: (threads: ThreadMap) => void;
+  retryDelayMs: (failures: number) => number;
 }
 
 /** How many chats can be read offline. */
@@ -49,6 +50,7 @@ export class Threads {
   private threads: ThreadMap;
   private readonly running = new Map<string, Promise<void>>();
   private readonly queued = new Map<string, Promise<void>>();
+  private readonly retries = new Map<string, ReturnType<typeof setTimeout>>();
   private stopped = false;
 
   constructor(private readonly options: ThreadsOptions) {
@@ -87,9 +89,14 @@ export class Threads {
     return queued;
   }
 
-  /** A failure needs no handling: the next connection or poll catches up again. */
-  catchUpQuietly(conversationId: string): void {
-    this.catchUp(conversationId).catch(() => undefined);
+  /** Keeps trying while the server is away: with the socket up, nothing else would fetch again. */
+  catchUpQuietly(conversationId: string, failures = 0): void {
+    this.catchUp(conversationId).catch((failure: unknown) => {
+      if (this.stopped || (failure instanceof Refusal && failure.status < 500)) return;
+      const retry = (): void => this.catchUpQuietly(conversationId, failures + 1);
+      clearTimeout(this.retries.get(conversationId));
+      this.retries.set(conversationId, setTimeout(retry, this.options.retryDelayMs(failures)));
+    });
   }
 
   /** Drops removed messages from every saved chat: in turn, so as not to hold up the screen. */
@@ -106,6 +113,7 @@ export class Threads {
 
   stop(): void {
     this.stopped = true;
+    this.retries.forEach((timer) => clearTimeout(timer));
   }
 
   /** The latest page brings read marks as well as news. Then any hole behind it is filled. */
