@@ -18,8 +18,12 @@ export interface Tx {
   enqueue: <Name extends JobName>(name: Name, payload: JobPayloads[Name]) => Promise<void>;
 }
 
-const DEADLOCK = '40P01';
-const DEADLOCK_RETRIES = 2;
+/**
+ * A deadlock, as when two account deletions that share chats cross, and a reference to an account
+ * that was deleted meanwhile. A second attempt sees what the other transaction did.
+ */
+const LOST_A_RACE = ['40P01', '23503'];
+const RETRIES = 2;
 
 /** Queued with the write, so that a crash cannot lose the push. */
 async function queuePushes(tx: Tx, events: Event[]): Promise<void> {
@@ -59,9 +63,9 @@ export async function transact<T>(ctx: Context, work: (tx: Tx) => Promise<T>): P
     try {
       return await attempt(ctx, work);
     } catch (failure) {
-      // Two account deletions that share chats can still cross; Postgres then aborts one.
-      const deadlocked = failure instanceof pg.DatabaseError && failure.code === DEADLOCK;
-      if (!deadlocked || retries === DEADLOCK_RETRIES) throw failure;
+      const lostRace =
+        failure instanceof pg.DatabaseError && LOST_A_RACE.includes(failure.code ?? '');
+      if (!lostRace || retries === RETRIES) throw failure;
     }
   }
 }

@@ -18,6 +18,7 @@ export function needsAnswer(userId: string, now: Date): RawBuilder<boolean> {
       EXISTS (
         ${pickups} AND pickups.status = 'proposed' AND pickups.conversation_id = conversations.id
           AND proposed_by <> ${userId} AND at > ${now}
+          AND (requests.status = 'chosen' OR items.status = 'available')
       )
       OR (conversations.owner_id = ${userId} AND EXISTS (${agreed} AND at <= ${now}))
       OR (

@@ -162,6 +162,19 @@ describe('email', () => {
     expect(await mailsOf(priya)).toHaveLength(2);
   });
 
+  test('says nothing to either parent of a chat that a block has closed', async () => {
+    travelToTomorrowAt('09:00');
+    const [priya, sam] = [
+      await confirmed(await world.parent()),
+      await confirmed(await world.parent()),
+    ];
+    const chat = await sam.request(await priya.list());
+    await priya.say(chat, 'No, thank you');
+    await priya.api.blockUser({ params: { id: sam.id } });
+    await digestAfter(HOUR);
+    expect([await mailsOf(priya), await mailsOf(sam)]).toEqual([[], []]);
+  });
+
   test('sends a pickup reminder at once, but not to a phone or an unconfirmed address', async () => {
     travelToTomorrowAt('06:00');
     const parents = [

@@ -6,7 +6,7 @@ import {
 import { sql, type SqlBool } from 'kysely';
 import { prepared, type Param } from '../../db/prepared';
 import type { Db } from '../../db/tables';
-import { parentJson, viewable } from '../access';
+import { blockedBetween, parentJson, viewable } from '../access';
 import type { Addressed } from '../notices';
 
 interface Wording {
@@ -37,6 +37,8 @@ const wordings: Record<MessageKind, Wording> = {
   thanked: { setting: 'messages' },
 };
 
+const blocked = blockedBetween(sql.ref('conversations.owner_id'), 'conversations.requester_id');
+
 const recipientsOf = prepared((param: Param<string[]>, db) =>
   db
     .selectFrom('messages')
@@ -63,6 +65,8 @@ const recipientsOf = prepared((param: Param<string[]>, db) =>
     ])
     .where(sql<SqlBool>`messages.id = ANY(${param('uuid[]', (ids) => ids)}::uuid[])`)
     .whereRef('inbox.user_id', 'is distinct from', 'messages.sender_id')
+    // After a block, only news that saves a wasted journey still gets through.
+    .where(sql<SqlBool>`(messages.kind = 'pickup_cancelled' OR NOT ${blocked})`)
     .orderBy('messages.created_at')
     .orderBy('messages.seq'),
 );
