@@ -64,6 +64,8 @@ export async function startServer(
 
   try {
     const log = replace.log ?? createLog(settings);
+    if (settings.production && !settings.PUBLIC_URL)
+      log.warn('No PUBLIC_URL is set, so links in mail and shares will not work');
     const database = await connect(settings, log);
     started.push(database.close);
     await database.withoutTimeouts(migrate);

@@ -45,6 +45,9 @@ function required<T>(joi: Joi.Schema, message?: string): Schema<T> {
 /** NUL, and halves of surrogate pairs: Postgres can store neither. */
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
+/** Anything but spaces, and the marks and fillers that draw nothing. */
+const VISIBLE = /[^\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164]/;
+
 interface TextOptions {
   /** With its article, to finish "Enter …". */
   name: string;
@@ -63,9 +66,9 @@ export function text({ name, min = 1, max, multiline, verbatim }: TextOptions): 
     return multiline ? typed.trim() : typed.trim().replace(/\s+/g, ' ');
   };
   const problemWith = (value: string): string | undefined => {
-    const length = characterCount(value);
+    const length = verbatim || VISIBLE.test(value) ? characterCount(value) : 0;
     if (UNSTORABLE.test(value)) return `Enter ${name} without hidden control characters`;
-    if (length > max) return `Enter ${name} of at most ${max} characters`;
+    if (characterCount(value) > max) return `Enter ${name} of at most ${max} characters`;
     if (length >= min) return undefined;
     return length === 0 ? `Enter ${name}` : `Enter ${name} of at least ${min} characters`;
   };

@@ -94,7 +94,7 @@ export async function backUp(settings: Settings, folder: string): Promise<number
         live,
         copy,
       );
-      if (unread.length === 0) {
+      if (unread.length === 0 || attempt === ATTEMPTS) {
         const { rows } = await client.query<{ id: string }>('SELECT pg_export_snapshot() AS id');
         const unfinished = path.join(folder, `${DUMP}.part`);
         await runTool('pg_dump', url, [
@@ -103,12 +103,11 @@ export async function backUp(settings: Settings, folder: string): Promise<number
           `--file=${unfinished}`,
         ]);
         await rename(unfinished, path.join(folder, DUMP));
-        return needed.size;
-      }
-      if (attempt === ATTEMPTS)
+        if (unread.length === 0) return needed.size;
         throw new StartupError(
-          `${unread.length} photos can't be read, such as ${String(unread[0])}.`,
+          `The backup was made, but lacks ${unread.length} files that can't be read, such as ${String(unread[0])}.`,
         );
+      }
       await client.query('ROLLBACK');
       unread.forEach((file) => needed.delete(file));
       copied = needed;

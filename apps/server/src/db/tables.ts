@@ -257,6 +257,7 @@ export interface Tables {
     item_id: string | null;
     about_user_id: string | null;
     occasion: string | null;
+    mailed_at: OptionalTime;
     created_at: Time;
     read_at: OptionalTime;
   };

@@ -28,6 +28,7 @@ describe('a clear refusal for', () => {
     ['malformed JSON', '{"display_name": ', /not valid JSON/],
     ['a NUL character', '{"display_name": "a\\u0000b"}', /control characters/],
     ['half an emoji', '{"display_name": "a\\ud83d"}', /control characters/],
+    ['a name that shows nothing', '{"display_name": "\\u200b\\u3164"}', /Enter a name/],
     ['a list', '[]', /must be of type object/],
     ['the wrong type', '{"display_name": 7}', /Enter a name/],
     ['a field that is not the caller’s to set', '{"suspended": false}', /suspended is not allowed/],

@@ -115,6 +115,9 @@ CREATE TABLE items (
   status item_status NOT NULL DEFAULT 'available',
   reserved_for uuid REFERENCES profiles ON DELETE SET NULL,
   given_at timestamptz(3),
+  -- Null until the owner first confirms the item; the listed date stands in for it.
+  confirmed_at timestamptz(3),
+  confirmation_asked_at timestamptz(3),
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
   CONSTRAINT listing_is_whole CHECK (

@@ -45,6 +45,11 @@ RETURNS TABLE (parent uuid, name text, link text) LANGUAGE sql AS $$
     WHEN hidden THEN 'hidden'
     WHEN given_at IS NOT NULL THEN 'given'
     WHEN reserved_for IS NOT NULL THEN 'reserved'
+    -- It was paused, or its owner has since filled its place. They can relist it.
+    WHEN confirmation_asked_at < now() - interval '7 days' OR 50 <= (
+      SELECT count(*) FROM items AS live
+      WHERE live.owner_id = items.owner_id AND live.status IN ('available', 'reserved')
+    ) THEN 'paused'
     ELSE 'available'
   END::item_status
   WHERE id = subject AND (status = 'hidden') <> hidden

@@ -50,9 +50,4 @@ CREATE INDEX conversations_by_pair ON conversations (owner_id, requester_id);
 
 ALTER TABLE requests ADD waiting_since timestamptz(3) NOT NULL DEFAULT now();
 CREATE INDEX requests_waiting ON requests (waiting_since) WHERE status = 'open';
-
--- Null until the owner first confirms the item; the listed date stands in for it.
-ALTER TABLE items
-  ADD confirmed_at timestamptz(3),
-  ADD confirmation_asked_at timestamptz(3);
 `;

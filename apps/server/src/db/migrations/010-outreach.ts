@@ -1,5 +1,6 @@
 export const outreach = /* sql */ `
 ALTER TABLE profiles ADD notify_email boolean NOT NULL DEFAULT true;
+ALTER TABLE notices ADD mailed_at timestamptz(3);
 ALTER TABLE credentials ADD unsubscribe_token uuid NOT NULL UNIQUE DEFAULT gen_random_uuid();
 
 -- Pushes that Expo has accepted, until their receipts say whether the token is still alive.

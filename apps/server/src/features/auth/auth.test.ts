@@ -187,6 +187,18 @@ describe('resetting a password', () => {
     expect(await refusal(reset(code))).toMatchObject({ code: 'invalid_code' });
   });
 
+  test('is not offered at a Facebook user’s address until it is confirmed', async () => {
+    const { id, email } = await world.parent();
+    await world.sql(
+      `UPDATE credentials SET facebook_id = '1', password_hash = NULL WHERE user_id = $1`,
+      id,
+    );
+    await world.api.forgotPassword({ body: { email } });
+    expect((await world.mailsTo(email)).map(({ subject }) => subject)).toEqual([
+      expect.stringMatching(/^\d{6}/),
+    ]);
+  });
+
   test('answers alike for an unknown address, and mails nothing', async () => {
     const email = 'nobody@example.com';
     expect(await world.api.forgotPassword({ body: { email } })).toBeUndefined();

@@ -27,8 +27,10 @@ export async function mailCode(
 
   const to = await transact(ctx, async (tx) => {
     if (!(await lockProfile(tx, userId))) return null;
-    const { email, email_confirmed } = await loadProfile(tx.db, userId);
+    const { email, email_confirmed, has_password } = await loadProfile(tx.db, userId);
     if (!email || (purpose === 'confirm' && email_confirmed)) return null;
+    // A Facebook user who mistypes an address must not hand their account to its owner.
+    if (purpose === 'reset' && !email_confirmed && !has_password) return null;
     await tx.db
       .insertInto('email_codes')
       .values({

@@ -32,6 +32,7 @@ describe('a block', () => {
     expect((await refusal(sam.say(hisRequest, 'Why?'))).message).not.toMatch(/block/i);
     expect((await sam.api.listBlockedUsers()).items).toEqual([]);
     expect(await priya.chat(hisRequest)).toMatchObject({ read_only: true, blocked_by_me: true });
+    expect((await priya.api.countUnread()).unread_count).toBe(0);
   });
 
   test('hides each one’s listings from the other, and from nobody else', async () => {

@@ -1,5 +1,5 @@
 import { Refusal } from '@hand-me-down/contract';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
 import { earlierThan, pager, timeKey } from '../../db/paging';
@@ -9,12 +9,15 @@ import { endMeetupsBetween } from '../meetups';
 import { endRequestsBetween } from '../requests';
 import type { UserContent } from '../user-content';
 
+const between = (a: string, b: string): RawBuilder<SqlBool> =>
+  sql`(owner_id, requester_id) IN ((${a}, ${b}), (${b}, ${a}))`;
+
 /** Waits for any message on its way, and has both apps fetch the chats again. */
 async function touchChatsBetween(tx: Tx, a: string, b: string): Promise<void> {
   const chats = await tx.db
     .selectFrom('conversations')
     .select('id')
-    .where(sql<SqlBool>`(owner_id, requester_id) IN ((${a}, ${b}), (${b}, ${a}))`)
+    .where(between(a, b))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
@@ -33,6 +36,11 @@ function block(ctx: Context, caller: Caller, blockedId: string): Promise<void> {
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     await endRequestsBetween(tx, items, caller.id, blockedId);
+    // The badge must not send a parent back to read what they blocked.
+    await sql`
+      UPDATE inbox SET unread_count = 0, read_seq = last_seq FROM conversations
+      WHERE conversations.id = conversation_id AND user_id = ${caller.id} AND ${between(caller.id, blockedId)}
+    `.execute(tx.db);
     await endMeetupsBetween(tx, caller.id, blockedId);
   });
 }

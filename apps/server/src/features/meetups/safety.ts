@@ -65,6 +65,12 @@ export async function endMeetupsBetween(
 export async function removePastMeetups(ctx: Context): Promise<void> {
   const before = shifted(ctx.clock.now(), -limits.meetupKeptDays * DAY);
   await ctx.db.deleteFrom('meetups').where('starts_at', '<', before.toISOString()).execute();
+  // These repeat the place and time, and so show who was going.
+  await ctx.db
+    .deleteFrom('notices')
+    .where('kind', 'in', ['meetup_reminder', 'meetup_changed', 'meetup_cancelled'])
+    .where('created_at', '<', before.toISOString())
+    .execute();
 }
 
 export const meetupContent = {

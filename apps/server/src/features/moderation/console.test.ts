@@ -131,6 +131,18 @@ describe('hiding', () => {
     expect((await sam.api.getItem(byId(item))).status).toBe('given');
   });
 
+  test('and restoring leaves a paused item paused', async () => {
+    const priya = await world.parent();
+    const item = await priya.list();
+    await world.sql(
+      `UPDATE items SET status = 'paused', confirmation_asked_at = now() - interval '8 days' WHERE id = $1`,
+      item.id,
+    );
+    await asModerator(`SELECT moderation.hide('item', $1, 'Checking')`, item.id);
+    await asModerator(`SELECT moderation.restore('item', $1, 'Fine')`, item.id);
+    expect((await priya.api.getItem(byId(item))).status).toBe('paused');
+  });
+
   test('says what is wrong with a mistaken call, and changes nothing', async () => {
     const priya = await world.parent();
     const item = await priya.list();

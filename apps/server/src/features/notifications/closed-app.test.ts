@@ -183,6 +183,8 @@ describe('email', () => {
       await world.parent(),
     ];
     for (const parent of parents) await tell(parent, { kind: 'pickup_reminder' });
+    await world.settle();
+    await world.sql(`UPDATE pgboss.job SET state = 'created' WHERE name = 'mail-pickup-reminder'`);
     await digestAfter(2 * HOUR);
     expect(
       await Promise.all(parents.map(async (parent) => (await mailsOf(parent)).length)),

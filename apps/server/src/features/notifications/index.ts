@@ -32,8 +32,20 @@ async function pushAtOnce({ db, push }: Context, batch: Sources[]): Promise<void
 }
 
 async function mailReminder(ctx: Context, noticeId: string): Promise<void> {
-  for (const { userId, notification } of await notificationsOf(ctx.db, { noticeIds: [noticeId] })) {
+  const unmailed = await ctx.db
+    .selectFrom('notices')
+    .select('id')
+    .where('id', '=', noticeId)
+    .where('mailed_at', 'is', null)
+    .execute();
+  const noticeIds = unmailed.map(({ id }) => id);
+  for (const { userId, notification } of await notificationsOf(ctx.db, { noticeIds })) {
     await mailNotifications(ctx, userId, 'Your Hand-Me-Down pickup is soon', [notification]);
+    await ctx.db
+      .updateTable('notices')
+      .set({ mailed_at: ctx.clock.now() })
+      .where('id', '=', noticeId)
+      .execute();
   }
 }
 

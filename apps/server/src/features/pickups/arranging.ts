@@ -147,6 +147,13 @@ export function cancelPickup(
     caller,
     { chatId, id, from: ['proposed', 'agreed'], to: 'cancelled' },
     async (tx, pickup) => {
+      const isOver = pickup.status === 'agreed' && new Date(pickup.at) <= tx.now;
+      if (isOver && caller.id !== pickup.owner_id) {
+        throw new Refusal(
+          'wrong_state',
+          'That time has passed. Suggest another, or send a message.',
+        );
+      }
       await setPickupStatus(tx, pickup, 'cancelled');
       await announcePickup(tx, pickup, {
         conversationId: chatId,

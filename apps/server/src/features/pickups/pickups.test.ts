@@ -122,6 +122,9 @@ test('both are reminded, and then the owner is asked, once however often the job
   expect(await after(2)).toEqual([[reminder], [reminder], []]);
   expect(await after(3)).toEqual([['Was it collected?', reminder], [reminder], []]);
   expect((await noticesOf(priya))[0].link).toBe(`/chat/${chat.conversation_id}`);
+
+  await priya.api.cancelPickup(on(chat, pickup));
+  expect(await noticesOf(sam)).toEqual([]);
 });
 
 describe('not turning up', () => {
@@ -137,6 +140,7 @@ describe('not turning up', () => {
     expect(await refusal(record(priya))).toMatchObject({ status: 409 });
     world.travel(25 * HOUR);
     expect(await refusal(record(sam))).toMatchObject({ status: 403 });
+    expect(await refusal(sam.api.cancelPickup(on(chat, pickup)))).toMatchObject({ status: 409 });
     await record(priya);
     await record(priya);
     expect((await priya.api.getItem(byId(item))).reserved_for).toBe(chloe.id);

@@ -4,11 +4,13 @@ import { HOUR, shifted } from '../../adapters/clock';
 import type { Context } from '../../context';
 import { transact, type Tx } from '../../db/command';
 import { sendNotices, type NewNotice } from '../notices';
+import { reminderOccasion } from '../requests';
 
 const REMIND_BEFORE = 2 * HOUR;
 const ASK_AFTER = HOUR;
 
 interface Due {
+  id: string;
   at: string;
   method: string;
   owner_id: string;
@@ -27,7 +29,7 @@ async function takeDue(tx: Tx, step: 'reminded' | 'followed_up', until: Date): P
       RETURNING *
     )
     SELECT DISTINCT ON (due.id)
-      due.at, due.method, due.owner_id, due.requester_id, items.id AS item_id, items.title,
+      due.id, due.at, due.method, due.owner_id, due.requester_id, items.id AS item_id, items.title,
       '/chat/' || conversations.id AS link
     FROM due
     JOIN conversations USING (owner_id, requester_id)
@@ -38,12 +40,29 @@ async function takeDue(tx: Tx, step: 'reminded' | 'followed_up', until: Date): P
   return rows;
 }
 
-function reminders({ at, method, owner_id, requester_id, link, item_id, title }: Due): NewNotice[] {
+function reminders({
+  id,
+  at,
+  method,
+  owner_id,
+  requester_id,
+  link,
+  item_id,
+  title,
+}: Due): NewNotice[] {
   const body = `Reminder: ${method} on ${ukTimeLabel(at)}`;
   return [
     { user_id: owner_id, about_user_id: requester_id },
     { user_id: requester_id, about_user_id: owner_id },
-  ].map((parents) => ({ ...parents, kind: 'pickup_reminder', title, body, link, item_id }));
+  ].map((parents) => ({
+    ...parents,
+    kind: 'pickup_reminder',
+    occasion: reminderOccasion(id),
+    title,
+    body,
+    link,
+    item_id,
+  }));
 }
 
 function question({ owner_id, link, item_id, title }: Due): NewNotice {

@@ -7,6 +7,7 @@ export { countMissedPickups } from './missed-pickups';
 export {
   announcePickup,
   livePickups,
+  reminderOccasion,
   setPickupStatus,
   type Pair,
   type PickupRow,

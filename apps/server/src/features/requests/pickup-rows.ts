@@ -30,12 +30,22 @@ export function livePickups(db: Db, pair: Pair, { lock = false } = {}): Promise<
     .execute();
 }
 
+export const reminderOccasion = (pickupId: string): string => `reminder ${pickupId}`;
+
 export async function setPickupStatus(
   tx: Tx,
   pickup: PickupRow,
   status: Pickup['status'],
 ): Promise<PickupRow> {
   await tx.db.updateTable('pickups').set({ status }).where('id', '=', pickup.id).execute();
+  if (pickup.reminded) {
+    // Its reminder would now be untrue, and may not have been pushed or mailed yet.
+    await tx.db
+      .deleteFrom('notices')
+      .where('user_id', 'in', [pickup.owner_id, pickup.requester_id])
+      .where('occasion', '=', reminderOccasion(pickup.id))
+      .execute();
+  }
   return { ...pickup, status };
 }
 
