@@ -86,6 +86,9 @@ export async function searchItems(
   const { after, rowsToFetch, toPage } = pager(searchKey, asked);
   const page = { after, wanted: rowsToFetch };
 
+  // On one connection, so that a busy pool is queued for once and not before each query.
+  const rank = (): Promise<Outcome> =>
+    ctx.db.connection().execute((db) => findRanked({ ...seeker, db }, filters, page));
   const fallBack = async (from: Paging['after']): Promise<Outcome> => ({
     reading: null,
     matches: await findLimited(seeker, filters, { ...page, after: from }),
@@ -93,7 +96,7 @@ export async function searchItems(
   // The two orders differ, so a limited list stays limited, and one that turns limited starts again.
   const { matches, reading, nearest } = await (after?.reading === null
     ? fallBack(after)
-    : findRanked(seeker, filters, page).catch((err: unknown) => {
+    : rank().catch((err: unknown) => {
         if (err instanceof Refusal) throw err;
         ctx.log.error({ err }, 'The ranked search failed, so results are limited');
         return fallBack(undefined);
