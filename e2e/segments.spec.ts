@@ -4,9 +4,10 @@ import { expect, expectAccessible, test } from './support';
 import { button, openTab, tile } from './support/listing';
 
 test('each of Browse’s segments keeps its own scroll position', async ({ signUp, server }) => {
-  const priya = await signUp('Priya');
+  const [priya, chloe] = await Promise.all([signUp('Priya'), signUp('Chloe')]);
   for (let n = 1; n <= 8; n++) {
     await priya.listItem({ title: `Toy ${n}` });
+    await (n % 2 ? priya : chloe).api.postWanted({ body: { id: randomUUID(), title: `Cot ${n}` } });
     await server.sql(
       `INSERT INTO meetups (id, host_id, title, venue, district_code, starts_at)
        VALUES ($1, $2, $3, 'The library', 'LS6', now() + $4 * interval '1 day')`,
@@ -14,9 +15,11 @@ test('each of Browse’s segments keeps its own scroll position', async ({ signU
     );
   }
   const { page } = await (await signUp('Sam')).open();
+  await page.setViewportSize({ width: 390, height: 700 });
   const rows = {
     Items: tile(page, 'Toy 2'),
-    'Meet-ups': page.getByRole('button', { name: 'Swap 6' }),
+    Wanted: page.getByRole('button', { name: 'Cot 2' }),
+    'Meet-ups': page.getByRole('button', { name: 'Swap 5' }),
   };
   const top = async (row: Locator) => Math.round((await row.boundingBox())!.y);
 
@@ -39,6 +42,7 @@ test('each of Browse’s segments keeps its own scroll position', async ({ signU
 test('an empty town offers ways to get started', async ({ signUp }) => {
   const { page } = await (await signUp('Morag', { district: 'IV2' })).open();
   await expect(page.getByText('No items match – try a wider distance.')).toBeVisible();
+  await expect(button(page, 'Tell me when something appears')).toBeVisible();
   await expectAccessible(page);
 
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);

@@ -36,7 +36,7 @@ export function HostScreen(): ReactElement | null {
       onSaved={(meetup) => {
         router.replace(`/meetup/${meetup.id}`);
         toast('Posted. Parents nearby can see it now.');
-        void offerNotifications();
+        offerNotifications();
       }}
     />
   );
