@@ -17,6 +17,8 @@ interface SessionState {
   profile: Profile | null;
   /** The server ended the last session, rather than the parent on this device. */
   expired: boolean;
+  /** Rises with each session. A password reset starts one while the last one's tabs are open. */
+  generation: number;
 }
 
 const TOKEN_KEY = 'session-token';
@@ -28,6 +30,7 @@ export const useSession = create<SessionState>(() => ({
   session: null,
   profile: null,
   expired: false,
+  generation: 0,
 }));
 
 export function currentSession(): Session | null {
@@ -65,7 +68,8 @@ export function whileSignedIn(start: (session: Session) => () => void): () => vo
 async function open({ token, profile }: SignedIn): Promise<void> {
   const session = { userId: profile.id, token, storage: await openUserStorage(profile.id) };
   currentSession()?.storage.close();
-  useSession.setState({ loaded: true, session, profile, expired: false });
+  const generation = useSession.getState().generation + 1;
+  useSession.setState({ loaded: true, session, profile, expired: false, generation });
 }
 
 /** Picks up the saved session. It needs no network, so a cold start works offline. */

@@ -1,13 +1,20 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
+import { useSession } from '@/core';
 import { useInterruptedPick } from '@/features/editor';
 import { Pane } from '@/ui';
 import { TabBar, tabs } from './TabBar';
 
 /** On the web a tab that is left only goes behind the next, in reach of Tab and screen readers. */
 function Scene({ children }: { children: ReactNode }): ReactElement {
-  return <Pane hidden={!useIsFocused()}>{children}</Pane>;
+  // A screen that outlived its session would go on showing answers that the cache has dropped.
+  const generation = useSession((state) => state.generation);
+  return (
+    <Pane key={generation} hidden={!useIsFocused()}>
+      {children}
+    </Pane>
+  );
 }
 
 export function TabsLayout(): ReactElement {
