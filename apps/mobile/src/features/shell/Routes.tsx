@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useSession } from '@/core';
 import { useNotifications } from '@/features/notifications';
 import { useColours } from '@/ui';
+import { useBackButton } from './use-back-button';
 import { useOpenLink } from './use-open-link';
 
 /** Each stage is named by the screen that it starts at. */
@@ -19,6 +20,7 @@ export function Routes(): ReactElement {
   const stage = useStage();
   const backgroundColor = useColours().background;
   useNotifications(useOpenLink(stage === '(tabs)'));
+  useBackButton(stage);
 
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
