@@ -1,16 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
+import { goBack } from './navigation';
 import { Text } from './Text';
 import { space } from './tokens';
 import { Touchable } from './Touchable';
-
-/** A screen opened from a link has nothing behind it, so Browse stands in. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface Props {
   title: string;

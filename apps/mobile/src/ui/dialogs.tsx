@@ -48,14 +48,17 @@ export function showMenu(menu: Menu): void {
   replaceDialog({ ...menu, settle: (chosen) => !chosen && menu.onDismiss?.() });
 }
 
+export function dismissDialog(): void {
+  replaceDialog(null);
+}
+
 export function DialogHost(): ReactElement | null {
   const { open } = useDialog();
   if (!open) return null;
-  const dismiss = (): void => replaceDialog(null);
 
   if ('actions' in open) {
     return (
-      <Sheet key={open.title} title={open.title} onClose={dismiss}>
+      <Sheet key={open.title} title={open.title} onClose={dismissDialog}>
         <Card list>
           {open.actions.map(({ label, icon, destructive, onPress }) => (
             <ListRow
@@ -83,11 +86,11 @@ export function DialogHost(): ReactElement | null {
         variant={destructive ? 'danger' : 'primary'}
         onPress={() => replaceDialog(null, true)}
       />
-      {cancelLabel && <Button label={cancelLabel} variant="secondary" onPress={dismiss} />}
+      {cancelLabel && <Button label={cancelLabel} variant="secondary" onPress={dismissDialog} />}
     </>
   );
   return (
-    <Sheet key={title} title={title} onClose={dismiss} footer={answers}>
+    <Sheet key={title} title={title} onClose={dismissDialog} footer={answers}>
       <Text selectable>{message}</Text>
     </Sheet>
   );

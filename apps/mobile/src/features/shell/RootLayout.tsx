@@ -2,10 +2,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { queryClient, startCore, useSession } from '@/core';
+import { queryClient, startCore, useSession, whileSignedIn } from '@/core';
 import { startChats } from '@/features/chat';
 import { discardOutgoingFiles } from '@/platform/save-file';
-import { DialogHost, ToastHost, useFontsReady } from '@/ui';
+import { DialogHost, dismissDialog, ToastHost, useFontsReady } from '@/ui';
 import { Routes } from './Routes';
 
 void SplashScreen.preventAutoHideAsync();
@@ -16,6 +16,7 @@ export function RootLayout(): ReactElement | null {
 
   useEffect(() => startCore(), []);
   useEffect(() => startChats(), []);
+  useEffect(() => whileSignedIn(() => dismissDialog), []);
   useEffect(() => discardOutgoingFiles(), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();

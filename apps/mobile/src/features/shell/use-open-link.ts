@@ -1,7 +1,8 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { watchIncomingLinks } from '@/platform/incoming-links';
 import { waitingLink } from '@/platform/waiting-link';
+import { openLink } from '@/ui';
 
 /** The screen that a path, a web address or a `handmedown://` link leads to, if worth waiting for. */
 function targetOf(link: string): string | null {
@@ -35,12 +36,12 @@ export function useOpenLink(admitted: boolean): (path: string) => void {
     const waiting = waitingLink.read();
     // The guards first move from the sign-in screens to Browse, which Back then returns to.
     if (!admitted || !waiting || pathname !== '/') return;
-    router.push(waiting);
+    openLink(waiting);
     waitingLink.keep(null);
   }, [admitted, pathname]);
 
   return (path) => {
     if (!admitted) waitingLink.keep(path);
-    else if (path !== pathname) router.push(path);
+    else if (path !== pathname) openLink(path);
   };
 }

@@ -1,9 +1,19 @@
 import type { Notice, NoticeKind } from '@hand-me-down/contract';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { timeAgo } from '@/core';
-import { Badge, Card, Icon, radius, space, Text, Touchable, useColours, type IconName } from '@/ui';
+import {
+  Badge,
+  Card,
+  Icon,
+  openLink,
+  radius,
+  space,
+  Text,
+  Touchable,
+  useColours,
+  type IconName,
+} from '@/ui';
 import { UPDATES_PATH } from './notices';
 
 type Look = [icon: IconName, ground: 'soft' | 'lilac' | 'butter' | 'peach'];
@@ -25,14 +35,6 @@ const looks: Partial<Record<NoticeKind, Look>> = {
 
 /** The server may be newer than the app, and send a kind that it has not heard of. */
 const plainLook: Look = ['notifications-outline', 'soft'];
-
-const TABS = ['/', '/liked', '/messages', '/profile'];
-
-/** Pushing a tab would stack a second set of tabs on top of the first. */
-function open(link: string): void {
-  if (TABS.includes(link)) router.dismissTo(link);
-  else router.push(link);
-}
 
 export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   const { kind, title, body, link, created_at, read_at } = notice;
@@ -65,7 +67,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   );
   if (!leadsOn) return card;
   return (
-    <Touchable onPress={() => open(link)} style={styles.pressable}>
+    <Touchable onPress={() => openLink(link)} style={styles.pressable}>
       {card}
     </Touchable>
   );
