@@ -105,6 +105,8 @@ export const notifications = {
   dismissNotificationAsync: async (id: string) => {
     device.notifications = device.notifications.filter(({ identifier }) => identifier !== id);
   },
+  dismissAllNotificationsAsync: async () => void (device.notifications = []),
+  getPresentedNotificationsAsync: async () => device.notifications.map((request) => ({ request })),
   setBadgeCountAsync: async (count: number) => void (device.badge = count),
   getLastNotificationResponse: () => device.lastTap,
   clearLastNotificationResponse: () => void (device.lastTap = null),

@@ -58,8 +58,16 @@ export async function showSystemNotification(notification: AppNotification): Pro
   return true;
 }
 
-export function dismissSystemNotification(conversationId: string): Promise<void> {
-  return Notifications.dismissNotificationAsync(conversationId);
+/** Found by where they lead, since a push has an identifier of the system's choosing. */
+export async function dismissSystemNotification(conversationId: string): Promise<void> {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    if (request.content.data?.link !== `/chat/${conversationId}`) continue;
+    await Notifications.dismissNotificationAsync(request.identifier);
+  }
+}
+
+export function dismissAllSystemNotifications(): Promise<void> {
+  return Notifications.dismissAllNotificationsAsync();
 }
 
 /** Also reports the tap that started the app. */
@@ -84,6 +92,8 @@ export async function pushDevice(): Promise<Body<'registerDevice'> | null> {
   const projectId = (Constants.expoConfig?.extra?.eas as { projectId?: string } | undefined)
     ?.projectId;
   if (!projectId || !(await isAllowed())) return null;
+  // Android 12 and older allow notifications unasked, so there may be no channel yet.
+  await ensureChannel();
   const { data } = await Notifications.getExpoPushTokenAsync({ projectId });
   return { token: data, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
 }

@@ -14,6 +14,8 @@ export const showSystemNotification: typeof Phone.showSystemNotification = () =>
 export const dismissSystemNotification: typeof Phone.dismissSystemNotification = () =>
   Promise.resolve();
 
+export const dismissAllSystemNotifications: typeof Phone.dismissAllSystemNotifications = () =>
+  Promise.resolve();
 export const watchNotificationTaps: typeof Phone.watchNotificationTaps = () => () => undefined;
 
 export const setAppBadge: typeof Phone.setAppBadge = () => Promise.resolve();

@@ -1,9 +1,21 @@
-import { api, createUserStore } from '@/core';
-import { askNotificationPermission, pushDevice } from '@/platform/notifications';
+import { api, createUserStore, onSignOut } from '@/core';
+import {
+  askNotificationPermission,
+  dismissAllSystemNotifications,
+  pushDevice,
+} from '@/platform/notifications';
 
 const useOffer = createUserStore('notification-offer', { made: false });
 
 let registered = false;
+
+onSignOut({
+  erase() {
+    registered = false;
+    // They name this parent's items and chats.
+    return dismissAllSystemNotifications();
+  },
+});
 
 /** Whether the server can reach this phone while the app is in the background. */
 export const receivesPushes = (): boolean => registered;
