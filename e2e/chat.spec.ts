@@ -102,6 +102,21 @@ test('the app polls every 15 seconds while the socket is down, and not otherwise
   await expect(page.getByText(/^Offline/)).toHaveCount(0);
 });
 
+test('while the socket is down, a poll that finds news shows a banner', async ({ signUp }) => {
+  const { priya, sam, id } = await startChat(signUp);
+  const { page, network } = await sam.open('/liked');
+  await socketReady(page);
+  await page.clock.install();
+  await Promise.all([page.waitForResponse('**/me'), page.reload()]);
+  await page.waitForLoadState('networkidle');
+
+  await Promise.all([page.waitForResponse('**/health'), network.cutSockets()]);
+  await say(priya, id, 'Can you hear me?');
+  await page.clock.runFor(15_000);
+  await page.getByRole('button', { name: /something new in Messages/ }).click();
+  await expect(page.getByText('Can you hear me?')).toBeVisible();
+});
+
 test('a long chat opens at its end, and scrolling up brings the rest', async ({ signUp }) => {
   const { priya, sam, id, path } = await startChat(signUp);
   for (let n = 1; n <= 70; n++) await say(priya, id, `Note ${n}.`);

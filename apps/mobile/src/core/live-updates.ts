@@ -9,8 +9,11 @@ import { queryKeys } from './query-keys';
 import { expireSession, type Session } from './session';
 import { RealtimeSocket } from './socket';
 
-/** A frame from the server, or `stale`: frames may have been missed, so fetch. */
-export type LiveEvent = ServerFrame | { type: 'stale' };
+/**
+ * A frame from the server, or `stale`: frames may have been missed, so fetch. It is `polled` when it
+ * stands in for a socket that is down.
+ */
+export type LiveEvent = ServerFrame | { type: 'stale'; polled?: boolean };
 
 const listeners = new Set<(event: LiveEvent) => void>();
 
@@ -67,16 +70,16 @@ function publish(event: LiveEvent): void {
 
 /** Keeps the cache in step with the server until the session ends. */
 export function followServer(session: Session): () => void {
-  const catchUp = (): void => {
+  const catchUp = (polled = false): void => {
     if (!isOnline()) return;
-    publish({ type: 'stale' });
+    publish({ type: 'stale', polled });
     void refreshProfile();
   };
-  const socket = new RealtimeSocket({
+  const socket: RealtimeSocket = new RealtimeSocket({
     token: session.token,
     open: () => new WebSocket(serverAddress.replace(/^http/, 'ws') + realtime.path),
     onFrame: publish,
-    onStale: catchUp,
+    onStale: () => catchUp(!socket.isUp),
     onDropped: () => void probeServer(),
     onSessionEnded: () => expireSession(session),
   });

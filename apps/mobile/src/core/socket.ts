@@ -25,6 +25,10 @@ export class RealtimeSocket {
 
   constructor(private readonly options: SocketOptions) {}
 
+  get isUp(): boolean {
+    return this.ready;
+  }
+
   /** Connects at once, or tests a connection that may have died while the app was asleep. */
   wake(): void {
     if (this.ready) this.ask({ type: 'ping' });

@@ -6,6 +6,10 @@ import { UPDATES_PATH } from '@/features/updates';
 import { showSystemNotification, watchNotificationTaps } from '@/platform/notifications';
 import { dismissToast, toast } from '@/ui';
 import { receivesPushes, registerDevice } from './permission';
+import { announceUnread } from './unread-banner';
+
+/** These screens show news as it comes. */
+const SHOWS_NEWS = /^\/(messages|chat|updates)/;
 
 /** Shows the server's notifications, and hands `open` the route of one that is tapped. */
 export function useNotifications(open: (path: string) => void): void {
@@ -24,6 +28,9 @@ export function useNotifications(open: (path: string) => void): void {
     toast(body, { id: shownAt, title, icon, onPress: () => open(path) });
   });
   const onTap = useEffectEvent(open);
+  const onPoll = useEffectEvent(() => {
+    if (inForeground && !SHOWS_NEWS.test(pathname)) void announceUnread(open);
+  });
 
   // Once its chat is open, a banner would only cover the header.
   useEffect(() => dismissToast(pathname), [pathname]);
@@ -31,6 +38,7 @@ export function useNotifications(open: (path: string) => void): void {
   useEffect(() => {
     const stops = [
       onLiveEvent((event) => event.type === 'notification' && void show(event)),
+      onLiveEvent((event) => event.type === 'stale' && event.polled && onPoll()),
       onAuthStateChanged((session) => session && registerDevice()),
       watchNotificationTaps((link) => onTap(link)),
     ];
