@@ -11,6 +11,7 @@ export const queryKeys = {
   likedItems: ['items', 'liked'],
   impact: ['items', 'impact'],
   alertItems: (id: string) => ['items', 'alert', id] as const,
+  parentsItems: ['items', 'parent'],
   parentItems: (id: string) => ['items', 'parent', id] as const,
 
   chats: ['chats'],

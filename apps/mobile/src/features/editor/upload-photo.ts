@@ -1,11 +1,19 @@
 import { Refusal } from '@hand-me-down/contract';
 import { api } from '@/core';
-import { changeDraft, draftFiles, type Draft, type DraftPhoto } from '@/features/drafts';
+import {
+  changeDraft,
+  draftFiles,
+  latestDraft,
+  type Draft,
+  type DraftPhoto,
+} from '@/features/drafts';
 
 /** Each earlier edit may have used a few numbers that this device never saw. */
 const NUMBERS_TO_TRY = 50;
 
 export function changePhoto(start: Draft, id: string, change: Partial<DraftPhoto>): void {
+  // An upload that ends after its draft was discarded must not bring the draft back.
+  if (!latestDraft(start).photos.some((photo) => photo.id === id)) return;
   changeDraft(start, ({ photos }) => ({
     photos: photos.map((photo) => (photo.id === id ? { ...photo, ...change } : photo)),
   }));

@@ -30,6 +30,8 @@ type Reporting = Pick<ComponentProps<typeof ReportSheet>, 'subject' | 'name'>;
 
 function MoreOptions({ item }: { item: Item }): ReactElement {
   const [reporting, setReporting] = useState<Reporting | null>(null);
+  // The sheet stays mounted once closed, so that a stray tap beside it loses no words.
+  const [visible, setVisible] = useState(false);
   const { id: ownerId, display_name: ownerName } = item.owner;
   const choices: Reporting[] = [{ subject: { kind: 'item', id: item.id }, name: 'this item' }];
   const giver = ownerId ? { id: ownerId, display_name: ownerName } : undefined;
@@ -37,7 +39,10 @@ function MoreOptions({ item }: { item: Item }): ReactElement {
   const actions: MenuAction[] = choices.map((choice) => ({
     label: `Report ${choice.name}`,
     icon: 'flag-outline',
-    onPress: () => setReporting(choice),
+    onPress() {
+      setReporting(choice);
+      setVisible(true);
+    },
   }));
   if (giver) actions.push(blockAction(giver, goBack));
   return (
@@ -50,11 +55,12 @@ function MoreOptions({ item }: { item: Item }): ReactElement {
       />
       {reporting && (
         <ReportSheet
+          key={reporting.subject.id}
           {...reporting}
           parent={giver}
           onBlocked={goBack}
-          visible
-          onClose={() => setReporting(null)}
+          visible={visible}
+          onClose={() => setVisible(false)}
         />
       )}
     </>

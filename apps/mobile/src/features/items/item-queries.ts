@@ -51,9 +51,8 @@ export function cachedItem(id: string): Item | undefined {
 }
 
 export function refreshItemLists(): void {
-  for (const queryKey of [queryKeys.searches, queryKeys.myItems, queryKeys.conversations]) {
-    void refetch(queryKey);
-  }
+  const { searches, myItems, parentsItems, conversations } = queryKeys;
+  for (const queryKey of [searches, myItems, parentsItems, conversations]) void refetch(queryKey);
 }
 
 /** Takes the answer of a call that published or changed an item. */
