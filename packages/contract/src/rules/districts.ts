@@ -54,15 +54,21 @@ export function districtLabel(code: string): string {
   return `${code} ${getDistrict(code).place}`;
 }
 
-const codeNumber = (code: string): number => Number(/\d+/.exec(code)?.[0]);
-const codeArea = (code: string): string => code.replace(/\d.*/, '');
+/** Sorts as plain text into postal order, in which LS2 comes before LS10. */
+const postalKey = (code: string): string =>
+  code.replace(/\d+/, (digits) => digits.padStart(2, '0'));
 
-function inPostalOrder(a: District, b: District): number {
-  return (
-    codeArea(a.code).localeCompare(codeArea(b.code)) ||
-    codeNumber(a.code) - codeNumber(b.code) ||
-    a.code.localeCompare(b.code)
-  );
+let suggestible: { district: District; place: string }[] | undefined;
+
+/** Sorted and folded once, without `localeCompare`: a phone's engine is slow at both. */
+function inPostalOrder(): NonNullable<typeof suggestible> {
+  return (suggestible ??= districts
+    .map((district) => ({
+      district,
+      place: foldText(district.place),
+      key: postalKey(district.code),
+    }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1)));
 }
 
 /** Districts for a partly typed code or town name, best first. */
@@ -71,19 +77,18 @@ export function suggestDistricts(typed: string, count = 8): District[] {
   const town = foldText(typed);
   if (!town) return [];
 
-  const rank = (district: District): number => {
+  const rank = (district: District, place: string): number => {
     if (district.code === code) return 0;
     if (district.code.startsWith(code)) return 1;
-    const place = foldText(district.place);
     if (place === town) return 2;
     if (place.startsWith(town)) return 3;
     return place.includes(` ${town}`) ? 4 : Infinity;
   };
 
-  return districts
-    .map((district) => ({ district, rank: rank(district) }))
+  return inPostalOrder()
+    .map(({ district, place }) => ({ district, rank: rank(district, place) }))
     .filter((candidate) => candidate.rank < Infinity)
-    .sort((a, b) => a.rank - b.rank || inPostalOrder(a.district, b.district))
+    .sort((a, b) => a.rank - b.rank)
     .slice(0, count)
     .map(({ district }) => district);
 }

@@ -1,13 +1,11 @@
+import { districtAttribution } from '@hand-me-down/contract';
 import type { ReactElement } from 'react';
 import { LegalLinks } from '@/features/auth';
 import { Card, EmptyState, Header, Screen, Text } from '@/ui';
 import { Section } from './Section';
 
 const credits = {
-  'Postcode districts': [
-    'Contains Ordnance Survey data © Crown copyright and database right 2025. Contains Royal Mail data © Royal Mail copyright and database right 2025. Contains National Statistics data © Crown copyright and database right 2025. Licensed under the Open Government Licence v3.0.',
-    'Northern Ireland locations and place names adapted from GeoNames, CC BY 4.0. Post towns from Wikipedia’s list of UK postcode districts, CC BY-SA.',
-  ],
+  'Postcode districts': [districtAttribution],
   'Pictures and lettering': [
     'Illustrations are from Fluent Emoji, © Microsoft Corporation, under the MIT licence.',
     'Icons are Ionicons, under the MIT licence. The typeface is Nunito, under the SIL Open Font License.',
