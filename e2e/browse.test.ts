@@ -17,6 +17,35 @@ test('a category and the filters narrow the results, and are remembered', async 
   await expectAccessible(page);
 });
 
+test('Filters offers each distance and period, and 24 h means a day', async ({
+  signUp,
+  server,
+}) => {
+  const priya = await signUp('Priya');
+  for (const [title, hours] of [
+    ['Red scooter', 23],
+    ['Blue coat', 25],
+  ] as const) {
+    const { id } = await priya.listItem({ title });
+    await server.sql(
+      `UPDATE items SET created_at = now() - interval '${hours} hours' WHERE id = $1`,
+      [id],
+    );
+  }
+  const { page } = await (await signUp('Sam')).open();
+  await expect(tile(page, 'Blue coat')).toBeVisible();
+
+  await button(page, 'Filters').click();
+  const choices = (name: string) => page.getByRole('radiogroup', { name }).getByRole('radio');
+  const distances = ['1 mile', '5 miles', '10 miles', '25 miles', '50 miles', 'All UK'];
+  await expect(choices('Distance')).toHaveText(distances);
+  await expect(choices('Listed within')).toHaveText(['24 h', '7 days', '30 days', 'Any']);
+  await choices('Listed within').first().click();
+  await button(page, 'Apply').click();
+  await expect(tile(page, 'Blue coat')).toBeHidden();
+  await expect(tile(page, 'Red scooter')).toBeVisible();
+});
+
 test('the countryside starts at 25 miles, and the empty state widens it', async ({ signUp }) => {
   const { page } = await (await signUp('Morag', { district: 'IV27' })).open();
   await expect(page.getByText('IV27 · 25 mi')).toBeVisible();

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, expectAccessible, picture, test, type Parent } from './support';
@@ -55,6 +57,22 @@ test('photos go up upright, as JPEG, within 1600 px and never enlarged', async (
   expect(upright.exif).toBeUndefined();
   expect(await second.metadata()).toMatchObject({ format: 'jpeg', width: 300, height: 200 });
   expect((await second.stats()).channels[0].min).toBe(255);
+});
+
+test('an iPhone’s HEIC, which the browser cannot read, goes up as JPEG', async ({ signUp }) => {
+  const { page } = await (await signUp('Priya')).open('/give');
+  await page.route('**/photos/*', (route) => route.continue());
+  const uploads = watchUploads(page);
+  // Plain red, 96 by 64, from libheif's heif-enc.
+  const buffer = await readFile(join(dirname(test.info().file), 'support/red.heic'));
+  await addPhotos(page, { name: 'IMG_0001.HEIC', mimeType: 'image/heic', buffer });
+  await publish(page, 'Pram');
+
+  const sent = sharp(uploads[0].body);
+  expect(await sent.metadata()).toMatchObject({ format: 'jpeg', width: 96, height: 64 });
+  const [redness, greenness] = (await sent.stats()).channels;
+  expect(redness.min).toBeGreaterThan(200);
+  expect(greenness.max).toBeLessThan(50);
 });
 
 test('a file that is no photo is named as such, and a fifth photo is left out', async ({
