@@ -31,6 +31,14 @@ export default defineConfig(
     ignores: tests,
     rules: {
       'no-restricted-globals': ['error', 'fetch', 'WebSocket', 'localStorage', 'navigator'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/^(Template)?Literal$/])",
+          message: 'A browser shows text outside <Text>, but a phone refuses it.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

@@ -33,7 +33,6 @@ export function WelcomeScreen(): ReactElement {
           onPress={() => router.push(expired ? '/sign-in' : '/sign-up')}
         />
         <View>
-          {' '}
           <Text variant="small" colour="muted" centred>
             By continuing you confirm that you’re 18 or over and accept the terms of use.
           </Text>
