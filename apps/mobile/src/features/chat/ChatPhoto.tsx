@@ -1,18 +1,16 @@
 import { Image } from 'expo-image';
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import {
+  FullScreen,
   Icon,
-  IconButton,
   makeStyles,
-  Overlay,
   radius,
   space,
   Spinner,
   Text,
   Touchable,
+  WholePhoto,
 } from '@/ui';
 import { useChatPhoto, type PhotoAddress } from './use-chat-photo';
 
@@ -52,45 +50,24 @@ export function ChatPhoto({ progress, onLongPress, ...address }: Props): ReactEl
           </View>
         )}
       </Touchable>
-      {viewing && <FullScreen address={address} small={uri} onClose={() => setViewing(false)} />}
+      {viewing && <Viewer address={address} small={uri} onClose={() => setViewing(false)} />}
     </>
   );
 }
 
-interface FullScreenProps {
+interface ViewerProps {
   address: PhotoAddress;
   /** Stands in until the whole photo arrives. */
   small: string | undefined;
   onClose: () => void;
 }
 
-function FullScreen({ address, small, onClose }: FullScreenProps): ReactElement {
-  const styles = useStyles();
+function Viewer({ address, small, onClose }: ViewerProps): ReactElement {
   const { data: uri = small } = useChatPhoto(address, 'whole');
-  const { width, height } = useWindowDimensions();
-  const { top } = useSafeAreaInsets();
   return (
-    <Overlay label="Photo" onClose={onClose}>
-      <StatusBar style="light" />
-      <ScrollView focusable maximumZoomScale={4} style={styles.viewer}>
-        <Image
-          source={{ uri }}
-          cachePolicy="none"
-          accessible
-          accessibilityLabel="Photo from the chat"
-          contentFit="contain"
-          allowDownscaling={false}
-          style={{ width, height }}
-        />
-      </ScrollView>
-      <IconButton
-        icon="close"
-        label="Close"
-        variant="floating"
-        onPress={onClose}
-        style={[styles.close, { top: top + space.md }]}
-      />
-    </Overlay>
+    <FullScreen label="Photo" onClose={onClose}>
+      <WholePhoto uri={uri} label="Photo from the chat" cachePolicy="none" />
+    </FullScreen>
   );
 }
 
@@ -113,6 +90,4 @@ const useStyles = makeStyles((colours) => ({
     borderRadius: radius.md,
     backgroundColor: colours.surface,
   },
-  viewer: { flex: 1, backgroundColor: 'black' },
-  close: { position: 'absolute', left: space.lg },
 }));
