@@ -45,9 +45,8 @@ test('an alert grows with the child', async ({ signUp, server }) => {
   await button(page, 'Save alert').click();
   await expect(button(page, 'Alert saved')).toBeVisible();
 
-  await server.sql(`UPDATE alerts SET created_at = created_at - interval '12 months 1 day'`);
-  await server.sql(`UPDATE alerts SET vocabulary = 'to be filed again'`);
-  await server.runJob('refile-alerts');
+  await server.sql(`UPDATE sessions SET expires_at = now() + interval '2 years'`);
+  server.setClock(new Date(Date.now() + 370 * 86_400_000).toISOString());
   await priya.listItem({ title: 'Outgrown coat 2-3y' });
   await priya.listItem({ title: 'Next coat 3-4y' });
   await expect(page.getByText('Next coat 3-4y · <1 mi')).toBeVisible();

@@ -2,7 +2,8 @@ import { limits, type Alert } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '@/core';
+import { queryKeys, useIsOnline } from '@/core';
+import { useRefreshOnFocus } from '@/features/items';
 import {
   Badge,
   Card,
@@ -40,6 +41,7 @@ function AlertRow({ alert }: { alert: Alert }): ReactElement {
 }
 
 export function AlertsScreen(): ReactElement {
+  useRefreshOnFocus(queryKeys.alerts);
   const list = useAlerts();
   const online = useIsOnline();
   const header = (

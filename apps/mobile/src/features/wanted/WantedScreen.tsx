@@ -58,6 +58,11 @@ function ForOthers({
           onPress={() => router.push(`/parent/${author.id}`)}
         />
       </Card>
+      {offers.length === 0 && (
+        <Text colour="muted">
+          {`Have one to spare? Offer it, and ${author.display_name} can request it and arrange to collect.`}
+        </Text>
+      )}
       <ItemRows
         heading="You offered"
         note={`If ${author.display_name} requests it, the chat will be in Messages.`}

@@ -9,7 +9,7 @@ import {
   type AgeRange,
 } from '@hand-me-down/contract';
 import type { Row } from '../../db/tables';
-import { boxAround, cuesOfSearch } from '../search';
+import { boxAround, cuesOfSearch, isSettled } from '../search';
 
 // An alert is filed under each word that could set it off, with its place, category and age. A
 // listing then looks only where it could be wanted. Keys may let through an alert that does not
@@ -56,7 +56,8 @@ export function keysOf({
   const { lat, lng } = getDistrict(filters.from_district);
   const grid = REACHES.findIndex((reach) => (filters.radius_miles ?? Infinity) <= reach);
   const kind = grows ? 'growing' : filteredAge(filters) ? 'fixed' : 'any';
-  const { from, to } = searchedAge(filters) ?? ALL_AGES;
+  // Whether "2-3" is an age can turn on the word beside it, and so on how that is corrected.
+  const { from, to } = (isSettled(filters) ? searchedAge : filteredAge)(filters) ?? ALL_AGES;
   const since = grows ? monthNumber(new Date(created_at)) : 0;
   return cuesOfSearch(filters).map((word) => ({
     word,

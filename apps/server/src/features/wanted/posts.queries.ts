@@ -70,7 +70,7 @@ export function selectPosts(
 }
 
 /** A post is expired from its last moment, however late the job that records it. */
-export function statusOf(row: PostRow, now: Date): WantedPost['status'] {
+function statusOf(row: PostRow, now: Date): WantedPost['status'] {
   if (row.hidden) return 'hidden';
   return row.status === 'open' && new Date(row.expires_at) <= now ? 'expired' : row.status;
 }
