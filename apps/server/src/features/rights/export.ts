@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 import type { Context } from '../../context';
 import type { RawAnswer } from '../../http/handlers';
@@ -7,7 +7,7 @@ import { allContent } from './content';
 /** JSON for each kind of record, and the photos, which are read one at a time as the zip is sent. */
 export async function exportAccount(ctx: Context, userId: string): Promise<RawAnswer> {
   const zip = new ZipFile();
-  const body = zip.outputStream as Readable;
+  const body = zip.outputStream.pipe(new PassThrough());
   zip.on('error', (failure: Error) => body.destroy(failure));
 
   for (const kind of allContent) {
