@@ -377,7 +377,9 @@ describe.each(Object.entries(cases))(
 
 test('none of those calls changed the item or its chat', async () => {
   const { priya, item, request } = scene;
-  expect(await priya.api.getItem(byId(item))).toEqual({ ...item, request_count: 2 });
+  // She gave one other thing away, to qualify as a host.
+  const owner = { ...item.owner, given_count: 1 };
+  expect(await priya.api.getItem(byId(item))).toEqual({ ...item, owner, request_count: 2 });
   expect((await priya.api.listAlerts()).items).toEqual([scene.alert]);
   expect((await priya.api.listMyWanted()).items).toEqual([scene.post]);
   expect(await priya.chat(request)).toMatchObject({ request, last_message: { seq: 4 } });
