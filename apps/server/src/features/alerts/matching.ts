@@ -1,4 +1,5 @@
 import type { CategoryId } from '@hand-me-down/contract';
+import { group } from 'd3-array';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import type { Db, Row } from '../../db/tables';
@@ -69,7 +70,7 @@ async function keepFinding(
   now: Date,
   searches: Asked[],
 ): Promise<MatchedAlert[]> {
-  const sharing = Map.groupBy(searches, ([, search]) =>
+  const sharing = group(searches, ([, search]) =>
     JSON.stringify({ ...search, terms: undefined, area: undefined }),
   );
   if (sharing.size === 0) return [];

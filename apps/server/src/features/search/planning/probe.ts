@@ -1,3 +1,4 @@
+import { group } from 'd3-array';
 import { DAY } from '../../../adapters/clock';
 import { together, type Clue, type Stem } from './estimate';
 import { isEverywhere, type Ring } from './geography';
@@ -41,7 +42,7 @@ export const COST = {
 function scansOf(ring: Ring): Pick<Probe, 'scale' | 'scans'>[] {
   const everywhere = { scale: 'everywhere' as const, scans: [{ places: [''], share: 1 }] };
   if (isEverywhere(ring)) return [everywhere];
-  const byArea = [...Map.groupBy(ring.places, ({ area }) => area)];
+  const byArea = [...group(ring.places, ({ area }) => area)];
   const districts = byArea.map(([, places]) => ({
     places: places.map(({ key }) => key),
     share: places.reduce((all, { share }) => all + share, 0),
