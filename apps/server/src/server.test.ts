@@ -94,6 +94,15 @@ describe.runIf(onPostgres)('with two instances', () => {
     });
   });
 
+  test('one that dies may have left events unannounced, so the other’s apps catch up', async () => {
+    const phone = await (await world.parent()).connect();
+    const dying = new pg.Client(storage.DATABASE_URL);
+    await dying.connect();
+    await dying.query(`NOTIFY hand_me_down_events, '[]'`);
+    await dying.end();
+    expect(await phone.closed).toBe(1012);
+  });
+
   test('both can start on an empty database at the same moment', async () => {
     const settings = readSettings({
       ...(await newStorage({ migrated: false })),

@@ -35,24 +35,29 @@ async function queuePushes(tx: Tx, events: Event[]): Promise<void> {
 }
 
 async function attempt<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
-  const events: Event[] = [];
+  const recorded: Event[] = [];
+  const committing: Event[] = [];
   const queued = new Set<JobName>();
-  const { result, committed } = await ctx.db.transaction().execute(async (db) => {
-    const tx: Tx = {
-      db,
-      media: ctx.media,
-      now: ctx.clock.now(),
-      record: (event) => events.push(event),
-      enqueue: (name, payload) => {
-        queued.add(name);
-        return ctx.jobs.enqueue(db, name, payload);
-      },
-    };
-    const outcome = await work(tx);
-    if (ctx.push) await queuePushes(tx, events);
-    return { result: outcome, committed: await ctx.bus.send(db, events) };
-  });
-  committed();
+  const result = await ctx.db
+    .transaction()
+    .execute(async (db) => {
+      const tx: Tx = {
+        db,
+        media: ctx.media,
+        now: ctx.clock.now(),
+        record: (event) => recorded.push(event),
+        enqueue: (name, payload) => {
+          queued.add(name);
+          return ctx.jobs.enqueue(db, name, payload);
+        },
+      };
+      const outcome = await work(tx);
+      if (ctx.push) await queuePushes(tx, recorded);
+      committing.push(...recorded);
+      return outcome;
+    })
+    // Also after a COMMIT whose answer was lost: it may have succeeded, and events are only hints.
+    .finally(() => (committing.length > 0 ? ctx.bus.publish(committing) : undefined));
   queued.forEach(ctx.jobs.wake);
   return result;
 }

@@ -1,6 +1,5 @@
 import type { Logger } from 'pino';
 import { isOutage } from '../db/outage';
-import type { Db } from '../db/tables';
 
 /** What a committed command tells the rest of the service. Events carry only ids. */
 export type Event =
@@ -8,15 +7,15 @@ export type Event =
   | { type: 'conversation'; conversationId: string }
   | { type: 'notice'; noticeId: string; parents: string[] }
   | { type: 'sessions-ended'; sessionIds: string[] }
-  /** This instance may have missed events. */
+  /** Events may have been missed. */
   | { type: 'gap' };
 
 type Listener = (event: Event) => Promise<void>;
 
 /** How events get from a transaction to every instance. */
 export interface Transport {
-  /** Called inside the transaction. It returns what to do once that has committed. */
-  send: (db: Db, events: Event[]) => Promise<() => void>;
+  /** Called after the commit. It never fails. */
+  publish: (events: Event[]) => Promise<void>;
   /** Resolves once everything committed so far has arrived here. */
   flush: () => Promise<void>;
   isConnected: () => boolean;
@@ -35,7 +34,10 @@ export interface EventBus extends Omit<Transport, 'flush'> {
 /** For the embedded database, which has only ever one instance. */
 export const inProcess: OpenTransport = (arrive) =>
   Promise.resolve({
-    send: (_, events) => Promise.resolve(() => arrive(events)),
+    publish(events) {
+      arrive(events);
+      return Promise.resolve();
+    },
     flush: () => Promise.resolve(),
     isConnected: () => true,
     stop: () => Promise.resolve(),
@@ -67,7 +69,7 @@ export async function createEventBus(open: OpenTransport, log: Logger): Promise<
 
   const transport = await open(arrive);
   return {
-    send: transport.send,
+    publish: transport.publish,
     isConnected: transport.isConnected,
     subscribe: (listener) => listeners.push(listener),
     async settled() {

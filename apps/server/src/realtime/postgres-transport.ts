@@ -1,116 +1,150 @@
-import { randomUUID } from 'node:crypto';
-import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { runPrepared } from '../db/prepared';
+import { createTurns } from '../db/turns';
 import type { Event, OpenTransport } from './bus';
+import { toPayloads } from './payloads';
 
-const CHANNEL = 'hand_me_down_events';
-const NOTIFY = `SELECT pg_notify('${CHANNEL}', payload) FROM unnest((SELECT $1::text[])) AS payload`;
-/** Postgres refuses a payload of 8,000 bytes. */
-const MAX_PAYLOAD_BYTES = 7500;
-const SESSIONS_PER_EVENT = 100;
-const CHECK_EVERY_MS = 10_000;
+const APPLICATION = 'hand-me-down events';
+const EVENTS = 'hand_me_down_events';
+const GOODBYES = 'hand_me_down_goodbyes';
+const NOTIFY = {
+  name: 'notify',
+  text: `SELECT pg_notify('${EVENTS}', payload) FROM unnest($1::text[]) AS payload`,
+};
+const ROLL_CALL = {
+  name: 'roll call',
+  text: `SELECT pid FROM pg_stat_get_activity(NULL) WHERE pid = ANY($1)`,
+};
+const ROLL_CALL_EVERY_MS = 1000;
 const ANSWER_WITHIN_MS = 10_000;
 const RECONNECT_AFTER_MS = 500;
 
-function inPieces(event: Event): Event[] {
-  if (event.type !== 'sessions-ended' || event.sessionIds.length <= SESSIONS_PER_EVENT)
-    return [event];
-  const { type, sessionIds } = event;
-  return [
-    { type, sessionIds: sessionIds.slice(0, SESSIONS_PER_EVENT) },
-    ...inPieces({ type, sessionIds: sessionIds.slice(SESSIONS_PER_EVENT) }),
-  ];
+const GAP: Event[] = [{ type: 'gap' }];
+
+/** One connection to the database, on which an instance both announces and listens. */
+interface Line {
+  announce: (payloads: string[]) => Promise<void>;
+  /** Reports a gap for any instance that has gone without a goodbye. */
+  callRoll: () => Promise<void>;
+  ended: AbortSignal;
+  close: (orderly: boolean) => Promise<void>;
 }
 
-/** Events hold only ASCII, so characters are bytes. */
-function toPayloads(events: Event[]): string[] {
-  const payloads: string[] = [];
-  for (const json of events.flatMap(inPieces).map((event) => JSON.stringify(event))) {
-    const last = payloads.at(-1);
-    if (last && last.length + json.length < MAX_PAYLOAD_BYTES)
-      payloads[payloads.length - 1] = `${last},${json}`;
-    else payloads.push(json);
-  }
-  return payloads.map((payload) => `[${payload}]`);
+async function openLine(
+  connectionString: string,
+  arrive: (events: Event[]) => void,
+): Promise<Line> {
+  const client = new pg.Client({
+    connectionString,
+    application_name: APPLICATION,
+    connectionTimeoutMillis: ANSWER_WITHIN_MS,
+    query_timeout: ANSWER_WITHIN_MS,
+  });
+  const ended = new AbortController();
+  client.on('error', () => undefined).once('end', () => ended.abort());
+  await client.connect();
+
+  const { rows } = await client.query<{ pid: number; own: boolean }>(
+    `SELECT pid, pid = pg_backend_pid() AS own FROM pg_stat_activity
+     WHERE datname = current_database() AND application_name = $1`,
+    [APPLICATION],
+  );
+  const ownPid = rows.find(({ own }) => own)?.pid;
+  const others = new Set(rows.filter(({ own }) => !own).map(({ pid }) => pid));
+  client.on('notification', ({ processId, channel, payload = '' }) => {
+    if (processId === ownPid) return;
+    if (channel === GOODBYES) others.delete(processId);
+    else {
+      others.add(processId);
+      arrive(JSON.parse(payload) as Event[]);
+    }
+  });
+  await client.query(`LISTEN ${EVENTS}; LISTEN ${GOODBYES}; NOTIFY ${EVENTS}, '[]'`);
+
+  return {
+    async announce(payloads) {
+      await client.query(NOTIFY, [payloads]);
+    },
+    async callRoll() {
+      const expected = [...others];
+      const present = await client.query<{ pid: number }>(ROLL_CALL, [expected]);
+      const gone = expected.filter((pid) => !present.rows.some((row) => row.pid === pid));
+      if (gone.filter((pid) => others.delete(pid)).length > 0) arrive(GAP);
+    },
+    ended: ended.signal,
+    async close(orderly) {
+      if (orderly) await client.query(`NOTIFY ${GOODBYES}`).catch(() => undefined);
+      await client.end();
+    },
+  };
 }
 
 /**
- * LISTEN and NOTIFY. Notifying inside the transaction means that an event goes out exactly when its
- * write commits, even if this process dies a moment later.
+ * LISTEN and NOTIFY. Events are announced after their commit, in batches: a NOTIFY inside the
+ * transaction would make all commits wait for the disk one at a time. An instance can therefore die
+ * with events unannounced, so the others notice its going and have their apps catch up.
  */
 export function throughPostgres(connectionString: string, log: Logger): OpenTransport {
   return async (arrive) => {
-    const ownChannel = `hand_me_down_${randomUUID().replaceAll('-', '')}`;
-    const echoes = new EventEmitter();
     const stopping = new AbortController();
-    let listening: pg.Client | undefined;
+    const inTurn = createTurns();
+    let line: Line | undefined;
+    let batch: { events: Event[]; announced: Promise<void> } | undefined;
 
-    async function listen(): Promise<pg.Client> {
-      const client = new pg.Client({
-        connectionString,
-        application_name: 'hand-me-down events',
-        connectionTimeoutMillis: ANSWER_WITHIN_MS,
-        query_timeout: ANSWER_WITHIN_MS,
+    /** Any failure drops the line, and reconnecting then makes up for what was lost. */
+    const onLine = (use: (open: Line) => Promise<void>): Promise<void> =>
+      inTurn('line', async () => {
+        const open = line;
+        if (open) await use(open).catch(() => open.close(false));
       });
-      client.on('error', () => undefined);
-      client.on('notification', ({ channel, payload = '' }) => {
-        if (channel === ownChannel) echoes.emit(payload);
-        else arrive(JSON.parse(payload) as Event[]);
+
+    function announce(events: Event[]): Promise<void> {
+      const current: NonNullable<typeof batch> = (batch ??= {
+        events: [],
+        announced: inTurn('line', () => Promise.resolve((batch = undefined))).then(() =>
+          onLine((open) => open.announce(toPayloads(current.events))),
+        ),
       });
-      await client.connect();
-      await client.query(`LISTEN ${CHANNEL}; LISTEN ${ownChannel}`);
-      return client;
+      current.events.push(...events);
+      return current.announced;
     }
 
-    /** Notifications arrive in commit order, so hearing our own means that all before it have come. */
-    async function flush(): Promise<void> {
-      if (!listening) throw new Error('Not listening for events');
-      const token = randomUUID();
-      await Promise.all([
-        once(echoes, token, { signal: AbortSignal.timeout(ANSWER_WITHIN_MS) }),
-        listening.query('SELECT pg_notify($1, $2)', [ownChannel, token]),
-      ]);
+    const callRoll = (): Promise<void> => onLine((open) => open.callRoll());
+
+    /** Returns when the line has ended, or this instance is stopping. */
+    async function hold(open: Line): Promise<void> {
+      const signal = AbortSignal.any([open.ended, stopping.signal]);
+      while (!signal.aborted)
+        await sleep(ROLL_CALL_EVERY_MS, undefined, { signal }).then(callRoll, () => undefined);
+      await inTurn('line', () => open.close(stopping.signal.aborted));
+      line = undefined;
     }
 
-    /** Returns when the connection ends or stops answering. */
-    async function watch(client: pg.Client): Promise<void> {
-      listening = client;
-      const ended = new AbortController();
-      client.once('end', () => ended.abort());
-      const signal = AbortSignal.any([ended.signal, stopping.signal]);
-      try {
-        for (;;) await sleep(CHECK_EVERY_MS, undefined, { signal }).then(flush);
-      } catch {
-        listening = undefined;
-        await client.end();
-      }
-    }
-
-    async function keepListening(first: pg.Client): Promise<void> {
-      await watch(first);
+    async function keepOpen(first: Line): Promise<void> {
+      await hold(first);
       while (!stopping.signal.aborted) {
-        const client = await sleep(RECONNECT_AFTER_MS)
-          .then(listen)
-          .catch(() => undefined);
-        if (!client) continue;
+        await sleep(RECONNECT_AFTER_MS);
+        line = await openLine(connectionString, arrive).catch(() => undefined);
+        if (!line) continue;
         log.warn('Listening for events again, after losing the database connection');
-        // Postgres keeps nothing for an absent listener.
-        arrive([{ type: 'gap' }]);
-        await watch(client);
+        // Meanwhile this instance has neither heard the others nor been heard.
+        arrive(GAP);
+        void announce(GAP);
+        await hold(line);
       }
     }
 
-    const kept = keepListening(await listen());
+    line = await openLine(connectionString, arrive);
+    const kept = keepOpen(line);
     return {
-      async send(db, events) {
-        if (events.length > 0) await runPrepared(db, NOTIFY, [toPayloads(events)]);
-        return () => undefined;
+      publish(events) {
+        arrive(events);
+        return announce(events);
       },
-      flush,
-      isConnected: () => listening !== undefined,
+      // Postgres sends a connection its waiting notifications before it answers a query.
+      flush: callRoll,
+      isConnected: () => line !== undefined,
       stop() {
         stopping.abort();
         return kept;
