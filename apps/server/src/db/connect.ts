@@ -28,9 +28,8 @@ const TIMEOUTS = {
 };
 
 const { TIMESTAMPTZ, INT8 } = pg.types.builtins;
-const parseTime = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
 const types = new pg.TypeOverrides();
-types.setTypeParser(TIMESTAMPTZ, (text) => parseTime(text).toISOString());
+types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
 types.setTypeParser(INT8, Number);
 
 async function checkServer(pool: pg.Pool): Promise<void> {

@@ -15,11 +15,21 @@ export function blockedBetween(viewer: Viewer, parentColumn: string): RawBuilder
   )`;
 }
 
+interface Checking {
+  /** For a query that meets few rows: Postgres would otherwise first list every suspended parent. */
+  rowByRow?: boolean;
+}
+
 /** Whether what another parent has posted may be shown. A null viewer is someone signed out. */
-export function parentVisible(viewer: Viewer | null, parentColumn: string): RawBuilder<SqlBool> {
+export function parentVisible(
+  viewer: Viewer | null,
+  parentColumn: string,
+  { rowByRow }: Checking = {},
+): RawBuilder<SqlBool> {
   const inGoodStanding = sql<SqlBool>`NOT EXISTS (
     SELECT FROM profiles AS suspended_parent
     WHERE suspended_parent.id = ${sql.ref(parentColumn)} AND suspended_parent.suspended
+    ${sql.raw(rowByRow ? 'OFFSET 0' : '')}
   )`;
   return viewer
     ? sql`(${inGoodStanding} AND NOT ${blockedBetween(viewer, parentColumn)})`
@@ -27,10 +37,10 @@ export function parentVisible(viewer: Viewer | null, parentColumn: string): RawB
 }
 
 /** Whether search may offer a row of `items` to this parent. */
-export function discoverable(viewer: Viewer): RawBuilder<SqlBool> {
+export function discoverable(viewer: Viewer, checking?: Checking): RawBuilder<SqlBool> {
   return sql`(
     (items.status = 'available' OR (items.status = 'reserved' AND items.reserved_for = ${viewer}))
-    AND ${parentVisible(viewer, 'items.owner_id')}
+    AND ${parentVisible(viewer, 'items.owner_id', checking)}
   )`;
 }
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { runPrepared } from '../../../db/prepared';
 import type { Db } from '../../../db/tables';
 import { isPrefix, spellingsIn, type Term } from '../language/terms';
 
@@ -58,9 +59,12 @@ export async function lookUp(
   if (known && spellings.length + doubtful.length === 0) return known;
 
   const prefixes = spellings.filter(isPrefix).map((prefix) => prefix.slice(0, -1));
-  const { rows } = await sql<{ answer: Answer }>`
-    SELECT look_up_words(${spellings}, ${prefixes}, ${MOST_COMPLETIONS}, ${doubtful}) AS answer
-  `.execute(db);
+  const rows = await runPrepared(db, 'SELECT look_up_words($1, $2, $3, $4) AS answer', [
+    spellings,
+    prefixes,
+    MOST_COMPLETIONS,
+    doubtful,
+  ]);
   const [{ answer }] = rows as [{ answer: Answer }];
 
   const counts = new Map(known?.counts);

@@ -74,7 +74,7 @@ function partsOf<Query extends SliceQuery>(param: Param<Query>): Parts {
       AND items.created_at >= ${param('timestamptz', (q) => timestamp(q.slice.since))}
       AND items.created_at < ${param('timestamptz', (q) => timestamp(q.slice.until))}
       AND CASE WHEN ${matchesSearchParam(param)} AND ${inRing} AND ${notYetSent}
-        THEN ${discoverable(viewer)} END`,
+        THEN ${discoverable(viewer, { rowByRow: true })} END`,
     wanted: param('int', (q) => q.wanted),
   };
 }
