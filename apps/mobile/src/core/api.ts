@@ -7,7 +7,7 @@ import {
   type Parent,
 } from '@hand-me-down/contract';
 import { serverAddress } from '@/platform/server-address';
-import { reportReachable } from './connectivity';
+import { isOnline, reportReachable } from './connectivity';
 import { currentSession, expireSession, setProfile } from './session';
 
 type AnyCall = (input?: unknown) => Promise<unknown>;
@@ -18,9 +18,11 @@ const client = createClient({ baseUrl: serverAddress, getToken: () => currentSes
 function observed(call: AnyCall): AnyCall {
   return async (input) => {
     const session = currentSession();
+    const beganOffline = !isOnline();
     try {
       const answer = await call(input);
-      reportReachable(true);
+      // An answer that was already on its way when the signal went proves nothing.
+      if (beganOffline) reportReachable(true);
       return answer;
     } catch (failure) {
       if (failure instanceof Unreachable) reportReachable(false);

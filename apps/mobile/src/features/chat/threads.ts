@@ -39,7 +39,7 @@ function mostRecent(threads: ThreadMap): ThreadMap {
   const lastAt = (messages?: Message[]): string => messages?.at(-1)?.created_at ?? '';
   return Object.fromEntries(
     Object.entries(threads)
-      .sort(([, a], [, b]) => lastAt(b).localeCompare(lastAt(a)))
+      .sort(([, a], [, b]) => (lastAt(a) < lastAt(b) ? 1 : -1))
       .slice(0, SAVED_CHATS)
       .map(([id, messages]) => [id, messages?.slice(-limits.messagePage)]),
   );
