@@ -30,7 +30,11 @@ test('a photo waits while offline, arrives, opens in full and can be removed', a
   expect((await fetched).headers()['cache-control']).toBe('no-store');
   await expect(photo(sams)).toHaveJSProperty('naturalWidth', 400);
   await button(sams, 'Photo').click();
-  await expect(sams.getByRole('img', { name: 'Photo from the chat' })).toBeVisible();
+  // The thumbnail stands in until the full picture has come.
+  await expect(sams.getByRole('img', { name: 'Photo from the chat' }).last()).toHaveJSProperty(
+    'naturalWidth',
+    800,
+  );
   await expectAccessible(sams);
   await confirm(sams, 'Close');
   expect(await saved(sams)).not.toContain('data:image');

@@ -1,5 +1,6 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
+import { signOut } from '@/core';
 import { openApp, press, see } from './app';
 import { signUp } from './parents';
 import { photos } from './photo-device';
@@ -17,7 +18,7 @@ async function pressExport() {
   await press(/Export my data/);
 }
 
-test('the zip goes to the share sheet, and no copy stays once that closes', async () => {
+test('the zip goes to the share sheet, and its copy goes at sign-out', async () => {
   let close = () => {};
   share.mockReturnValue(new Promise((resolve) => (close = resolve)));
   await pressExport();
@@ -27,8 +28,10 @@ test('the zip goes to the share sheet, and no copy stays once that closes', asyn
   expect(options).toEqual({ mimeType: 'application/zip' });
   expect(String.fromCharCode(...photos.files.get(uri)!)).toMatch(/^PK[^]*profile\.json/);
 
-  close();
-  await waitFor(() => expect(photos.files.size).toBe(0));
+  await act(async () => close());
+  expect(photos.files.size).toBe(1);
+  await act(signOut);
+  expect(photos.files.size).toBe(0);
 });
 
 test('a share sheet that fails says so, and leaves no copy', async () => {

@@ -9,13 +9,13 @@ export interface FileToSave {
 
 const outgoing = (): Directory => new Directory(Paths.cache, 'outgoing');
 
-/** Also for start-up, since the system may kill the app while the share sheet is open. */
+/** For start-up and sign-out. */
 export function discardOutgoingFiles(): void {
   const folder = outgoing();
   if (folder.exists) folder.delete();
 }
 
-/** Hands a file to the share sheet, and keeps no copy once that has closed. */
+/** Hands a file to the share sheet. It stays a while, since Android apps read it after that closes. */
 export async function saveFile({ name, type, bytes }: FileToSave): Promise<void> {
   const folder = outgoing();
   const file = new File(folder, name);
@@ -23,7 +23,8 @@ export async function saveFile({ name, type, bytes }: FileToSave): Promise<void>
     folder.create({ idempotent: true });
     await file.write(bytes);
     await shareAsync(file.uri, { mimeType: type });
-  } finally {
+  } catch (failure) {
     discardOutgoingFiles();
+    throw failure;
   }
 }

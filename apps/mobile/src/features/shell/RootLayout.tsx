@@ -2,13 +2,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { queryClient, startCore, useSession, whileSignedIn } from '@/core';
+import { onSignOut, queryClient, startCore, useSession, whileSignedIn } from '@/core';
 import { startChats } from '@/features/chat';
 import { discardOutgoingFiles } from '@/platform/save-file';
 import { DialogHost, dismissDialog, ToastHost, useFontsReady } from '@/ui';
 import { Routes } from './Routes';
 
 void SplashScreen.preventAutoHideAsync();
+onSignOut({ erase: discardOutgoingFiles });
 
 export function RootLayout(): ReactElement | null {
   const fontsReady = useFontsReady();
