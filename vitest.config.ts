@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Tests spend much of their time waiting, so no core is kept back.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       { test: { name: 'scripts', include: ['scripts/**/*.test.ts'] } },
       { test: { name: 'bench', include: ['bench/**/*.test.ts'], testTimeout: 60_000 } },

@@ -81,5 +81,5 @@ test('a kind of notice that the app has not heard of shows, and opens its link',
   await press(page, /^Updates/);
   await press(page, /^Something new/);
   await expect(page.getByRole('heading', { name: 'Profile' })).toBeVisible();
-  await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
+  await expect(page.getByRole('tab', { name: 'Liked', includeHidden: true })).toHaveCount(1);
 });
