@@ -17,6 +17,7 @@ export interface Database {
 }
 
 const OLDEST_POSTGRES = 15;
+const VACUUM_EVERY_MS = 10 * 60_000;
 
 const TIMEOUTS = {
   connectionTimeoutMillis: 10_000,
@@ -44,6 +45,13 @@ async function checkServer(pool: pg.Pool): Promise<void> {
   }
 }
 
+/** The embedded database has no autovacuum, and without statistics its plans worsen as it fills. */
+function keepVacuumed(pool: pg.Pool, log: Logger): NodeJS.Timeout {
+  return setInterval(() => {
+    pool.query('VACUUM ANALYZE').catch((err: unknown) => log.warn({ err }, 'Vacuuming failed'));
+  }, VACUUM_EVERY_MS).unref();
+}
+
 const kyselyOver = (pool: pg.Pool): Db =>
   new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 
@@ -67,6 +75,7 @@ export async function connect(settings: Settings, log: Logger): Promise<Database
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection dropped'));
   await checkServer(pool);
 
+  const vacuuming = embedded ? keepVacuumed(pool, log) : undefined;
   const db = kyselyOver(pool);
   return {
     db,
@@ -78,6 +87,7 @@ export async function connect(settings: Settings, log: Logger): Promise<Database
     pool,
     embedded: embedded !== null,
     async close() {
+      clearInterval(vacuuming);
       await pool.end();
       await embedded?.close();
     },

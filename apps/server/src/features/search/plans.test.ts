@@ -84,6 +84,7 @@ const rows = await insertListings(
   priya.id,
   drawn.map(({ fate, ...fields }) => ({ ...fields, ...fate })),
 );
+await world.sql('ANALYZE items');
 const deleted = rows.slice(0, 40).map(({ id }) => id);
 await db.updateTable('items').set(stubFields).where('id', 'in', deleted).execute();
 await world.sql('UPDATE profiles SET suspended = true WHERE id = $1', suspended.id);
