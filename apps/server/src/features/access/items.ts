@@ -1,5 +1,5 @@
 import { Refusal } from '@hand-me-down/contract';
-import type { Updateable } from 'kysely';
+import { sql, type SqlBool, type Updateable } from 'kysely';
 import type { Tx } from '../../db/command';
 import type { Db, Row, Tables } from '../../db/tables';
 import { viewable } from './visibility';
@@ -81,11 +81,14 @@ export function lockItemsInvolving(tx: Tx, userId: string): Promise<ItemRow[]> {
     .unionAll(
       tx.db.selectFrom('requests').select('item_id as id').where('requester_id', '=', userId),
     );
-  return tx.db
-    .selectFrom('items')
-    .select(itemColumns)
-    .where('items.id', 'in', involved)
-    .orderBy('items.id')
-    .forNoKeyUpdate()
-    .execute();
+  return (
+    tx.db
+      .selectFrom('items')
+      .select(itemColumns)
+      // As an array: with IN, a row that changed while this waited for its lock could be left out.
+      .where(sql<SqlBool>`items.id = ANY(ARRAY${involved})`)
+      .orderBy('items.id')
+      .forNoKeyUpdate()
+      .execute()
+  );
 }

@@ -1,9 +1,16 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { byId, PASSWORD, picture } from '../../../test/parents';
+import { newStorage, onPostgres } from '../../../test/storage';
 import { refusal, startWorld } from '../../../test/world';
 import { DAY } from '../../adapters/clock';
 
-const world = await startWorld();
+// With the nested loops of a full database, under which locking behaves differently.
+const { DATA_DIR, DATABASE_URL } = await newStorage();
+const world = await startWorld({
+  DATA_DIR,
+  DATABASE_URL:
+    DATABASE_URL && `${DATABASE_URL}?options=-c enable_hashjoin=off -c enable_mergejoin=off`,
+});
 
 test.each(['ls6', ' LS6 1AA ', 'ls61aa'])('of "%s" only the district is kept', async (typed) => {
   const sam = await world.parent('Sam', typed);
@@ -85,6 +92,32 @@ describe('deleting an account', () => {
     expect(await rows()).toHaveLength(4);
     await priya.api.deleteMe();
     expect(await rows()).toEqual([]);
+  });
+
+  test.runIf(onPostgres)('frees items that were being reserved for it at that moment', async () => {
+    const [priya, sam] = [await world.parent(), await world.parent()];
+    const items = [await priya.list(), await priya.list(), await priya.list()];
+    for (const item of items) await sam.request(item);
+    await sam.list();
+    const choosing = await world.context.db.startTransaction().execute();
+    await choosing
+      .updateTable('requests')
+      .set({ status: 'chosen' })
+      .where('requester_id', '=', sam.id)
+      .execute();
+    await choosing
+      .updateTable('items')
+      .set({ status: 'reserved', reserved_for: sam.id })
+      .where('owner_id', '=', priya.id)
+      .execute();
+
+    const deleting = sam.api.deleteMe();
+    const waiting = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+    await vi.waitUntil(async () => (await world.sql(waiting)).length, { timeout: 20_000 });
+    await choosing.commit().execute();
+    await deleting;
+    for (const item of items)
+      expect((await priya.api.getItem(byId(item))).status).toBe('available');
   });
 
   test('works for two parents at once who asked for each other’s things', async () => {
