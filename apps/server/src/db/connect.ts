@@ -60,11 +60,15 @@ export async function connect(settings: Settings, log: Logger): Promise<Database
   const embedded = settings.DATABASE_URL ? null : await startEmbedded(settings.DATA_DIR);
   const pool = new pg.Pool({
     types,
+    // A new connection has to prepare its statements and map Postgres's cache all over again.
+    idleTimeoutMillis: 0,
     // Connections to the embedded database share one session and could mix up their statements.
     ...(embedded
-      ? { ...embedded.connection, max: 1, idleTimeoutMillis: 0 }
+      ? { ...embedded.connection, max: 1 }
       : {
           Client: PreparingClient,
+          keepAlive: true,
+          keepAliveInitialDelayMillis: 60_000,
           connectionString: settings.DATABASE_URL,
           max: settings.DATABASE_CONNECTIONS,
           ...TIMEOUTS,
