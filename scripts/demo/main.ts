@@ -45,5 +45,18 @@ To start afresh, delete ${folder}
 `);
 
 // The demo never touches a real database or service, whatever `.env` says.
-Object.assign(process.env, { DATA_DIR: folder, DATABASE_URL: '', SMTP_URL: '', RECALLS_URL: '' });
+const outside = [
+  'DATABASE_URL',
+  'SMTP_URL',
+  'RECALLS_URL',
+  'EXPO_PUSH',
+  'FACEBOOK_APP_ID',
+  'FACEBOOK_APP_SECRET',
+  'S3_BUCKET',
+  'S3_ENDPOINT',
+  'S3_ACCESS_KEY_ID',
+  'S3_SECRET_ACCESS_KEY',
+];
+for (const name of outside) process.env[name] = '';
+process.env.DATA_DIR = folder;
 await import('../../apps/server/src/main');
