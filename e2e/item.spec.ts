@@ -136,6 +136,7 @@ test('a shared link leads a signed-out parent through sign-in to the item', asyn
   await page.getByRole('link', { name: 'See it on Hand-Me-Down' }).click();
   await button(page, 'Email sign-up / sign-in').click();
   await page.getByRole('button', { name: /sign in$/i }).click();
+  await expect(page.getByRole('heading', { name: 'Welcome back' })).toBeVisible();
   await page.getByRole('textbox', { name: 'Email' }).fill(sam.email);
   await page.getByRole('textbox', { name: 'Password' }).fill(sam.password);
   await button(page, 'Sign in').click();

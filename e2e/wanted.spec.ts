@@ -117,6 +117,7 @@ test('a shared link leads a newcomer to the post, who can report it and block', 
   await page.getByRole('link', { name: 'See it on Hand-Me-Down' }).click();
   await button(page, 'Email sign-up / sign-in').click();
   await page.getByRole('button', { name: /sign in$/i }).click();
+  await expect(heading(page, 'Welcome back')).toBeVisible();
   await page.getByRole('textbox', { name: 'Email' }).fill(priya.email);
   await page.getByRole('textbox', { name: 'Password' }).fill(priya.password);
   await button(page, 'Sign in').click();
