@@ -63,6 +63,7 @@ export const goodsTable: readonly GoodsRule[] = [
       hydrocortisone, steroid cream, cough (?:syrup|mixture), teething (?:gel|powder|granule),
       (?:colic|eye|ear) drop, prescription (?:cream|tablet|drug), painkiller`,
     lookalikes: `(?:medicine|medication|calpol|inhaler|epi ?pen) (?:ball|spoon|syringe|dummy|soother|box|case|pouch|spacer|chart|feeder),
+      calpol (?:vapour |night )?(?:plug|night ?light|thermometer),
       marvell?ous medicine, (?:giving|give|gave|measuring|measure|taking|keeping|keep|kept|storing|stored?|spilt|spilled) (?:\\w+ )?(?:medicine|medication|calpol)`,
   },
   {

@@ -16,8 +16,9 @@ const gap = (words: number): string => `(?:\\w+ ){0,${words}}`;
 const tell = oneOf(
   'send, sending, tell, give, read, forward, share, text, confirm, need, enter, whats, what is, reply with',
 );
+// After "a" or "the", a cover is a thing.
 const pay = oneOf(
-  'pay, paying, cover, covering, transfer, transferring, reimburse, refund, chip in, contribute',
+  'pay, paying, (?<!\\b(?:an?|the|its|my|your) )cover, covering, transfer, transferring, reimburse, refund, chip in, contribute',
 );
 const carriage = oneOf(
   'courier, postage, shipping, delivery, p and p, pnp, insurance, dpd, evri, dhl, fedex, ups, royal mail, parcelforce',
@@ -33,7 +34,8 @@ const signs: [ScamSign, RegExp][] = [
     phrases(`(?:verification|confirmation|sign ?in|log ?in|one time|authentication|whatsapp|sms|reset) (?:code|pin|number),
       otp, (?:get|receive|got) an? ${gap(1)}digit code, ${tell} ${gap(4)}(?:digit|security) (?:code|number|pin), ${tell} ${gap(3)}(?:your (?:\\w+ )?password|(?:6|six) digit),
       code ${gap(3)}(?:texted|receive|received|(?:by|via|in a) (?:text|sms|email)|(?:to|on) your (?:phone|mobile|email|number)),
-      ${tell} ${gap(3)}code ${gap(3)}(?:sent|got|get|came|comes|arrives), (?:sent|texted) you an? ${gap(2)}code`),
+      ${tell} ${gap(3)}code ${gap(3)}(?:sent|(?:got|get|came|comes|arrives)(?! (?:there|here|home|round)\\b)),
+      (?:sent|texted) you an? ${gap(2)}code`),
   ],
   [
     'bank_details',
