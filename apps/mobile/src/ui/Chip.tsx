@@ -38,12 +38,6 @@ export function Chip(props: ChipProps): ReactElement {
       aria-label={props['aria-label'] ?? label}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
-      // The web build gives the space bar only to buttons.
-      onKeyDown={(event) => {
-        if (role === 'button' || event.nativeEvent.key !== ' ') return;
-        event.preventDefault();
-        onPress();
-      }}
       style={styles.target}
     >
       {pill}

@@ -18,10 +18,8 @@ interface Props {
   onPress?: () => void;
 }
 
-export function ListRow(props: Props): ReactElement {
-  const { title, subtitle, icon, leading, destructive, onPress } = props;
-  const { trailing = onPress && <Icon name="chevron-forward" size={20} colour="muted" /> } = props;
-  const content = (
+function Content({ title, subtitle, icon, leading, trailing, destructive }: Props): ReactElement {
+  return (
     <>
       {icon ? <Icon name={icon} colour={destructive ? 'accent' : 'primary'} /> : leading}
       <View style={styles.words}>
@@ -37,12 +35,21 @@ export function ListRow(props: Props): ReactElement {
       {trailing}
     </>
   );
-  return onPress ? (
+}
+
+export function ListRow({ onPress, ...row }: Props): ReactElement {
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        <Content {...row} />
+      </View>
+    );
+  }
+  const { trailing = <Icon name="chevron-forward" size={20} colour="muted" /> } = row;
+  return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      {content}
+      <Content {...row} trailing={trailing} />
     </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
   );
 }
 
@@ -52,23 +59,34 @@ interface SwitchRowProps extends Pick<Props, 'title' | 'subtitle' | 'icon'> {
   disabled?: boolean;
 }
 
+/** The whole row is the control, since a switch alone is a small thing to hit with one thumb. */
 export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactElement {
   const colours = useColours();
   const thumb = palettes.light.surface;
-  const control = (
-    <Switch
-      aria-label={row.title}
-      value={value}
-      onValueChange={onChange}
-      disabled={disabled}
-      hitSlop={space.md}
-      trackColor={{ true: colours.primary, false: colours.fieldBorder }}
-      thumbColor={thumb}
-      // The web build takes the thumb's colour when on from a prop of its own.
-      {...{ activeThumbColor: thumb }}
-    />
+  const picture = (
+    <View aria-hidden {...{ inert: true }} pointerEvents="none">
+      <Switch
+        value={value}
+        trackColor={{ true: colours.primary, false: colours.fieldBorder }}
+        thumbColor={thumb}
+        // The web build takes the thumb's colour when on from a prop of its own.
+        {...{ activeThumbColor: thumb }}
+      />
+    </View>
   );
-  return <ListRow {...row} trailing={control} />;
+  return (
+    <Touchable
+      role="switch"
+      aria-label={row.title}
+      accessibilityHint={row.subtitle}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <Content {...row} trailing={picture} />
+    </Touchable>
+  );
 }
 
 const styles = StyleSheet.create({
