@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { signOut, unsentWork } from '@/core';
 import { openApp, press, see, setConnected, type } from './app';
 import { signUp, unique } from './parents';
@@ -43,6 +43,11 @@ test('a parent publishes an item, edits it and deletes it', async () => {
   expect(photos.resizes).toEqual([
     { maxWidth: 1600, maxHeight: 1600, format: 'jpeg', compress: 0.8 },
   ]);
+  photos.inLibrary = 'cache/cut-out.png';
+  await press('Add photo');
+  await screen.findByRole('button', { name: 'Remove photo 2' });
+  // Android's JPEG would have its transparent parts black.
+  expect(photos.resizes[1]).toMatchObject({ format: Platform.OS === 'ios' ? 'jpeg' : 'webp' });
   await press('Publish');
   await see('Priya (you)');
   expect(photos.files.size).toBe(0);

@@ -3,13 +3,15 @@ import { picture } from './parents';
 
 type Access = 'granted' | 'denied' | 'undetermined';
 
-const shot = { canceled: false, assets: [{ uri: 'cache/picked.heic' }] };
+const picked = (uri: string) => ({ canceled: false, assets: [{ uri }] });
+const shot = picked('cache/shot.jpg');
 
 const newPhone = () => ({
   cameraAccess: 'granted' as Access,
   libraryAccess: 'undetermined' as Access,
   /** The system kills the app while the camera is open, and keeps the shot for its next start. */
   killsAppForCamera: false,
+  inLibrary: 'cache/picked.heic',
   pending: null as typeof shot | null,
   launches: [] as object[],
   /** The options of each resize. */
@@ -27,7 +29,7 @@ export const picker = {
   getMediaLibraryPermissionsAsync: async () => permission(photos.libraryAccess),
   async launchImageLibraryAsync(options: object) {
     photos.launches.push(options);
-    return shot;
+    return picked(photos.inLibrary);
   },
   async launchCameraAsync(options: object) {
     photos.launches.push(options);
@@ -43,7 +45,7 @@ export const picker = {
 };
 
 export const manipulator = {
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
   ImageManipulator: {
     manipulate(_uri: string, bounds: object) {
       const release = () => undefined;

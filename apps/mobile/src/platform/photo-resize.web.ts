@@ -1,4 +1,4 @@
-import { limits } from '@hand-me-down/contract';
+import { limits, type Picture } from '@hand-me-down/contract';
 
 /** Only Safari reads HEIC, and the decoder is 3 MB, so it is fetched when a file needs it. */
 async function decode(blob: Blob): Promise<ImageBitmap> {
@@ -12,7 +12,7 @@ async function decode(blob: Blob): Promise<ImageBitmap> {
 }
 
 /** Drawn here because the manipulator's web build turns a picture's transparent parts black. */
-export async function resizePhoto(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+export async function resizePhoto(uri: string): Promise<Picture> {
   const picture = await decode(await (await fetch(uri)).blob());
   URL.revokeObjectURL(uri);
   const scale = Math.min(1, limits.photoEdge / Math.max(picture.width, picture.height));
@@ -29,5 +29,5 @@ export async function resizePhoto(uri: string): Promise<Uint8Array<ArrayBuffer>>
   picture.close();
 
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: limits.photoQuality });
-  return new Uint8Array(await jpeg.arrayBuffer());
+  return { bytes: new Uint8Array(await jpeg.arrayBuffer()), type: jpeg.type };
 }

@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function DraftThumbnail({ photo, size }: Props): ReactElement {
-  const name = photo?.onDevice ? photo.id : null;
+  const name = photo?.fileType ? photo.id : null;
   const [fileUri, setFileUri] = useState<string | null>(null);
   useEffect(() => {
     if (!name) return;

@@ -57,19 +57,19 @@ export function discardDraft(id: string): void {
 }
 
 function removeFiles(before: Draft, after?: Draft): void {
-  for (const { id, onDevice } of before.photos) {
-    if (onDevice && !after?.photos.some((kept) => kept.id === id)) void draftFiles().remove(id);
+  for (const { id, fileType } of before.photos) {
+    if (fileType && !after?.photos.some((kept) => kept.id === id)) void draftFiles().remove(id);
   }
 }
 
 /** Each file is written before the draft names it, so a draft never points at nothing. */
 export async function addDraftPhotos(start: Draft, pictures: Picture[]): Promise<void> {
   const room = limits.photosPerItem - latestDraft(start).photos.length;
-  for (const { bytes } of pictures.slice(0, room)) {
+  for (const { bytes, type } of pictures.slice(0, room)) {
     const id = newId();
     await draftFiles().write(id, bytes);
     changeDraft(start, ({ photos, lastNumber }) => ({
-      photos: [...photos, { id, n: lastNumber + 1, path: null, onDevice: true }],
+      photos: [...photos, { id, n: lastNumber + 1, path: null, fileType: type }],
       lastNumber: lastNumber + 1,
     }));
   }

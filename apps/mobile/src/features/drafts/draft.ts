@@ -8,7 +8,8 @@ export interface DraftPhoto {
   n: number;
   /** Where the server holds it, once it does. */
   path: string | null;
-  onDevice: boolean;
+  /** The type of its file on this device. Null for one that only the server has. */
+  fileType: string | null;
 }
 
 /** A listing that is being written, or changes to a published one that are not yet saved. */
@@ -53,7 +54,7 @@ export function draftOfItem(item: Item): Draft {
     id: path,
     n: Number(/(\d+)\.jpg$/.exec(path)?.[1]),
     path,
-    onDevice: false,
+    fileType: null,
   }));
   const lastNumber = Math.max(0, ...photos.map(({ n }) => n));
   return {

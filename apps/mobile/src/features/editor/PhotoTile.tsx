@@ -29,7 +29,7 @@ export function PhotoTile(props: Props): ReactElement {
             Cover
           </Text>
         )}
-        {photo.onDevice && photo.path && (
+        {photo.fileType !== null && photo.path !== null && (
           <View style={styles.tick}>
             <Icon
               name="checkmark"

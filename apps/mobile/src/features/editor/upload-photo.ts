@@ -31,8 +31,8 @@ function photoGone(): never {
 
 /** Uploads one photo and records its path, so that it is not sent twice. */
 export async function uploadPhoto(start: Draft, photo: DraftPhoto): Promise<void> {
-  const bytes = photo.onDevice ? await draftFiles().read(photo.id).catch(photoGone) : photoGone();
-  const picture = { bytes, type: 'image/jpeg' };
+  const type = photo.fileType ?? photoGone();
+  const picture = { type, bytes: await draftFiles().read(photo.id).catch(photoGone) };
 
   for (let n = photo.n, tries = 1; ; n = renumber(start, photo.id), tries++) {
     try {

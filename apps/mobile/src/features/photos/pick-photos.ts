@@ -34,7 +34,7 @@ async function resizeAll(uris: string[]): Promise<Picture[]> {
   const pictures: Picture[] = [];
   for (const uri of uris) {
     try {
-      pictures.push({ bytes: await resizePhoto(uri), type: 'image/jpeg' });
+      pictures.push(await resizePhoto(uri));
     } catch {
       toastError(UNREADABLE);
     }
