@@ -1,70 +1,26 @@
 import { isLiveItem, type Item } from '@hand-me-down/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { failureMessage, isMissing } from '@/core';
-import { blockAction } from '@/features/blocks';
-import { ReportSheet } from '@/features/reports';
+import { ReportMenu } from '@/features/reports';
 import { shareLink } from '@/features/sharing';
-import {
-  goBack,
-  IconButton,
-  makeStyles,
-  Notice,
-  RowSkeleton,
-  Screen,
-  showMenu,
-  size,
-  space,
-  type MenuAction,
-} from '@/ui';
+import { goBack, IconButton, makeStyles, Notice, RowSkeleton, Screen, size, space } from '@/ui';
 import { searchedCard, useItem } from './item-queries';
 import { ItemFacts } from './ItemFacts';
-import { ItemGone, ItemUnloaded } from './ItemUnloaded';
+import { ItemUnloaded } from './ItemUnloaded';
 import { OwnerActions } from './OwnerActions';
 import { PhotoCarousel, photoPathsOf } from './PhotoCarousel';
 import { SeekerActions } from './SeekerActions';
 
-type Reporting = Pick<ComponentProps<typeof ReportSheet>, 'subject' | 'name'>;
-
-function MoreOptions({ item }: { item: Item }): ReactElement {
-  const [reporting, setReporting] = useState<Reporting | null>(null);
-  // The sheet stays mounted once closed, so that a stray tap beside it loses no words.
-  const [visible, setVisible] = useState(false);
-  const { id: ownerId, display_name: ownerName } = item.owner;
-  const choices: Reporting[] = [{ subject: { kind: 'item', id: item.id }, name: 'this item' }];
-  const giver = ownerId ? { id: ownerId, display_name: ownerName } : undefined;
-  if (ownerId) choices.push({ subject: { kind: 'user', id: ownerId }, name: ownerName });
-  const actions: MenuAction[] = choices.map((choice) => ({
-    label: `Report ${choice.name}`,
-    icon: 'flag-outline',
-    onPress() {
-      setReporting(choice);
-      setVisible(true);
-    },
-  }));
-  if (giver) actions.push(blockAction(giver, goBack));
-  return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More options"
-        variant="floating"
-        onPress={() => showMenu({ title: item.title, actions })}
-      />
-      {reporting && (
-        <ReportSheet
-          key={reporting.subject.id}
-          {...reporting}
-          parent={giver}
-          onBlocked={goBack}
-          visible={visible}
-          onClose={() => setVisible(false)}
-        />
-      )}
-    </>
-  );
+function MoreOptions({ item: { id, title, owner } }: { item: Item }): ReactElement {
+  const giver = owner.id ? { ...owner, id: owner.id } : undefined;
+  const reportable: ComponentProps<typeof ReportMenu>['reportable'] = [
+    { subject: { kind: 'item', id }, name: 'this item' },
+  ];
+  if (giver) reportable.push({ subject: { kind: 'user', id: giver.id }, name: giver.display_name });
+  return <ReportMenu title={title} reportable={reportable} parent={giver} variant="floating" />;
 }
 
 export function ItemScreen(): ReactElement {
@@ -73,8 +29,7 @@ export function ItemScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useItem(id);
   const item = query.data ?? searchedCard(id);
-  if (!item || isMissing(query)) return <ItemUnloaded query={query} />;
-  if (item.status === 'deleted') return <ItemGone />;
+  if (!item || item.status === 'deleted' || isMissing(query)) return <ItemUnloaded query={query} />;
 
   // The photos of a hidden item are not served, even to its owner.
   const paths = item.status === 'hidden' ? [] : photoPathsOf(item);

@@ -1,2 +1,3 @@
 export { AppealButton } from './AppealButton';
+export { ReportMenu } from './ReportMenu';
 export { ReportSheet } from './ReportSheet';

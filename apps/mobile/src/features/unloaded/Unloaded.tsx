@@ -1,37 +1,39 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { failureMessage, isMissing } from '@/core';
-import { EmptyState, ErrorState, goBack, Header, RowSkeleton, Screen } from '@/ui';
+import { StyleSheet, View } from 'react-native';
+import { failureMessage, isMissing, probeServer } from '@/core';
+import { EmptyState, ErrorState, goBack, Header, RowSkeleton, Screen, space } from '@/ui';
 
 interface Props {
   query: UseQueryResult;
   title: string;
-  whyGone: string;
+  /** The answer came, but says that the thing has gone. */
+  gone?: boolean;
+  goneTitle?: string;
+  whyGone?: string;
+  /** Where to go once it has gone. */
+  onward?: { label: string; onPress: () => void };
+  skeleton?: ReactElement;
 }
 
-function whyNot({ query, whyGone }: Props): ReactElement {
-  if (isMissing(query)) {
-    return (
-      <EmptyState
-        illustration="kite"
-        title="No longer available"
-        message={whyGone}
-        action={{ label: 'Go back', onPress: goBack }}
-      />
-    );
+function whyNot(props: Props): ReactElement {
+  const { query, gone, goneTitle = 'No longer available', whyGone, skeleton } = props;
+  if (gone || isMissing(query)) {
+    const { onward = { label: 'Go back', onPress: goBack } } = props;
+    return <EmptyState illustration="kite" title={goneTitle} message={whyGone} action={onward} />;
   }
   if (query.isError || query.isPaused) {
     return (
       <ErrorState
         message={query.error && failureMessage(query.error)}
-        onRetry={() => void query.refetch()}
+        // A query stays paused until the server is known to answer.
+        onRetry={() => void probeServer().then(() => query.refetch())}
       />
     );
   }
   return (
-    <View role="progressbar" aria-label="Loading">
-      <RowSkeleton />
+    <View role="progressbar" aria-label="Loading" style={styles.skeleton}>
+      {skeleton ?? <RowSkeleton />}
     </View>
   );
 }
@@ -44,3 +46,5 @@ export function Unloaded(props: Props): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ skeleton: { gap: space.md } });

@@ -1,9 +1,8 @@
 import type { WantedPost } from '@hand-me-down/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { api, failureMessage } from '@/core';
-import { blockAction } from '@/features/blocks';
-import { ReportSheet } from '@/features/reports';
+import { ReportMenu } from '@/features/reports';
 import { shareLink } from '@/features/sharing';
 import { confirm, goBack, IconButton, showMenu, toast, toastError, type MenuAction } from '@/ui';
 import { refreshPosts } from './queries';
@@ -27,23 +26,24 @@ async function deletePost({ id, title }: WantedPost): Promise<void> {
   toast('Post deleted');
 }
 
+function AuthorMenu({ post }: { post: WantedPost }): ReactElement {
+  const deletion: MenuAction = {
+    label: 'Delete',
+    icon: 'trash-outline',
+    destructive: true,
+    onPress: () => void deletePost(post),
+  };
+  return (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label="More options"
+      onPress={() => showMenu({ title: post.title, actions: [deletion] })}
+    />
+  );
+}
+
 export function PostMenu({ post }: { post: WantedPost }): ReactElement {
   const { id, title, author } = post;
-  const [reporting, setReporting] = useState(false);
-  const parent = author.id ? { ...author, id: author.id } : undefined;
-  const actions: MenuAction[] = post.is_mine
-    ? [
-        {
-          label: 'Delete',
-          icon: 'trash-outline',
-          destructive: true,
-          onPress: () => void deletePost(post),
-        },
-      ]
-    : [
-        { label: 'Report this post', icon: 'flag-outline', onPress: () => setReporting(true) },
-        ...(parent ? [blockAction(parent, goBack)] : []),
-      ];
   const share = (): void =>
     void shareLink({
       text: `Wanted: ${title}. Have you one to spare?`,
@@ -52,19 +52,15 @@ export function PostMenu({ post }: { post: WantedPost }): ReactElement {
   return (
     <View style={styles.row}>
       {post.status === 'open' && <IconButton icon="share-outline" label="Share" onPress={share} />}
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More options"
-        onPress={() => showMenu({ title, actions })}
-      />
-      <ReportSheet
-        subject={{ kind: 'wanted', id }}
-        name="this post"
-        parent={parent}
-        onBlocked={goBack}
-        visible={reporting}
-        onClose={() => setReporting(false)}
-      />
+      {post.is_mine ? (
+        <AuthorMenu post={post} />
+      ) : (
+        <ReportMenu
+          title={title}
+          reportable={[{ subject: { kind: 'wanted', id }, name: 'this post' }]}
+          parent={author.id ? { ...author, id: author.id } : undefined}
+        />
+      )}
     </View>
   );
 }
