@@ -6,9 +6,10 @@ import {
   type Page,
   type PageQuery,
   type Schema,
-  type Infer,
 } from '@hand-me-down/contract';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { statement, type Declared, type Inputs, type Placeholders } from './statement';
+import type { Db } from './tables';
 
 function parseJson(text: string): unknown {
   try {
@@ -53,18 +54,49 @@ export function pager<Key>(
 /** The key of a list in time order. */
 export const timeKey = s.object({ at: s.timestamp(), id: s.uuid() });
 
-type TimeKey = Infer<typeof timeKey>;
+/** A list's time and id columns. */
+export type TimeOrder = { latestFirst: [string, string] } | { earliestFirst: [string, string] };
 
-function beyond(
-  direction: '<' | '>',
-): (after: TimeKey | undefined, at: string, id: string) => RawBuilder<SqlBool> {
-  return (after, at, id) =>
-    after
-      ? sql`(${sql.ref(at)}, ${sql.ref(id)}) ${sql.raw(direction)} (${after.at}, ${after.id})`
-      : sql`true`;
+const NIL = '00000000-0000-0000-0000-000000000000';
+
+/** A `statement` for a list in time order. `build` says which rows, and this pages them. */
+export function pagedStatement<D extends Declared, Joined, From extends keyof Joined, Row>(
+  declared: D,
+  order: TimeOrder,
+  build: (db: Db, inputs: Placeholders<D>) => SelectQueryBuilder<Joined, From, Row>,
+): (db: Db, inputs: Inputs<D>, query: PageQuery) => Promise<Page<Row>> {
+  const [[at, id], direction, beyond, start] =
+    'latestFirst' in order
+      ? ([order.latestFirst, 'desc', '<', 'infinity'] as const)
+      : ([order.earliestFirst, 'asc', '>', '-infinity'] as const);
+  const paging = { afterAt: 'timestamptz', afterId: 'uuid', rowsToFetch: 'int' } as const;
+
+  const readPage = statement({ ...declared, ...paging }, (db, inputs) =>
+    build(db, inputs)
+      .select([sql.ref(at).as('page_at'), sql.ref(id).as('page_id')])
+      .where(
+        sql<SqlBool>`(${sql.ref(at)}, ${sql.ref(id)}) ${sql.raw(beyond)} (${inputs.afterAt}, ${inputs.afterId})`,
+      )
+      .orderBy(sql.ref(at), direction)
+      .orderBy(sql.ref(id), direction)
+      .limit(sql<number>`${inputs.rowsToFetch}`)
+      .$castTo<{ page_at: string; page_id: string }>(),
+  );
+
+  return async (db, inputs, query) => {
+    const { after = { at: start, id: NIL }, rowsToFetch, toPage } = pager(timeKey, query);
+    const position = { afterAt: after.at, afterId: after.id, rowsToFetch };
+    return toPage(
+      await readPage(db, { ...inputs, ...position } as Parameters<typeof readPage>[1]),
+      ({ page_at, page_id }) => ({ at: page_at, id: page_id }),
+      ({ page_at, page_id, ...row }) => row as Row,
+    );
+  };
 }
 
-/** The rest of a list that runs latest first, given its time and id columns. */
-export const earlierThan = beyond('<');
-/** The rest of a list that runs earliest first. */
-export const laterThan = beyond('>');
+export function mapPage<Row, Shown>(
+  { items, next_cursor }: Page<Row>,
+  view: (row: Row) => Shown,
+): Page<Shown> {
+  return { items: items.map((row) => view(row)), next_cursor };
+}

@@ -82,6 +82,7 @@ export interface Tables {
     state: 'unattached' | 'attached' | 'removed';
     uploaded_at: Time;
   };
+  upload_attempts: { path: string; started_at: Time };
   items: {
     id: string;
     owner_id: string | null;
@@ -263,7 +264,13 @@ export interface Tables {
   };
   moderation_follow_ups: {
     id: Generated<number>;
-    action: 'item_hidden' | 'meetup_hidden' | 'user_suspended' | 'notice_added';
+    action:
+      | 'item_hidden'
+      | 'item_restored'
+      | 'meetup_hidden'
+      | 'user_suspended'
+      | 'user_reinstated'
+      | 'notice_added';
     subject_id: string;
   };
 }

@@ -22,7 +22,16 @@ export function distanceLabel(miles: number): string {
 
 /** The codes of a district and all others whose centroids lie within `miles` of it. */
 export function districtsWithin(code: string, miles: number): string[] {
-  return districts.map((other) => other.code).filter((other) => milesBetween(code, other) <= miles);
+  const { lat } = getDistrict(code);
+  return (
+    districts
+      // A degree of latitude is over 69 miles, so this spares measuring most of the country.
+      .filter(
+        (other) =>
+          Math.abs(other.lat - lat) * 69 <= miles && milesBetween(code, other.code) <= miles,
+      )
+      .map((other) => other.code)
+  );
 }
 
 /** Browse starts wider in the countryside, where ten miles would find little. */

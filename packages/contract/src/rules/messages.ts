@@ -10,6 +10,7 @@ export const systemMessageKinds = [
   'removed',
   'paused',
   'lapsed',
+  'displaced',
   'pickup_proposed',
   'pickup_agreed',
   'pickup_cancelled',
@@ -77,6 +78,7 @@ const wordings: Record<SystemMessageKind, Wording> = {
   },
   paused: { neutral: 'This listing was paused, so the request has closed' },
   lapsed: { neutral: 'The request lapsed after two weeks without an answer' },
+  displaced: { neutral: 'The request lapsed while this item couldn’t be seen' },
   pickup_proposed: {
     neutral: 'Proposed',
     byMe: () => 'You proposed',

@@ -99,6 +99,12 @@ CREATE INDEX photos_by_owner ON photos (owner_id, state);
 CREATE INDEX photos_by_item ON photos (item_id);
 CREATE INDEX photos_unattached ON photos (uploaded_at) WHERE state = 'unattached';
 
+-- Committed before a photo's files are written, so that they can be found if its row never is.
+CREATE TABLE upload_attempts (
+  path text PRIMARY KEY,
+  started_at timestamptz(3) NOT NULL
+);
+
 -- Drafts live on the device, so no row is ever a draft.
 CREATE TYPE item_status AS ENUM ('available', 'reserved', 'paused', 'given', 'hidden', 'deleted');
 
@@ -132,7 +138,8 @@ CREATE TABLE items (
   CONSTRAINT available_to_all CHECK (status <> 'available' OR reserved_for IS NULL),
   CONSTRAINT not_reserved_for_owner CHECK (reserved_for <> owner_id)
 );
-CREATE INDEX items_by_owner ON items (owner_id, status);
+CREATE INDEX items_by_owner ON items (owner_id, status, created_at, id);
+CREATE INDEX items_given_by ON items (owner_id) WHERE given_at IS NOT NULL;
 CREATE INDEX items_by_recipient ON items (reserved_for) WHERE reserved_for IS NOT NULL;
 
 CREATE TABLE likes (

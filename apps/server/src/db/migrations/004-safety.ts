@@ -50,4 +50,12 @@ ALTER TABLE feedback
 CREATE INDEX sessions_by_expiry ON sessions (expires_at);
 
 ALTER TABLE moderation_follow_ups DROP CONSTRAINT moderation_follow_ups_action_check;
+
+CREATE TRIGGER item_restored AFTER UPDATE OF status ON items FOR EACH ROW
+  WHEN (OLD.status = 'hidden' AND NEW.status IN ('available', 'reserved', 'paused'))
+  EXECUTE FUNCTION note_moderation('item_restored');
+
+CREATE TRIGGER user_reinstated AFTER UPDATE OF suspended ON profiles FOR EACH ROW
+  WHEN (OLD.suspended AND NOT NEW.suspended)
+  EXECUTE FUNCTION note_moderation('user_reinstated');
 `;

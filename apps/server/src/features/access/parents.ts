@@ -1,4 +1,5 @@
 import { Refusal } from '@hand-me-down/contract';
+import type { Caller } from '../../context';
 import type { Db, Row } from '../../db/tables';
 
 export const parentNotFound = (): Refusal => new Refusal('not_found', 'This parent can’t be found');
@@ -15,4 +16,18 @@ export function existingParent(
     .where('id', '=', id)
     .$if(keep, (query) => query.forKeyShare())
     .executeTakeFirstOrThrow(parentNotFound);
+}
+
+/** Whose eyes something is shown through. Distances are from `district_code`. */
+export type Viewer = Pick<Caller, 'id' | 'district_code'>;
+
+/** The district that a form gave in `field`, or else the profile's. */
+export function districtOf(
+  caller: Viewer,
+  given: string | undefined,
+  field = 'district_code',
+): string {
+  const district = given ?? caller.district_code;
+  if (district) return district;
+  throw Refusal.ofField('invalid_input', field, 'Set your postcode district first');
 }

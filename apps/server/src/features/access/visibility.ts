@@ -1,12 +1,11 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { SqlId } from '../../db/statement';
 
 // Who may see what. These rules read the moderators' columns afresh, so a bare UPDATE takes effect on
-// the next call. A viewer is a parent's id, or a column that holds one.
-
-type Viewer = string | RawBuilder<unknown>;
+// the next call.
 
 /** Whether either has blocked the other. */
-export function blockedBetween(viewer: Viewer, parentColumn: string): RawBuilder<SqlBool> {
+export function blockedBetween(viewer: SqlId, parentColumn: string): RawBuilder<SqlBool> {
   const parent = sql.ref(parentColumn);
   return sql`EXISTS (
     SELECT FROM blocks
@@ -16,15 +15,15 @@ export function blockedBetween(viewer: Viewer, parentColumn: string): RawBuilder
 }
 
 interface Checking {
-  /** For a query that meets few rows: Postgres would otherwise first list every suspended parent. */
+  /** For a query that meets few rows. Otherwise Postgres may first list every suspended parent. */
   rowByRow?: boolean;
 }
 
 /** Whether what another parent has posted may be shown. A null viewer is someone signed out. */
 export function parentVisible(
-  viewer: Viewer | null,
+  viewer: SqlId | null,
   parentColumn: string,
-  { rowByRow }: Checking = {},
+  { rowByRow }: Checking = { rowByRow: true },
 ): RawBuilder<SqlBool> {
   const inGoodStanding = sql<SqlBool>`NOT EXISTS (
     SELECT FROM profiles AS suspended_parent
@@ -37,7 +36,7 @@ export function parentVisible(
 }
 
 /** Whether search may offer a row of `items` to this parent. */
-export function discoverable(viewer: Viewer, checking?: Checking): RawBuilder<SqlBool> {
+export function discoverable(viewer: SqlId, checking: Checking = {}): RawBuilder<SqlBool> {
   return sql`(
     (items.status = 'available' OR (items.status = 'reserved' AND items.reserved_for = ${viewer}))
     AND ${parentVisible(viewer, 'items.owner_id', checking)}
@@ -45,7 +44,7 @@ export function discoverable(viewer: Viewer, checking?: Checking): RawBuilder<Sq
 }
 
 /** Whether someone who already has the id of a row of `items` may see it. */
-export function viewable(viewer: Viewer | null): RawBuilder<SqlBool> {
+export function viewable(viewer: SqlId | null): RawBuilder<SqlBool> {
   const toOthers = sql<SqlBool>`(
     items.status <> 'hidden' AND ${parentVisible(viewer, 'items.owner_id')}
   )`;

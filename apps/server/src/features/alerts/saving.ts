@@ -9,6 +9,7 @@ import {
 } from '@hand-me-down/contract';
 import type { Caller, Context } from '../../context';
 import { command } from '../../db/command';
+import { statement } from '../../db/statement';
 import type { Db } from '../../db/tables';
 import { placeFilters, type PlacedFilters } from '../search';
 import { insertAlerts, searchOf, type NewAlert } from './store';
@@ -17,15 +18,17 @@ function toAlert(row: NewAlert, now: Date): Alert {
   return { id: row.id, search: searchOf(row, now), grows: row.grows, created_at: row.created_at };
 }
 
-export async function listAlerts(db: Db, userId: string, now: Date): Promise<Alert[]> {
-  const rows = await db
+const savedSearches = statement({ user: 'uuid' }, (db, { user }) =>
+  db
     .selectFrom('alerts')
-    .selectAll()
-    .where('user_id', '=', userId)
+    .select(['id', 'user_id', 'wanted_id', 'filters', 'grows', 'created_at'])
+    .where('user_id', '=', user)
     .where('wanted_id', 'is', null)
-    .orderBy('created_at', 'desc')
-    .execute();
-  return rows.map((row) => toAlert(row, now));
+    .orderBy('created_at', 'desc'),
+);
+
+export async function listAlerts(db: Db, user: string, now: Date): Promise<Alert[]> {
+  return (await savedSearches(db, { user })).map((row) => toAlert(row, now));
 }
 
 /** Only a filter can move, so an age in the words becomes one. */

@@ -1,10 +1,10 @@
-import { Refusal } from '@hand-me-down/contract';
+import { Refusal, type Participant } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
-import { earlierThan, pager, timeKey } from '../../db/paging';
+import { mapPage, pagedStatement } from '../../db/paging';
 import type { Routes } from '../../http/handlers';
-import { existingParent, lockItemsInvolving, parentJson } from '../access';
+import { existingParent, lockUnsettledItems, parentJson } from '../access';
 import { endMeetupsBetween } from '../meetups';
 import { endRequestsBetween } from '../requests';
 import type { UserContent } from '../user-content';
@@ -28,7 +28,7 @@ function block(ctx: Context, caller: Caller, blockedId: string): Promise<void> {
   if (blockedId === caller.id) throw new Refusal('not_allowed', 'You can’t block yourself');
   return command(ctx, caller, async (tx) => {
     await existingParent(tx.db, blockedId, { keep: true });
-    const items = await lockItemsInvolving(tx, caller.id);
+    const items = await lockUnsettledItems(tx, caller.id);
     await touchChatsBetween(tx, caller.id, blockedId);
     await tx.db
       .insertInto('blocks')
@@ -45,6 +45,16 @@ function block(ctx: Context, caller: Caller, blockedId: string): Promise<void> {
   });
 }
 
+const blockedParents = pagedStatement(
+  { blocker: 'uuid' },
+  { latestFirst: ['created_at', 'blocked_id'] },
+  (db, { blocker }) =>
+    db
+      .selectFrom('blocks')
+      .select(parentJson('blocks.blocked_id').$castTo<Participant>().as('parent'))
+      .where('blocker_id', '=', blocker),
+);
+
 export const blockRoutes: Routes<'blocks'> = {
   blockUser: ({ ctx, caller, params }) => block(ctx, caller, params.id),
 
@@ -59,23 +69,8 @@ export const blockRoutes: Routes<'blocks'> = {
       if (undone) await touchChatsBetween(tx, caller.id, params.id);
     }),
 
-  async listBlockedUsers({ ctx, caller, query }) {
-    const { after, rowsToFetch, toPage } = pager(timeKey, query);
-    const rows = await ctx.db
-      .selectFrom('blocks')
-      .select(['blocked_id', 'created_at', parentJson('blocks.blocked_id').as('parent')])
-      .where('blocker_id', '=', caller.id)
-      .where(earlierThan(after, 'created_at', 'blocked_id'))
-      .orderBy('created_at', 'desc')
-      .orderBy('blocked_id', 'desc')
-      .limit(rowsToFetch)
-      .execute();
-    return toPage(
-      rows,
-      ({ created_at, blocked_id }) => ({ at: created_at, id: blocked_id }),
-      ({ parent, blocked_id }) => ({ ...parent, id: blocked_id }),
-    );
-  },
+  listBlockedUsers: async ({ ctx, caller, query }) =>
+    mapPage(await blockedParents(ctx.db, { blocker: caller.id }, query), ({ parent }) => parent),
 };
 
 export const blockContent = {

@@ -1,14 +1,13 @@
 import {
   chatPhotoPath,
   photoPathOfThumbnail,
-  Refusal,
   type Message,
   type Picture,
 } from '@hand-me-down/contract';
 import type { Caller, Context } from '../../context';
 import type { RawAnswer } from '../../http/handlers';
 import { myConversation } from '../access';
-import { attachPhotos, processPicture, storePhoto } from '../photos';
+import { attachPhotos, pictureNotFound, receivePhoto, storePhoto } from '../photos';
 import { appendMessage } from './append';
 import { sendOnce } from './messages';
 
@@ -16,12 +15,12 @@ export async function sendPhoto(
   ctx: Context,
   caller: Caller,
   { id: conversationId, message_id: id }: { id: string; message_id: string },
-  { bytes }: Picture,
+  picture: Picture,
 ): Promise<Message> {
   const photoPath = chatPhotoPath(conversationId, id);
-  const picture = await processPicture(bytes);
+  const upload = await receivePhoto(ctx, photoPath, picture);
   return sendOnce(ctx, caller, conversationId, id, async (tx) => {
-    await storePhoto(tx, { path: photoPath, ownerId: caller.id, picture });
+    await storePhoto(tx, upload, caller.id);
     await attachPhotos(tx, caller.id, [photoPath]);
     return appendMessage(tx, { conversationId, senderId: caller.id, kind: 'photo', id, photoPath });
   });
@@ -42,6 +41,6 @@ export async function serveChatPhoto(
     .where('path', '=', photoPathOfThumbnail(path))
     .where('state', '=', 'attached')
     .where((eb) => eb('suspended', '=', false).or('profiles.id', '=', userId))
-    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This picture can’t be found'));
+    .executeTakeFirstOrThrow(pictureNotFound);
   return { headers: { 'x-robots-tag': 'noindex' }, body: await ctx.media.get(path) };
 }

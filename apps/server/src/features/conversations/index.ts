@@ -1,8 +1,7 @@
 import type { Routes } from '../../http/handlers';
 import { myConversation } from '../access';
-import { countUnreadNotices } from '../notices';
 import { sendPhoto, serveChatPhoto } from './chat-photos';
-import { countUnreadMessages, getConversation, listConversations } from './conversations';
+import { countUnread, getConversation, listConversations } from './inbox';
 import { markRead, readMessages, sendMessage, unsendMessage, unsentSeqs } from './messages';
 
 export { conversationContent, openConversation } from './conversations';
@@ -12,10 +11,7 @@ export { relayToSockets } from './relay';
 export const conversationRoutes: Routes<'conversations'> = {
   listConversations: ({ ctx, caller, query }) =>
     listConversations(ctx.db, ctx.clock.now(), caller.id, query),
-  countUnread: async ({ ctx, caller }) => ({
-    unread_count: await countUnreadMessages(ctx.db, caller.id),
-    unread_notices: await countUnreadNotices(ctx.db, caller.id),
-  }),
+  countUnread: ({ ctx, caller }) => countUnread(ctx.db, caller.id),
   getConversation: ({ ctx, caller, params }) =>
     getConversation(ctx.db, ctx.clock.now(), caller.id, params.id),
   async listMessages({ ctx, caller, params, query }) {

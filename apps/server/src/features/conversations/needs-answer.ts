@@ -1,18 +1,18 @@
-import { liveItemStatuses, liveRequestStatuses } from '@hand-me-down/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { parentVisible, viewable } from '../access';
+import type { SqlId, SqlTime } from '../../db/statement';
+import { itemIsLive, parentVisible, requestIsLive, viewable } from '../access';
 
 /**
  * Whether a hand-over is waiting on this parent. Over `conversations`, `requests`, `items`, and the
  * last of its `messages`. Once a time is agreed, "See you then" needs no reply.
  */
-export function needsAnswer(userId: string, now: Date): RawBuilder<boolean> {
+export function needsAnswer(userId: SqlId, now: SqlTime): RawBuilder<boolean> {
   const pickups = sql`
     SELECT FROM pickups
     WHERE (pickups.owner_id, pickups.requester_id) = (conversations.owner_id, conversations.requester_id)`;
   const agreed = sql`${pickups} AND pickups.status = 'agreed' AND requests.status = 'chosen'`;
   return sql`(
-    requests.status = ANY(${liveRequestStatuses}) AND items.status = ANY(${liveItemStatuses})
+    ${requestIsLive} AND ${itemIsLive}
     AND ${viewable(userId)} AND ${parentVisible(null, 'requests.requester_id')}
     AND (
       EXISTS (

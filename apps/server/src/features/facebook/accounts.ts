@@ -3,14 +3,16 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { lockProfile, transact, type Tx } from '../../db/command';
 import { createAccount } from '../auth';
+import { objectionableWordIn } from '../public-text';
 import { deleteAccount } from '../rights';
 import { hashSecret, startSession } from '../sessions';
 import { redeemTicket } from './attempts';
 
-/** Facebook's names can be longer than ours. Location setup offers to change the result. */
+/** Facebook's names can be longer or ruder than ours. Location setup offers to change the result. */
 export function displayNameFrom(facebookName = ''): string {
   const tidy = facebookName.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
-  return Array.from(tidy).slice(0, limits.displayName).join('').trim() || 'Parent';
+  const name = Array.from(tidy).slice(0, limits.displayName).join('').trim();
+  return name && !objectionableWordIn(name) ? name : 'Parent';
 }
 
 /** The id of a Facebook user's account, locked. Two first sign-ins at once take turns here too. */

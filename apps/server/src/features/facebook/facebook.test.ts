@@ -95,6 +95,10 @@ describe('signing in', () => {
     expect(text).not.toContain('ticket');
   });
 
+  test('a Facebook name that the word filter refuses is not taken', async () => {
+    expect((await signIn(someone({ name: 'Sam Dickhead' }))).profile.display_name).toBe('Parent');
+  });
+
   test('any Facebook name becomes a valid display name', () => {
     const names = fc.option(fc.string({ unit: 'binary', maxLength: 90, size: 'max' }), {
       nil: undefined,

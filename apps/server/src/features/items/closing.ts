@@ -90,7 +90,8 @@ async function removeItem(tx: Tx, item: ItemRow): Promise<void> {
     .where('id', '=', item.id)
     .execute();
   await discardPhotos(tx, { itemId: item.id });
-  await forgetRecalls(tx, item.id);
+  // Whoever took a given item still has it.
+  if (!item.given_at) await forgetRecalls(tx, item.id);
 }
 
 export function deleteItem(ctx: Context, caller: Caller, id: string): Promise<Item> {

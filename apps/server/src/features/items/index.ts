@@ -1,8 +1,9 @@
 import type { Routes } from '../../http/handlers';
 import { deleteItem, markGiven } from './closing';
 import { confirmItems, relistItem } from './freshness';
-import { getItem, listMyItems } from './items.queries';
+import { getItem } from './items.queries';
 import { editItem, publishItem, uploadItemPhoto } from './listing';
+import { listMyItems } from './my-items';
 
 export { ageColumns, ageOf } from './age';
 export { giveItem, itemContent } from './closing';
@@ -14,7 +15,7 @@ export {
   toItemCard,
   type CardRow,
 } from './items.queries';
-export { districtOf, moveLiveItems } from './listing';
+export { moveLiveItems } from './listing';
 
 export const itemRoutes: Routes<'items'> = {
   uploadItemPhoto: ({ ctx, caller, params, picture }) =>

@@ -1,20 +1,14 @@
 import {
   deletedParent,
-  liveRequestStatuses,
   roundedMiles,
-  s,
   type Item,
   type ItemCard,
   type ItemRequest,
-  type ItemStatus,
-  type Page,
-  type PageQuery,
   type Parent,
   type Recall,
 } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Caller } from '../../context';
-import { pager, timeKey } from '../../db/paging';
+import { statement, type SqlId } from '../../db/statement';
 import type { Db, Tables } from '../../db/tables';
 import {
   givenCount,
@@ -22,15 +16,15 @@ import {
   itemNotFound,
   maskUnviewable,
   parentJson,
+  requestIsLive,
   requestJson,
   toItemBrief,
   viewable,
   type ItemRow,
+  type Viewer,
 } from '../access';
 import { recallsJson } from '../recalls';
 import { ageOf } from './age';
-
-type Viewer = Pick<Caller, 'id' | 'district_code'>;
 
 export const cardColumns = itemColumns.filter(
   (column) => column !== 'items.description' && column !== 'items.given_at',
@@ -50,7 +44,7 @@ interface DetailRow extends ItemRow {
   request_count: number | null;
 }
 
-export function likedBy(viewerId: string | RawBuilder<unknown>): RawBuilder<boolean> {
+export function likedBy(viewerId: SqlId): RawBuilder<boolean> {
   return sql`EXISTS (SELECT FROM likes AS mine WHERE mine.user_id = ${viewerId} AND mine.item_id = items.id)`;
 }
 
@@ -93,14 +87,14 @@ export function toItem(unmasked: DetailRow, viewer: Viewer): Item {
   };
 }
 
-const awaitsConfirmation = sql<boolean>`(
+export const awaitsConfirmation = sql<boolean>`(
   items.status = 'available' AND items.confirmation_asked_at IS NOT NULL
 )`;
 
 /** Items with all that `toItem` needs. */
 export function selectItems(
   db: Db,
-  viewerId: string,
+  viewerId: SqlId,
 ): SelectQueryBuilder<Tables, 'items', DetailRow> {
   return db
     .selectFrom('items')
@@ -108,7 +102,7 @@ export function selectItems(
     .select([
       likedBy(viewerId).as('liked'),
       viewable(viewerId).as('viewable'),
-      recallsJson.as('recalls'),
+      recallsJson(viewerId).as('recalls'),
       parentJson('items.owner_id').as('owner'),
       sql<string | null>`(SELECT created_at FROM profiles WHERE id = items.owner_id)`.as(
         'joined_at',
@@ -121,46 +115,17 @@ export function selectItems(
       )`.as('my_request'),
       sql<number | null>`CASE WHEN items.owner_id = ${viewerId} THEN (
         SELECT count(*) FROM requests
-        WHERE requests.item_id = items.id AND requests.status = ANY(${liveRequestStatuses})
+        WHERE requests.item_id = items.id AND ${requestIsLive}
       ) END`.as('request_count'),
     ]);
 }
 
+const itemById = statement({ viewer: 'uuid', id: 'uuid' }, (db, { viewer, id }) =>
+  selectItems(db, viewer).where('items.id', '=', id),
+);
+
 export async function getItem(db: Db, viewer: Viewer, id: string): Promise<Item> {
-  const row = await selectItems(db, viewer.id).where('items.id', '=', id).executeTakeFirst();
+  const [row] = await itemById(db, { viewer: viewer.id, id });
   if (!row?.viewable) throw itemNotFound();
   return toItem(row, viewer);
-}
-
-/** What needs attention comes first, so a long history never pushes it off the first page. */
-const myItemsOrder: ItemStatus[] = ['reserved', 'available', 'paused', 'hidden', 'given'];
-const myItemsKey = s.object({ group: s.integer(), ...timeKey.shape });
-
-export async function listMyItems(
-  db: Db,
-  owner: Viewer,
-  query: PageQuery & { filter?: 'needs_confirming' },
-): Promise<Page<Item>> {
-  const { after, rowsToFetch, toPage } = pager(myItemsKey, query);
-  const group = sql<number>`array_position(${myItemsOrder.toReversed()}::item_status[], items.status)`;
-  const rows = await selectItems(db, owner.id)
-    .select(group.as('group'))
-    .where('items.owner_id', '=', owner.id)
-    .where('items.status', '<>', 'deleted')
-    .$if(!!query.filter, (due) => due.where(awaitsConfirmation))
-    .$if(!!after, (rest) =>
-      rest.where(
-        sql<SqlBool>`(${group}, items.created_at, items.id) < (${after?.group}, ${after?.at}, ${after?.id})`,
-      ),
-    )
-    .orderBy('group', 'desc')
-    .orderBy('items.created_at', 'desc')
-    .orderBy('items.id', 'desc')
-    .limit(rowsToFetch)
-    .execute();
-  return toPage(
-    rows,
-    (row) => ({ group: row.group, at: row.created_at, id: row.id }),
-    (row) => toItem(row, owner),
-  );
 }

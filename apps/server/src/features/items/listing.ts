@@ -16,8 +16,8 @@ import {
 import { sql } from 'kysely';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
-import { confirmedAt, itemNotFound, ownItem } from '../access';
-import { attachPhotos, discardPhotos, processPicture, storePhoto } from '../photos';
+import { confirmedAt, districtOf, itemNotFound, ownItem } from '../access';
+import { attachPhotos, discardPhotos, receivePhoto, storePhoto } from '../photos';
 import { refuseObjectionable } from '../public-text';
 import { matchRecalls } from '../recalls';
 import { ageAfterEdit, ageColumns } from './age';
@@ -55,14 +55,14 @@ export async function uploadItemPhoto(
   ctx: Context,
   caller: Caller,
   { id, n }: { id: string; n: number },
-  { bytes }: Picture,
+  picture: Picture,
 ): Promise<{ path: string }> {
   const path = itemPhotoPath(id, n);
-  const picture = await processPicture(bytes);
+  const upload = await receivePhoto(ctx, path, picture);
   await command(ctx, caller, async (tx) => {
     const status = await claimItemId(tx, caller.id, id);
     if (status && !isLiveItem(status)) throw noLongerListed(status);
-    await storePhoto(tx, { path, ownerId: caller.id, itemId: id, picture });
+    await storePhoto(tx, upload, caller.id, id);
   });
   return { path };
 }
@@ -99,20 +99,13 @@ function checkWording(listing: ListingText & { history_confirmed?: boolean }): v
   refuseUnsafeGoods(listing);
 }
 
-/** A district that is left out is the profile's. */
-export function districtOf(caller: Caller, form: { district_code?: string }): string {
-  const district = form.district_code ?? caller.district_code;
-  if (district) return district;
-  throw Refusal.ofField('invalid_input', 'district_code', 'Set your postcode district first');
-}
-
 export function publishItem(
   ctx: Context,
   caller: Caller,
   form: Body<'publishItem'>,
 ): Promise<Item> {
   const { age = readAge(form.title), wanted_id: wantedId, ...fields } = form;
-  const district = districtOf(caller, form);
+  const district = districtOf(caller, form.district_code);
   return command(ctx, caller, async (tx) => {
     const isRepeat = (await claimItemId(tx, caller.id, form.id)) !== null;
     if (!isRepeat) {

@@ -1,9 +1,18 @@
 import { command } from '../../db/command';
-import { earlierThan, pager, timeKey } from '../../db/paging';
+import { mapPage, pagedStatement } from '../../db/paging';
 import type { Routes } from '../../http/handlers';
 import { viewableItem } from '../access';
 import { selectItems, toItem } from '../items';
 import type { UserContent } from '../user-content';
+
+const likedItems = pagedStatement(
+  { viewer: 'uuid' },
+  { latestFirst: ['likes.created_at', 'likes.item_id'] },
+  (db, { viewer }) =>
+    selectItems(db, viewer)
+      .innerJoin('likes', 'likes.item_id', 'items.id')
+      .where('likes.user_id', '=', viewer),
+);
 
 export const likeRoutes: Routes<'likes'> = {
   likeItem: ({ ctx, caller, params }) =>
@@ -24,23 +33,8 @@ export const likeRoutes: Routes<'likes'> = {
       .execute();
   },
 
-  async listLikedItems({ ctx, caller, query }) {
-    const { after, rowsToFetch, toPage } = pager(timeKey, query);
-    const rows = await selectItems(ctx.db, caller.id)
-      .innerJoin('likes', 'likes.item_id', 'items.id')
-      .select('likes.created_at as liked_at')
-      .where('likes.user_id', '=', caller.id)
-      .where(earlierThan(after, 'likes.created_at', 'likes.item_id'))
-      .orderBy('likes.created_at', 'desc')
-      .orderBy('likes.item_id', 'desc')
-      .limit(rowsToFetch)
-      .execute();
-    return toPage(
-      rows,
-      ({ liked_at, id }) => ({ at: liked_at, id }),
-      (row) => toItem(row, caller),
-    );
-  },
+  listLikedItems: async ({ ctx, caller, query }) =>
+    mapPage(await likedItems(ctx.db, { viewer: caller.id }, query), (row) => toItem(row, caller)),
 };
 
 export const likeContent = {

@@ -12,14 +12,15 @@ import { sql } from 'kysely';
 import { DAY, shifted } from '../../adapters/clock';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
+import { only, statement } from '../../db/statement';
 import type { Db } from '../../db/tables';
-import { receivedCount } from '../access';
+import { districtOf, receivedCount } from '../access';
 import { refuseObjectionable } from '../public-text';
-import { getMeetup, notOver, ownMeetup, planColumns, type MeetupRow } from './meetups.queries';
+import { getMeetup, notOver, lockOwnMeetup, planColumns, type MeetupRow } from './meetups.queries';
 import { tellOfCancelling, tellOfChange } from './telling';
 
-export async function missingToHost(db: Db, userId: string, now: Date): Promise<HostingNeed[]> {
-  const met: Record<HostingNeed, boolean> = await db
+const hostingNeedsMet = statement({ userId: 'uuid', now: 'timestamptz' }, (db, { userId, now }) =>
+  db
     .selectFrom('credentials')
     .select([
       // A listing marked as given to nobody has no chosen request, and so does not count.
@@ -35,8 +36,11 @@ export async function missingToHost(db: Db, userId: string, now: Date): Promise<
         WHERE host_id = ${userId} AND status = 'scheduled' AND ${notOver(now)}
       )`.as('room'),
     ])
-    .where('user_id', '=', userId)
-    .executeTakeFirstOrThrow();
+    .where('user_id', '=', userId),
+);
+
+export async function missingToHost(db: Db, userId: string, now: Date): Promise<HostingNeed[]> {
+  const met: Record<HostingNeed, boolean> = only(await hostingNeedsMet(db, { userId, now }));
   return hostingNeeds.filter((need) => !met[need]);
 }
 
@@ -58,11 +62,10 @@ export function hostMeetup(
   caller: Caller,
   form: Body<'hostMeetup'>,
 ): Promise<Meetup> {
-  const { id, title, venue, details, starts_at, district_code = caller.district_code } = form;
+  const { id, title, venue, details, starts_at } = form;
   refuseObjectionable({ title, venue, details });
-  if (!district_code) {
-    throw Refusal.ofField('invalid_input', 'district_code', 'Set your postcode district first');
-  }
+  const district_code = districtOf(caller, form.district_code);
+
   return command(ctx, caller, async (tx) => {
     const earlier = await tx.db
       .selectFrom('meetups')
@@ -100,7 +103,7 @@ export function editMeetup(
   const { title, venue, details } = changes;
   refuseObjectionable({ title, venue, details });
   return command(ctx, caller, async (tx) => {
-    const before = await ownMeetup(tx.db, caller.id, id, { lock: true });
+    const before = await lockOwnMeetup(tx, caller.id, id);
     requireScheduled(tx, before);
     const after = { ...before, ...changes };
     const rescheduled = after.starts_at !== before.starts_at;
@@ -120,7 +123,7 @@ export function editMeetup(
 
 export function cancelMeetup(ctx: Context, caller: Caller, id: string): Promise<Meetup> {
   return command(ctx, caller, async (tx) => {
-    const meetup = await ownMeetup(tx.db, caller.id, id, { lock: true });
+    const meetup = await lockOwnMeetup(tx, caller.id, id);
     if (meetup.status === 'scheduled') {
       requireScheduled(tx, meetup);
       await tx.db

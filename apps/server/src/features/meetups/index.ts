@@ -21,7 +21,7 @@ export const meetupRoutes: Routes<'meetups'> = {
   joinMeetup: ({ ctx, caller, params }) => joinMeetup(ctx, caller, params.id),
   leaveMeetup: ({ ctx, caller, params }) => leaveMeetup(ctx, caller, params.id),
   listMeetupGuests: ({ ctx, caller, params, query }) =>
-    listGuests(ctx.db, caller.id, params.id, query),
+    listGuests(ctx.db, caller, params.id, query),
 };
 
 export function meetupWorkers(ctx: Context): Pick<Workers, 'send-meetup-reminders'> {

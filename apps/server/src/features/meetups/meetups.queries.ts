@@ -9,26 +9,26 @@ import {
   type Participant,
 } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { HOUR, shifted } from '../../adapters/clock';
-import type { Caller, Context } from '../../context';
+import type { Context } from '../../context';
 import type { Tx } from '../../db/command';
-import { laterThan, pager, timeKey } from '../../db/paging';
+import { mapPage, pagedStatement, type TimeOrder } from '../../db/paging';
+import { only, statement, type SqlId, type SqlTime } from '../../db/statement';
 import type { Db, Row, Tables } from '../../db/tables';
-import { parentJson, parentVisible } from '../access';
+import { districtOf, parentJson, parentVisible, type Viewer } from '../access';
 
 export type MeetupRow = Row<'meetups'>;
-type Viewer = Pick<Caller, 'id' | 'district_code'>;
+
 type Shown = Omit<Meetup, 'distance_miles'>;
 
 const meetupNotFound = (): Refusal => new Refusal('not_found', 'This meet-up can’t be found');
 
 export const planColumns = ['title', 'venue', 'details', 'district_code', 'starts_at'] as const;
 
-export function notOver(now: Date): RawBuilder<SqlBool> {
-  return sql`meetups.starts_at > ${shifted(now, -limits.meetupHours * HOUR)}`;
+export function notOver(now: SqlTime): RawBuilder<SqlBool> {
+  return sql`meetups.starts_at > ${now}::timestamptz - make_interval(hours => ${limits.meetupHours})`;
 }
 
-function viewableBy(viewerId: string): RawBuilder<SqlBool> {
+function viewableBy(viewerId: SqlId): RawBuilder<SqlBool> {
   return sql`(
     meetups.host_id = ${viewerId}
     OR (meetups.status <> 'hidden' AND ${parentVisible(viewerId, 'meetups.host_id')})
@@ -43,22 +43,17 @@ export async function lockViewableMeetup(tx: Tx, viewerId: string, id: string): 
   return meetup.selectAll().where(viewableBy(viewerId)).executeTakeFirstOrThrow(meetupNotFound);
 }
 
-export function ownMeetup(
-  db: Db,
-  hostId: string,
-  id: string,
-  { lock = false } = {},
-): Promise<MeetupRow> {
-  return db
+export function lockOwnMeetup(tx: Tx, hostId: string, id: string): Promise<MeetupRow> {
+  return tx.db
     .selectFrom('meetups')
     .selectAll()
     .where('id', '=', id)
     .where('host_id', '=', hostId)
-    .$if(lock, (query) => query.forNoKeyUpdate())
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(meetupNotFound);
 }
 
-function shownTo(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'meetups', Shown> {
+function shownTo(db: Db, viewerId: SqlId): SelectQueryBuilder<Tables, 'meetups', Shown> {
   const guests = sql`meetup_guests WHERE meetup_id = meetups.id`;
   return db
     .selectFrom('meetups')
@@ -78,82 +73,80 @@ function toMeetup(row: Shown, viewer: Viewer): Meetup {
   return { ...row, distance_miles: roundedMiles(viewer.district_code, row.district_code) };
 }
 
+const meetupById = statement({ viewer: 'uuid', id: 'uuid' }, (db, { viewer, id }) =>
+  shownTo(db, viewer).where('id', '=', id),
+);
+
 export async function getMeetup(db: Db, viewer: Viewer, id: string): Promise<Meetup> {
-  const meetup = shownTo(db, viewer.id).where('id', '=', id);
-  return toMeetup(await meetup.executeTakeFirstOrThrow(meetupNotFound), viewer);
+  return toMeetup(only(await meetupById(db, { viewer: viewer.id, id }), meetupNotFound), viewer);
 }
 
-async function soonestFirst(
+const browsing = { viewer: 'uuid', now: 'timestamptz' } as const;
+const soonestFirst: TimeOrder = { earliestFirst: ['starts_at', 'id'] };
+
+const anywhere = pagedStatement(browsing, soonestFirst, (db, { viewer, now }) =>
+  shownTo(db, viewer).where(notOver(now)).where('status', '=', 'scheduled'),
+);
+
+const inDistricts = pagedStatement(
+  { ...browsing, districts: 'text[]' },
+  soonestFirst,
+  (db, { viewer, now, districts }) =>
+    shownTo(db, viewer)
+      .where(notOver(now))
+      .where('status', '=', 'scheduled')
+      .where(sql<SqlBool>`district_code = ANY(${districts}::text[])`),
+);
+
+export async function listNearby(
   ctx: Context,
-  viewer: Viewer,
+  caller: Viewer,
+  {
+    from_district,
+    radius_miles,
+    ...query
+  }: PageQuery & { from_district?: string; radius_miles?: number },
+): Promise<Page<Meetup>> {
+  const origin = districtOf(caller, from_district, 'from_district');
+  const inputs = { viewer: caller.id, now: ctx.clock.now() };
+  const page = await (radius_miles === undefined
+    ? anywhere(ctx.db, inputs, query)
+    : inDistricts(ctx.db, { ...inputs, districts: districtsWithin(origin, radius_miles) }, query));
+  return mapPage(page, (row) => toMeetup(row, { id: caller.id, district_code: origin }));
+}
+
+const involving = pagedStatement(browsing, soonestFirst, (db, { viewer, now }) =>
+  shownTo(db, viewer).where(notOver(now)).where(sql<SqlBool>`id = ANY(ARRAY(
+    SELECT id FROM meetups WHERE host_id = ${viewer}
+    UNION ALL SELECT meetup_id FROM meetup_guests WHERE user_id = ${viewer}
+  ))`),
+);
+
+export async function listMine(
+  ctx: Context,
+  caller: Viewer,
   query: PageQuery,
-  wanted: RawBuilder<SqlBool>,
 ): Promise<Page<Meetup>> {
-  const { after, rowsToFetch, toPage } = pager(timeKey, query);
-  const rows = await shownTo(ctx.db, viewer.id)
-    .where(wanted)
-    .where(notOver(ctx.clock.now()))
-    .where(laterThan(after, 'starts_at', 'id'))
-    .orderBy('starts_at')
-    .orderBy('id')
-    .limit(rowsToFetch)
-    .execute();
-  return toPage(
-    rows,
-    ({ starts_at, id }) => ({ at: starts_at, id }),
-    (row) => toMeetup(row, viewer),
-  );
+  const page = await involving(ctx.db, { viewer: caller.id, now: ctx.clock.now() }, query);
+  return mapPage(page, (row) => toMeetup(row, caller));
 }
 
-export function listNearby(
-  ctx: Context,
-  caller: Caller,
-  query: PageQuery & { from_district?: string; radius_miles?: number },
-): Promise<Page<Meetup>> {
-  const { from_district = caller.district_code, radius_miles } = query;
-  if (!from_district) {
-    throw Refusal.ofField('invalid_input', 'from_district', 'Set your postcode district first');
-  }
-  const near =
-    radius_miles === undefined
-      ? sql`true`
-      : sql`district_code = ANY(${districtsWithin(from_district, radius_miles)})`;
-  const viewer = { id: caller.id, district_code: from_district };
-  return soonestFirst(ctx, viewer, query, sql`status = 'scheduled' AND ${near}`);
-}
-
-export function listMine(ctx: Context, caller: Caller, query: PageQuery): Promise<Page<Meetup>> {
-  const involved = sql<SqlBool>`id IN (
-    SELECT id FROM meetups WHERE host_id = ${caller.id}
-    UNION ALL SELECT meetup_id FROM meetup_guests WHERE user_id = ${caller.id}
-  )`;
-  return soonestFirst(ctx, caller, query, involved);
-}
+const guestsOf = pagedStatement(
+  { id: 'uuid' },
+  { earliestFirst: ['created_at', 'user_id'] },
+  (db, { id }) =>
+    db
+      .selectFrom('meetup_guests')
+      .select(parentJson('meetup_guests.user_id').$castTo<Participant>().as('parent'))
+      .where('meetup_id', '=', id),
+);
 
 export async function listGuests(
   db: Db,
-  hostId: string,
+  host: Viewer,
   id: string,
   query: PageQuery,
 ): Promise<Page<Participant>> {
-  await ownMeetup(db, hostId, id);
-  const { after, rowsToFetch, toPage } = pager(timeKey, query);
-  const rows = await db
-    .selectFrom('meetup_guests')
-    .select([
-      'user_id',
-      'created_at',
-      parentJson('meetup_guests.user_id').$castTo<Participant>().as('parent'),
-    ])
-    .where('meetup_id', '=', id)
-    .where(laterThan(after, 'created_at', 'user_id'))
-    .orderBy('created_at')
-    .orderBy('user_id')
-    .limit(rowsToFetch)
-    .execute();
-  return toPage(
-    rows,
-    ({ created_at, user_id }) => ({ at: created_at, id: user_id }),
-    ({ parent }) => parent,
-  );
+  if ((await getMeetup(db, host, id)).role !== 'host') throw meetupNotFound();
+  return mapPage(await guestsOf(db, { id }, query), ({ parent }) => parent);
 }

@@ -1,9 +1,9 @@
 import type { Context } from '../../context';
 import { transact, type Tx } from '../../db/command';
 import type { Row } from '../../db/tables';
-import { lockItem, lockItemsInvolving } from '../access';
+import { itemIsLive, lockItem, lockUnsettledItems } from '../access';
 import { followUpHiddenMeetup, withdrawFromMeetups } from '../meetups';
-import { releaseReservation } from '../requests';
+import { readmitRequests, releaseReservation } from '../requests';
 
 /** With no calls coming in, this is how soon parents hear of a moderator's change. */
 const CHECK_EVERY_MS = 2000;
@@ -15,6 +15,8 @@ const followUps: Record<Row<'moderation_follow_ups'>['action'], FollowUp> = {
     const item = await lockItem(tx, itemId);
     if (item) await releaseReservation(tx, item);
   },
+  item_restored: readmitRequests,
+
   meetup_hidden: followUpHiddenMeetup,
   async notice_added(tx, noticeId) {
     const notices = await tx.db
@@ -25,10 +27,19 @@ const followUps: Record<Row<'moderation_follow_ups'>['action'], FollowUp> = {
     tx.record({ type: 'notice', noticeId, parents: notices.map(({ user_id }) => user_id) });
   },
   async user_suspended(tx, userId) {
-    for (const item of await lockItemsInvolving(tx, userId)) {
+    for (const item of await lockUnsettledItems(tx, userId)) {
       await releaseReservation(tx, item, item.owner_id === userId ? undefined : userId);
     }
     await withdrawFromMeetups(tx, userId);
+  },
+
+  async user_reinstated(tx, userId) {
+    const listed = tx.db
+      .selectFrom('items')
+      .select('id')
+      .where('owner_id', '=', userId)
+      .where(itemIsLive);
+    for (const { id } of await listed.orderBy('id').execute()) await readmitRequests(tx, id);
   },
 };
 

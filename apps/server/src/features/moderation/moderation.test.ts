@@ -111,3 +111,36 @@ test('deleting a hidden item does not bring its title back', async () => {
   expect((await sam.chat(request)).item).toMatchObject({ status: 'deleted', title: '' });
   expect((await sam.api.listLikedItems()).items).toMatchObject([{ title: '' }]);
 });
+
+const restore = ({ id }: { id: string }, status = 'available') =>
+  world.sql('UPDATE items SET status = $2 WHERE id = $1', id, status);
+
+test.each([
+  ['restoring an item', ({ item }) => hide(item), ({ item }) => restore(item)],
+  ['reinstating its owner', ({ priya }) => suspend(priya), ({ priya }) => suspend(priya, false)],
+])('%s never takes a requester over the limit', async (_, moderate, undo) => {
+  const scene = await reservation();
+  const { sam, item, request } = scene;
+  const [ana, giver] = [await world.parent('Ana'), await world.parent()];
+  await scene.priya.api.unreserveRequest(byId(request));
+  const anas = await ana.request(item);
+  await moderate(scene);
+  for (let n = 0; n < 10; n++) await sam.request(await giver.list());
+
+  await undo(scene);
+  const open = await sam.api.listConversations({ query: { filter: 'my_requests' } });
+  expect(open.items).toHaveLength(10);
+  expect(await sam.chat(request)).toMatchObject({
+    request: { status: 'lapsed' },
+    last_message: { kind: 'displaced' },
+  });
+  expect((await ana.chat(anas)).request.status).toBe('open');
+});
+
+test('an item that is restored as paused closes its requests, so relisting revives none', async () => {
+  const { sam, item, request } = await reservation();
+  await hide(item);
+  await sam.api.getMe();
+  await restore(item, 'paused');
+  expect((await sam.chat(request)).request.status).toBe('lapsed');
+});

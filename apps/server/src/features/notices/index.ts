@@ -1,7 +1,8 @@
 import type { AppNotification, Notice } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Tx } from '../../db/command';
-import { earlierThan, pager, timeKey } from '../../db/paging';
+import { pagedStatement } from '../../db/paging';
+import type { SqlId } from '../../db/statement';
 import type { Db } from '../../db/tables';
 import type { Routes } from '../../http/handlers';
 import { parentVisible, viewable } from '../access';
@@ -75,36 +76,21 @@ export async function noticeNotifications(db: Db, ids: string[]): Promise<Addres
   }));
 }
 
-export async function countUnreadNotices(db: Db, userId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('notices')
-    .select(sql<number>`count(*)`.as('count'))
-    .where('user_id', '=', userId)
-    .where('read_at', 'is', null)
-    .where(stillVisible)
-    .executeTakeFirstOrThrow();
-  return count;
+export function unreadNoticeCount(userId: SqlId): RawBuilder<number> {
+  return sql`(
+    SELECT count(*) FROM notices WHERE user_id = ${userId} AND read_at IS NULL AND ${stillVisible}
+  )`;
 }
 
+const latestNotices = pagedStatement(
+  { user: 'uuid' },
+  { latestFirst: ['created_at', 'id'] },
+  (db, { user }) =>
+    db.selectFrom('notices').select(noticeColumns).where('user_id', '=', user).where(stillVisible),
+);
+
 export const noticeRoutes: Routes<'notices'> = {
-  async listNotices({ ctx, caller, query }) {
-    const { after, rowsToFetch, toPage } = pager(timeKey, query);
-    const rows = await ctx.db
-      .selectFrom('notices')
-      .select(noticeColumns)
-      .where('user_id', '=', caller.id)
-      .where(stillVisible)
-      .where(earlierThan(after, 'created_at', 'id'))
-      .orderBy('created_at', 'desc')
-      .orderBy('id', 'desc')
-      .limit(rowsToFetch)
-      .execute();
-    return toPage(
-      rows,
-      ({ created_at, id }) => ({ at: created_at, id }),
-      (notice) => notice,
-    );
-  },
+  listNotices: ({ ctx, caller, query }) => latestNotices(ctx.db, { user: caller.id }, query),
 
   async markNoticesRead({ ctx, caller, body }) {
     await ctx.db

@@ -30,6 +30,7 @@ const wordings: Record<MessageKind, Wording> = {
   removed: { setting: 'outcomes', body: () => 'This item was removed' },
   paused: { setting: 'outcomes' },
   lapsed: { setting: 'outcomes' },
+  displaced: { setting: 'outcomes' },
   pickup_proposed: { setting: 'messages' },
   pickup_agreed: { setting: 'messages' },
   pickup_cancelled: { setting: 'outcomes' },

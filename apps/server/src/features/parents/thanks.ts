@@ -2,6 +2,7 @@ import { limits, Refusal, type HandOver, type Thanks } from '@hand-me-down/contr
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Caller, Context } from '../../context';
 import { command } from '../../db/command';
+import { statement, type SqlId } from '../../db/statement';
 import type { Db } from '../../db/tables';
 import { blockedBetween, parentVisible } from '../access';
 import { appendMessage } from '../conversations';
@@ -11,7 +12,7 @@ import type { UserContent } from '../user-content';
 
 const notFound = (): Refusal => new Refusal('not_found', 'This thank-you can’t be found');
 
-function shownTo(viewerId: string): RawBuilder<SqlBool> {
+function shownTo(viewerId: SqlId): RawBuilder<SqlBool> {
   return sql`(
     thanks.text IS NOT NULL AND NOT thanks.hidden
     AND ${parentVisible(viewerId, 'thanks.author_id')}
@@ -19,58 +20,47 @@ function shownTo(viewerId: string): RawBuilder<SqlBool> {
   )`;
 }
 
-/** The latest, with nothing that would show who wrote one or what it was for. */
-export function listThanks(
-  db: Db,
-  viewerId: string,
-  about: { giver_id: string } | { request_id: string },
-): Promise<Thanks[]> {
-  return db
-    .selectFrom('thanks')
-    .select(['id', 'text', sql<boolean>`${viewerId} IN (giver_id, author_id)`.as('removable')])
-    .where((eb) => eb.and(about))
-    .where(shownTo(viewerId))
-    .orderBy('created_at', 'desc')
-    .limit(limits.page)
-    .$narrowType<{ text: string }>()
-    .execute();
+/** The latest of those that `match`, with nothing that would show who wrote one or what it was for. */
+export function thanksJson(viewerId: SqlId, match: RawBuilder<SqlBool>): RawBuilder<Thanks[]> {
+  return sql`(
+    SELECT coalesce(json_agg(latest), '[]') FROM (
+      SELECT thanks.id, text, ${viewerId} IN (giver_id, author_id) AS removable
+      FROM thanks WHERE ${match} AND ${shownTo(viewerId)}
+      ORDER BY thanks.created_at DESC LIMIT ${limits.page}
+    ) AS latest
+  )`;
 }
 
-interface Thankable {
-  conversation_id: string;
-  giver_id: string | null;
-  handed_over: boolean;
-  already: boolean;
-}
-
-/** Undefined unless the request is the parent's own. */
-function findThankable(db: Db, userId: string, requestId: string): Promise<Thankable | undefined> {
-  return db
+const thanksOfRequest = statement({ user: 'uuid', request: 'uuid' }, (db, { user, request }) =>
+  db
     .selectFrom('requests')
     .innerJoin('items', 'items.id', 'requests.item_id')
     .innerJoin('conversations', 'conversations.request_id', 'requests.id')
     .select([
       'conversations.id as conversation_id',
+      'requests.requester_id',
       'items.owner_id as giver_id',
       sql<boolean>`(
         requests.status = 'chosen' AND items.given_at IS NOT NULL AND items.owner_id IS NOT NULL
-        AND ${parentVisible(userId, 'items.owner_id')}
+        AND ${parentVisible(user, 'items.owner_id')}
       )`.as('handed_over'),
-      sql<boolean>`EXISTS (SELECT FROM thanks WHERE thanks.request_id = requests.id)`.as('already'),
+      sql<boolean>`EXISTS (SELECT FROM thanks WHERE request_id = ${request})`.as('already'),
+      thanksJson(user, sql`request_id = ${request}`).as('shown'),
     ])
-    .where('requests.id', '=', requestId)
-    .where('requests.requester_id', '=', userId)
-    .executeTakeFirst();
-}
+    .where('requests.id', '=', request),
+);
 
+/** For one of the request's two parents. */
 export async function thanksFor(
   db: Db,
-  userId: string,
-  request_id: string,
+  user: string,
+  request: string,
 ): Promise<Pick<HandOver, 'thanks' | 'can_thank'>> {
-  const [thanks = null] = await listThanks(db, userId, { request_id });
-  const thankable = await findThankable(db, userId, request_id);
-  return { thanks, can_thank: !!thankable?.handed_over && !thankable.already };
+  const [row] = await thanksOfRequest(db, { user, request });
+  return {
+    thanks: row?.shown[0] ?? null,
+    can_thank: row?.requester_id === user && row.handed_over && !row.already,
+  };
 }
 
 export function leaveThanks(
@@ -80,8 +70,8 @@ export function leaveThanks(
   text: string,
 ): Promise<void> {
   return command(ctx, caller, async (tx) => {
-    const thankable = await findThankable(tx.db, caller.id, requestId);
-    if (!thankable) throw requestNotFound();
+    const [thankable] = await thanksOfRequest(tx.db, { user: caller.id, request: requestId });
+    if (thankable?.requester_id !== caller.id) throw requestNotFound();
     const { already, handed_over, giver_id, conversation_id } = thankable;
     if (already) return;
     if (!handed_over || !giver_id) {

@@ -1,11 +1,14 @@
 import type { Context } from '../../context';
 import type { Routes } from '../../http/handlers';
 import type { Workers } from '../../jobs/queue';
+import { removePhotoFiles } from './files';
 import { serveMedia } from './media';
-import { removePhotoFiles, sweepUnattachedPhotos } from './photos';
+import { sweepUnattachedPhotos } from './photos';
 
-export { attachPhotos, discardPhotos, photoContent, storePhoto } from './photos';
-export { allowOnlyPhotoDecoders, processPicture } from './picture';
+export { pictureNotFound } from './media';
+export { attachPhotos, discardPhotos, photoContent } from './photos';
+export { allowOnlyPhotoDecoders } from './picture';
+export { receivePhoto, storePhoto } from './uploads';
 
 export const mediaRoutes: Routes<'media'> = {
   getMedia: ({ ctx, params }) => serveMedia(ctx, params['*']),

@@ -1,10 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { thumbnailPath } from '@hand-me-down/contract';
+import { itemPhotoPath, photoPathOfThumbnail, thumbnailPath } from '@hand-me-down/contract';
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { byId, picture } from '../../../test/parents';
 import { refusal, startWorld } from '../../../test/world';
 import { HOUR } from '../../adapters/clock';
+import { MediaFailure } from '../../adapters/media-store';
 import { sweepUnattachedPhotos } from './photos';
 
 const world = await startWorld();
@@ -143,4 +144,23 @@ test('unattached uploads are capped, and swept after a day', async () => {
   expect([code, Object.keys(fields)]).toEqual(['photo_missing', [path]]);
   await put(1);
   expect((await publish()).status).toBe('available');
+});
+
+test('the files of an interrupted upload are swept, and those of its retry are not', async () => {
+  const { media } = world.context;
+  const [lost, retried] = [randomUUID(), randomUUID()];
+  const { put } = media;
+  const failing = vi.spyOn(media, 'put').mockImplementation(async (path, bytes) => {
+    await Promise.all([path, photoPathOfThumbnail(path)].map((file) => put(file, bytes)));
+    throw new MediaFailure('The answer was lost');
+  });
+  for (const id of [lost, retried]) await refusal(priya.upload(id));
+  failing.mockRestore();
+  const paths = [itemPhotoPath(lost, 1), await priya.upload(retried)];
+  expect(paths.map(world.hasFile)).toEqual([true, true]);
+
+  world.travel(2 * HOUR);
+  await sweepUnattachedPhotos(world.context);
+  expect(paths.map(world.hasFile)).toEqual([false, true]);
+  expect(world.hasFile(thumbnailPath(paths[0]))).toBe(false);
 });

@@ -1,16 +1,13 @@
-import {
-  isLiveItem,
-  liveRequestStatuses,
-  type HandOver,
-  type ItemRequest,
-  type Pickup,
-} from '@hand-me-down/contract';
+import type { HandOver, ItemRequest, Pickup } from '@hand-me-down/contract';
 import type { Tx } from '../../db/command';
+import { statement } from '../../db/statement';
 import type { Db, Row } from '../../db/tables';
 import {
   itemColumns,
+  itemIsLive,
   myConversation,
   parentVisible,
+  requestIsLive,
   requestJson,
   toItemBrief,
   viewable,
@@ -38,8 +35,8 @@ export function pairOf({ owner_id, requester_id }: Row<'conversations'>): Pair |
   return owner_id && requester_id ? { owner_id, requester_id } : undefined;
 }
 
-async function linkedRequests(db: Db, pair: Pair): Promise<Linked[]> {
-  const rows = await db
+const linkedRequests = statement({ owner_id: 'uuid', requester_id: 'uuid' }, (db, pair) =>
+  db
     .selectFrom('conversations')
     .innerJoin('requests', 'requests.id', 'conversations.request_id')
     .innerJoin('items', 'items.id', 'requests.item_id')
@@ -47,21 +44,22 @@ async function linkedRequests(db: Db, pair: Pair): Promise<Linked[]> {
     .select(requestJson.as('request'))
     .where('conversations.owner_id', '=', pair.owner_id)
     .where('conversations.requester_id', '=', pair.requester_id)
-    .where('requests.status', 'in', liveRequestStatuses)
+    .where(requestIsLive)
+    .where(itemIsLive)
     .where(viewable(pair.requester_id))
     .where(parentVisible(null, 'requests.requester_id'))
-    .orderBy('requests.created_at')
-    .execute();
-  return rows
-    .filter(({ status }) => isLiveItem(status))
-    .map(({ request, ...item }) => ({ request, item }));
-}
+    .orderBy('requests.created_at'),
+);
 
 async function arrangementOf(db: Db, chat: Row<'conversations'>): Promise<Arrangement> {
   const pair = pairOf(chat);
-  const linked = pair ? await linkedRequests(db, pair) : [];
+  if (!pair) return { chat, linked: [], own: undefined, pickups: [] };
+  const linked = (await linkedRequests(db, pair)).map(({ request, ...item }) => ({
+    request,
+    item,
+  }));
   const own = linked.find(({ request }) => request.id === chat.request_id);
-  return { chat, linked, own, pickups: pair ? await livePickups(db, pair) : [] };
+  return { chat, linked, own, pickups: await livePickups(db, pair) };
 }
 
 /** Locks every item between the two, so that changes made in linked chats take turns. */
@@ -103,10 +101,11 @@ export async function getHandOver(
   chatId: string,
   now: Date,
 ): Promise<HandOver> {
-  const { chat, linked, own, pickups } = await arrangementOf(
-    db,
-    await myConversation(db, userId, chatId),
-  );
+  const chat = await myConversation(db, userId, chatId);
+  const [{ linked, own, pickups }, thanks] = await Promise.all([
+    arrangementOf(db, chat),
+    thanksFor(db, userId, chat.request_id),
+  ]);
   const shown = canMeetOver(own) ? pickups.map(toPickup) : [];
   const isCovered = own?.request.status === 'chosen';
   return {
@@ -116,6 +115,6 @@ export async function getHandOver(
     agreed: shown.find(({ status }) => status === 'agreed' && isCovered) ?? null,
     proposed: shown.find(({ status, at }) => status === 'proposed' && new Date(at) > now) ?? null,
     can_propose: canMeetOver(own),
-    ...(await thanksFor(db, userId, chat.request_id)),
+    ...thanks,
   };
 }

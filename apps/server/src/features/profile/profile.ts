@@ -4,7 +4,7 @@ import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
 import { existingParent } from '../access';
 import { moveLiveItems } from '../items';
-import { attachPhotos, discardPhotos, processPicture, storePhoto } from '../photos';
+import { attachPhotos, discardPhotos, receivePhoto, storePhoto } from '../photos';
 import { refuseObjectionable } from '../public-text';
 import { loadProfile } from '../sessions';
 import type { UserContent } from '../user-content';
@@ -17,8 +17,7 @@ export function updateProfile(
   return command(ctx, caller, async (tx) => {
     const current = await loadProfile(tx.db, caller.id);
     const { display_name, district_code } = { ...current, ...form };
-    // A name that came from Facebook was never checked, and must not hold up Location setup.
-    if (display_name !== current.display_name) refuseObjectionable({ display_name });
+    refuseObjectionable({ display_name: form.display_name });
     const notifications = { ...current.notifications, ...form.notifications };
     await tx.db
       .updateTable('profiles')
@@ -44,15 +43,11 @@ async function replaceAvatar(tx: Tx, userId: string, avatar_path: string | null)
   return { ...current, avatar_path };
 }
 
-export async function setAvatar(
-  ctx: Context,
-  caller: Caller,
-  { bytes }: Picture,
-): Promise<Profile> {
+export async function setAvatar(ctx: Context, caller: Caller, picture: Picture): Promise<Profile> {
   const path = `avatars/${randomUUID()}.jpg`;
-  const picture = await processPicture(bytes);
+  const upload = await receivePhoto(ctx, path, picture);
   return command(ctx, caller, async (tx) => {
-    await storePhoto(tx, { path, ownerId: caller.id, picture });
+    await storePhoto(tx, upload, caller.id);
     await attachPhotos(tx, caller.id, [path]);
     return replaceAvatar(tx, caller.id, path);
   });

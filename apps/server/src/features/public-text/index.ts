@@ -1,6 +1,8 @@
 import { Refusal } from '@hand-me-down/contract';
 import { objectionableWordIn } from './objectionable';
 
+export { objectionableWordIn };
+
 /** Call it with any text that strangers will read, keyed by the field that shows the refusal. */
 export function refuseObjectionable(fields: Record<string, string | undefined>): void {
   for (const [field, text = ''] of Object.entries(fields)) {

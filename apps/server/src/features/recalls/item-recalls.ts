@@ -1,15 +1,22 @@
-import type { ListingText, Recall } from '@hand-me-down/contract';
-import { sql } from 'kysely';
+import type { ItemStatus, ListingText, Recall } from '@hand-me-down/contract';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Tx } from '../../db/command';
+import type { SqlId } from '../../db/statement';
 import { sendNotices } from '../notices';
 import { namesRecalled, possibleBrands, readRecall } from './matching';
 
-/** The latest recalls that a row of `items` may fall under. */
-export const recallsJson = sql<Recall[]>`(
+/** The parent who was given the row named `items`. Its stub no longer says, but their request does. */
+export const recipient = sql<string | null>`(
+  SELECT requester_id FROM requests AS won
+  WHERE won.item_id = items.id AND won.status = 'chosen' AND items.given_at IS NOT NULL
+)`;
+
+/** The latest recalls that a row of `items` may fall under. A stub's are only for its recipient. */
+export const recallsJson = (viewerId: SqlId): RawBuilder<Recall[]> => sql`(
   SELECT coalesce(json_agg(latest), '[]') FROM (
     SELECT recalls.title, recalls.url
     FROM item_recalls JOIN recalls ON recalls.url = item_recalls.recall_url
-    WHERE item_recalls.item_id = items.id
+    WHERE item_recalls.item_id = items.id AND (items.status <> 'deleted' OR ${recipient} = ${viewerId})
     ORDER BY recalls.published_at DESC, recalls.url LIMIT 3
   ) AS latest
 )`;
@@ -27,21 +34,23 @@ export async function forgetRecalls(tx: Tx, itemId: string): Promise<string[]> {
 /** Compares a new or locked item with the recalls of its brands, and tells whoever has it. */
 export async function matchRecalls(
   tx: Tx,
-  item: ListingText & { id: string },
+  item: ListingText & { id: string; status?: ItemStatus },
   holderId: string | null,
 ): Promise<void> {
   // First, because a sweep waits for this table's writers: see `waitForListingsInFlight`.
   const known = await forgetRecalls(tx, item.id);
+  // A stub has lost its description, which may be what matched.
+  const kept = item.status === 'deleted' ? known : [];
   const candidates = await tx.db
     .selectFrom('recalls')
     .select(['url', 'title'])
-    .where('brand', '=', sql<string>`ANY(${possibleBrands(item)})`)
+    .where(sql<SqlBool>`(brand = ANY(${possibleBrands(item)}) OR url = ANY(${kept}))`)
     .orderBy('published_at', 'desc')
     .orderBy('url')
     .execute();
-  const matches = candidates.filter(({ title }) => {
+  const matches = candidates.filter(({ url, title }) => {
     const recalled = readRecall(title);
-    return recalled && namesRecalled(item, recalled);
+    return kept.includes(url) || (recalled && namesRecalled(item, recalled));
   });
   if (matches.length === 0) return;
 
@@ -56,7 +65,7 @@ export async function matchRecalls(
       user_id: holderId,
       kind: 'recall',
       title: 'Possible recall',
-      body: `“${item.title}” may match a safety notice on GOV.UK. Please check it before it is used or passed on.`,
+      body: `“${item.title}” may match GOV.UK’s safety notice for “${news.title}”. Please check it before it is used or passed on.`,
       link: `/item/${item.id}`,
       item_id: item.id,
       occasion: `recall:${item.id}:${news.url}`,

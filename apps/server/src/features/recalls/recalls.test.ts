@@ -91,6 +91,25 @@ test('whoever took an item hears of its recall although its giver has been suspe
   expect(await noticesOf(taker)).toMatchObject([{ kind: 'recall', item_id: item.id }]);
 });
 
+test('deleting a given item ends no warning for whoever took it', async () => {
+  const [giver, taker] = [await world.parent(), await world.parent()];
+  feed.results.unshift(govUkRecall('Dapplo Stair Gate'));
+  await syncWith();
+  const item = await giver.list('Brindy stair gate', { description: 'And a Dapplo stair gate' });
+  const request = await taker.request(item);
+  await giver.api.markGiven({ ...byId(item), body: { request_id: request.id } });
+  await giver.api.deleteItem(byId(item));
+  expect(await recallsOf(taker, item)).toHaveLength(1);
+
+  feed.results.unshift(govUkRecall('Brindy Stair Gate'));
+  await syncWith();
+  expect(await noticesOf(taker)).toMatchObject([
+    { kind: 'recall', body: expect.stringContaining('Brindy Stair Gate') },
+  ]);
+  expect(await recallsOf(taker, item)).toHaveLength(2);
+  expect(await recallsOf(await world.parent(), item)).toEqual([]);
+});
+
 test('a sweep reaches listings beyond its first batch', async () => {
   const item = await (await world.parent()).list('Wrenlow hoodie');
   await world.sql(

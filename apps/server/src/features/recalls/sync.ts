@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { FeedRecall } from '../../adapters/recalls-feed';
 import type { Context } from '../../context';
 import { transact } from '../../db/command';
-import { matchRecalls } from './item-recalls';
+import { matchRecalls, recipient } from './item-recalls';
 import {
   namesRecalled,
   possibleBrands,
@@ -49,18 +49,29 @@ function waitForListingsInFlight(ctx: Context): Promise<unknown> {
   return transact(ctx, (tx) => sql`LOCK TABLE item_recalls IN SHARE MODE`.execute(tx.db));
 }
 
+/** Deleting a listing ends the watch, unless the thing had already gone to another family. */
+const stillWatched = sql<SqlBool>`(status <> 'deleted' OR given_at IS NOT NULL)`;
+
 /** Once an item is given, the parent who needs to know is the one who took it. */
 function rematch(ctx: Context, id: string): Promise<void> {
   return transact(ctx, async (tx) => {
     const item = await tx.db
       .selectFrom('items')
-      .select(['id', 'title', 'description', 'status', 'owner_id', 'reserved_for'])
+      .select([
+        'id',
+        'title',
+        'description',
+        'status',
+        'owner_id',
+        'given_at',
+        recipient.as('recipient'),
+      ])
       .where('id', '=', id)
-      .where('status', '<>', 'deleted')
+      .where(stillWatched)
       .forNoKeyUpdate()
       .executeTakeFirst();
     if (!item) return;
-    await matchRecalls(tx, item, item.status === 'given' ? item.reserved_for : item.owner_id);
+    await matchRecalls(tx, item, item.given_at ? item.recipient : item.owner_id);
   });
 }
 
@@ -89,7 +100,7 @@ async function sweep(ctx: Context): Promise<void> {
   const listings = ctx.db
     .selectFrom('items')
     .select(['id', 'title', 'description'])
-    .where('status', '<>', 'deleted')
+    .where(stillWatched)
     .orderBy('id')
     .limit(BATCH);
   let batch = await listings.execute();

@@ -13,6 +13,7 @@ export {
   type PickupRow,
 } from './pickup-rows';
 export { findRequests } from './requests.queries';
+export { readmitRequests } from './restoring';
 export { requestNotFound } from './requests.service';
 export {
   chooseNextRequester,

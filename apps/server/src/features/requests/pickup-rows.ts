@@ -4,8 +4,10 @@ import {
   type Pickup,
   type SystemMessageKind,
 } from '@hand-me-down/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Tx } from '../../db/command';
-import type { Db, Row } from '../../db/tables';
+import { statement, type Placeholders } from '../../db/statement';
+import type { Db, Row, Tables } from '../../db/tables';
 import { appendMessage } from '../conversations';
 
 // The part of pickups that a request's changes must keep in step. Arranging one is in ../pickups.
@@ -17,18 +19,26 @@ export interface Pair {
   requester_id: string;
 }
 
-/** With `lock`, two changes to linked requests cannot each leave the pickup to the other. */
-export function livePickups(db: Db, pair: Pair, { lock = false } = {}): Promise<PickupRow[]> {
+const pairInputs = { owner_id: 'uuid', requester_id: 'uuid' } as const;
+
+function selectLive(
+  db: Db,
+  { owner_id, requester_id }: Placeholders<typeof pairInputs>,
+): SelectQueryBuilder<Tables, 'pickups', PickupRow> {
   return db
     .selectFrom('pickups')
-    .selectAll()
-    .where('owner_id', '=', pair.owner_id)
-    .where('requester_id', '=', pair.requester_id)
+    .select(['id', 'owner_id', 'requester_id', 'conversation_id', 'proposed_by'])
+    .select(['at', 'method', 'status', 'reminded', 'followed_up'])
+    .where('owner_id', '=', owner_id)
+    .where('requester_id', '=', requester_id)
     .where('status', 'in', ['proposed', 'agreed'])
-    .orderBy('id')
-    .$if(lock, (query) => query.forUpdate())
-    .execute();
+    .orderBy('id');
 }
+
+export const livePickups = statement(pairInputs, selectLive);
+
+/** So that two changes to linked requests cannot each leave the pickup to the other. */
+const lockLivePickups = statement(pairInputs, (db, parents) => selectLive(db, parents).forUpdate());
 
 export const reminderOccasion = (pickupId: string): string => `reminder ${pickupId}`;
 
@@ -86,7 +96,7 @@ export async function releasePickups(
     .executeTakeFirstOrThrow();
   if (!owner_id || !request.requester_id) return;
   const pair = { owner_id, requester_id: request.requester_id };
-  const pickups = await livePickups(tx.db, pair, { lock: true });
+  const pickups = await lockLivePickups(tx.db, pair);
   if (pickups.length === 0 || (await reservesAnother(tx, pair, request.item_id))) return;
 
   const conversationId = request.conversation_id;

@@ -7,7 +7,7 @@ import {
   type ReceivedRequest,
 } from '@hand-me-down/contract';
 import { sql } from 'kysely';
-import { laterThan, pager, timeKey } from '../../db/paging';
+import { mapPage, pagedStatement } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import {
   countsTowardsRequestLimit,
@@ -53,51 +53,48 @@ export async function countLiveRequests(db: Db, userId: string): Promise<number>
   return count;
 }
 
+const receivedRequests = pagedStatement(
+  { item: 'uuid', now: 'timestamptz' },
+  { earliestFirst: ['requests.created_at', 'requests.id'] },
+  (db, { item, now }) =>
+    db
+      .selectFrom('requests')
+      .innerJoin('conversations', 'conversations.request_id', 'requests.id')
+      // After a block, an old request must not go on telling the owner how far away its parent lives.
+      .leftJoin('profiles', (join) =>
+        join
+          .onRef('profiles.id', '=', 'requests.requester_id')
+          .on(parentVisible(sql.ref('conversations.owner_id'), 'profiles.id')),
+      )
+      .leftJoin('messages as note', (join) =>
+        join
+          .onRef('note.conversation_id', '=', 'conversations.id')
+          .onRef('note.seq', '=', 'requests.note_seq')
+          .on('note.kind', '=', 'text'),
+      )
+      .select([
+        requestJson.as('request'),
+        parentJson('requests.requester_id').as('requester'),
+        'note.body as note',
+        'profiles.district_code',
+        'profiles.created_at as joined_at',
+        givenCount('profiles.id').as('given_count'),
+        receivedCount('profiles.id').as('received_count'),
+        missedPickups(sql.ref('profiles.id'), now).as('missed_pickups'),
+      ])
+      .where('requests.item_id', '=', item),
+);
+
 export async function listReceivedRequests(
   db: Db,
   item: ItemRow,
   query: PageQuery,
   now: Date,
 ): Promise<Page<ReceivedRequest>> {
-  const { after, rowsToFetch, toPage } = pager(timeKey, query);
-  const rows = await db
-    .selectFrom('requests')
-    .innerJoin('conversations', 'conversations.request_id', 'requests.id')
-    // After a block, an old request must not go on telling the owner how far away its parent lives.
-    .leftJoin('profiles', (join) =>
-      join
-        .onRef('profiles.id', '=', 'requests.requester_id')
-        .on(parentVisible(sql.ref('conversations.owner_id'), 'profiles.id')),
-    )
-    .leftJoin('messages as note', (join) =>
-      join
-        .onRef('note.conversation_id', '=', 'conversations.id')
-        .onRef('note.seq', '=', 'requests.note_seq')
-        .on('note.kind', '=', 'text'),
-    )
-    .select([
-      requestJson.as('request'),
-      parentJson('requests.requester_id').as('requester'),
-      'note.body as note',
-      'profiles.district_code',
-      'profiles.created_at as joined_at',
-      givenCount('profiles.id').as('given_count'),
-      receivedCount('profiles.id').as('received_count'),
-      missedPickups(sql.ref('profiles.id'), now).as('missed_pickups'),
-    ])
-    .where('requests.item_id', '=', item.id)
-    .where(laterThan(after, 'requests.created_at', 'requests.id'))
-    .orderBy('requests.created_at')
-    .orderBy('requests.id')
-    .limit(rowsToFetch)
-    .execute();
-  return toPage(
-    rows,
-    ({ request }) => ({ at: request.created_at, id: request.id }),
-    ({ request, district_code, ...requester }) => ({
-      ...request,
-      ...requester,
-      distance_miles: roundedMiles(item.district_code, district_code),
-    }),
-  );
+  const page = await receivedRequests(db, { item: item.id, now }, query);
+  return mapPage(page, ({ request, district_code, ...requester }) => ({
+    ...request,
+    ...requester,
+    distance_miles: roundedMiles(item.district_code, district_code),
+  }));
 }

@@ -10,7 +10,7 @@ import {
 } from '@hand-me-down/contract';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
-import { lockItemsInvolving, viewableItem, type ItemRow } from '../access';
+import { lockUnsettledItems, viewableItem, type ItemRow } from '../access';
 import { appendMessage, openConversation } from '../conversations';
 import { countLiveRequests, findLiveRequests, findRequests } from './requests.queries';
 import { moveRequest } from './transitions';
@@ -147,7 +147,7 @@ export function chooseWithLinked(
   requestId: string,
 ): Promise<ItemRequest> {
   return command(ctx, caller, async (tx) => {
-    const items = await lockItemsInvolving(tx, caller.id);
+    const items = await lockUnsettledItems(tx, caller.id);
     const chosen = await act(tx, caller.id, requestId, 'choose');
     const isFree = ({ item_id }: ItemRequest): boolean =>
       items.some(

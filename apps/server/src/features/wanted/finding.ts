@@ -16,8 +16,8 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Caller, Context } from '../../context';
 import { pager, timeKey } from '../../db/paging';
 import type { Db } from '../../db/tables';
+import { districtOf, type Viewer } from '../access';
 import { postsAwaiting } from '../alerts';
-import { districtOf } from '../items';
 import {
   boxAround,
   correctedQuery,
@@ -28,7 +28,7 @@ import {
   possibleReadings,
   type ParsedSearch,
 } from '../search';
-import { isOpenTo, selectPosts, toPost, type Viewer } from './posts.queries';
+import { isOpenTo, selectPosts, toPost } from './posts.queries';
 
 /** `reading` keeps later pages reading the words as the first did. */
 const postKey = s.object({
@@ -133,7 +133,7 @@ export async function findWanting(
   draft: Body<'findWanting'>,
 ): Promise<WantedPost[]> {
   const { title, description = '', category_id = 'other', age = readAge(title) } = draft;
-  const { code, lat, lng } = getDistrict(districtOf(caller, draft));
+  const { code, lat, lng } = getDistrict(districtOf(caller, draft.district_code));
   const now = ctx.clock.now();
   const columns = {
     owner_id: caller.id,

@@ -15,8 +15,9 @@ import { sql } from 'kysely';
 import { DAY, shifted } from '../../adapters/clock';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
+import { districtOf } from '../access';
 import { insertAlerts } from '../alerts';
-import { ageColumns, districtOf } from '../items';
+import { ageColumns } from '../items';
 import { refuseObjectionable } from '../public-text';
 import { parseSearch } from '../search';
 import { closePosts } from './closing';
@@ -75,7 +76,7 @@ export function postWanted(
   form: Body<'postWanted'>,
 ): Promise<WantedPost> {
   const { id, title, description = '', age = readAge(title) } = form;
-  const district_code = districtOf(caller, form);
+  const district_code = districtOf(caller, form.district_code);
   const reach = { district_code, radius_miles: form.radius_miles ?? startingRadius(district_code) };
   return command(ctx, caller, async (tx) => {
     const repeat = await findPost(tx.db, caller, id, tx.now);

@@ -7,19 +7,17 @@ import {
   type WantedPost,
 } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Caller } from '../../context';
-import { earlierThan, pager, timeKey } from '../../db/paging';
+import { mapPage, pagedStatement } from '../../db/paging';
+import { statement, type SqlId, type SqlTime } from '../../db/statement';
 import type { Db, Row, Tables } from '../../db/tables';
-import { discoverable, parentJson, parentVisible } from '../access';
+import { discoverable, parentJson, parentVisible, type Viewer } from '../access';
 import { ageOf } from '../items';
-
-export type Viewer = Pick<Caller, 'id' | 'district_code'>;
 
 export const postNotFound = (): Refusal =>
   new Refusal('not_found', 'This wanted post can’t be found');
 
 /** Whether a row of `wanted_posts` is on show to this parent, or with null, to anyone. */
-export function isOpenTo(viewerId: string | null, now: Date): RawBuilder<SqlBool> {
+export function isOpenTo(viewerId: SqlId | null, now: SqlTime): RawBuilder<SqlBool> {
   return sql`(
     wanted_posts.status = 'open' AND NOT wanted_posts.hidden AND wanted_posts.expires_at > ${now}
     AND ${parentVisible(viewerId, 'wanted_posts.author_id')}
@@ -27,10 +25,10 @@ export function isOpenTo(viewerId: string | null, now: Date): RawBuilder<SqlBool
 }
 
 /** Whether the row named `items`, once offered, is shown to this parent on that post. */
-export function offerShownTo(viewerId: string): RawBuilder<SqlBool> {
+export function offerShownTo(viewerId: SqlId): RawBuilder<SqlBool> {
   return sql`(
     ${viewerId} IN (wanted_posts.author_id, items.owner_id)
-    AND ${discoverable(sql.ref('wanted_posts.author_id'))}
+    AND ${discoverable(sql.ref('wanted_posts.author_id'), { rowByRow: true })}
   )`;
 }
 
@@ -55,7 +53,7 @@ type ShownRow = PostRow & { author: Parent; offer_count: number };
 
 export function selectPosts(
   db: Db,
-  viewerId: string,
+  viewerId: SqlId,
 ): SelectQueryBuilder<Tables, 'wanted_posts', ShownRow> {
   return db
     .selectFrom('wanted_posts')
@@ -94,16 +92,21 @@ export function toPost(row: ShownRow, viewer: Viewer, now: Date): WantedPost {
   };
 }
 
+const postById = statement(
+  { viewer: 'uuid', id: 'uuid', now: 'timestamptz' },
+  (db, { viewer, id, now }) =>
+    selectPosts(db, viewer)
+      .where('id', '=', id)
+      .where((eb) => eb.or([eb('author_id', '=', viewer), isOpenTo(viewer, now)])),
+);
+
 export async function findPost(
   db: Db,
   viewer: Viewer,
   id: string,
   now: Date,
 ): Promise<WantedPost | undefined> {
-  const row = await selectPosts(db, viewer.id)
-    .where('id', '=', id)
-    .where((eb) => eb.or([eb('author_id', '=', viewer.id), isOpenTo(viewer.id, now)]))
-    .executeTakeFirst();
+  const [row] = await postById(db, { viewer: viewer.id, id, now });
   return row && toPost(row, viewer, now);
 }
 
@@ -113,23 +116,19 @@ export async function getPost(db: Db, viewer: Viewer, id: string, now: Date): Pr
   return post;
 }
 
+const postsBy = pagedStatement(
+  { author: 'uuid' },
+  { latestFirst: ['created_at', 'id'] },
+  (db, { author }) => selectPosts(db, author).where('author_id', '=', author),
+);
+
 export async function listMyPosts(
   db: Db,
   author: Viewer,
   query: PageQuery,
   now: Date,
 ): Promise<Page<WantedPost>> {
-  const { after, rowsToFetch, toPage } = pager(timeKey, query);
-  const rows = await selectPosts(db, author.id)
-    .where('author_id', '=', author.id)
-    .where(earlierThan(after, 'created_at', 'id'))
-    .orderBy('created_at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(rowsToFetch)
-    .execute();
-  return toPage(
-    rows,
-    ({ created_at, id }) => ({ at: created_at, id }),
-    (row) => toPost(row, author, now),
+  return mapPage(await postsBy(db, { author: author.id }, query), (row) =>
+    toPost(row, author, now),
   );
 }
