@@ -112,9 +112,14 @@ test('both are reminded, and afterwards Yes marks it given', async ({ signUp, se
   await expect(button(sams, /Say thanks/)).toBeVisible();
 });
 
-test('“Didn’t turn up” names who is next, and reserves it for them', async ({ signUp, server }) => {
+test('“Didn’t turn up” names the next parent in good standing, and reserves it for them', async ({
+  signUp,
+  server,
+}) => {
   const { priya, sam, item, id, path } = await startChat(signUp);
-  const tom = await signUp('Tom');
+  const [suspended, tom] = [await signUp('Mei'), await signUp('Tom')];
+  await ask(suspended, item);
+  await server.sql('UPDATE profiles SET suspended = true WHERE id = $1', [suspended.id]);
   const toms = await ask(tom, item);
   await agree(sam, priya, id);
   await server.sql(TIME_PASSES);

@@ -5,10 +5,11 @@ import { confirm, toast, type MenuAction } from '@/ui';
 import type { Arrangement } from './use-arrangement';
 import { titlesOf } from './wording';
 
-/** Who would be offered an item: the earliest request that is still open. */
+/** Who would be offered an item: the earliest request that is still open, from a parent in good standing. */
 async function whoIsNext(item: ItemBrief, cursor?: string): Promise<string> {
   const page = await api.listItemRequests({ params: { id: item.id }, query: { cursor } });
-  const next = page.items.find(({ status }) => status === 'open');
+  // A suspended parent's request comes without their history.
+  const next = page.items.find(({ status, joined_at }) => status === 'open' && joined_at !== null);
   if (next)
     return `“${item.title}” will be reserved for ${next.requester.display_name}, who is next.`;
   if (page.next_cursor) return whoIsNext(item, page.next_cursor);

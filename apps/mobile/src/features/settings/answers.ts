@@ -19,7 +19,7 @@ export const answers = [
   {
     question: 'What if they don’t turn up?',
     answer:
-      'Un-reserve the item from your chat with them. Everyone else who asked is still waiting, so you can choose again.',
+      'Once the agreed time has passed, choose Didn’t turn up in the chat, and the item is reserved for whoever asked next. If no time was agreed, choose Un-reserve from the chat’s menu.',
   },
   {
     question: 'Why can’t I request any more?',
