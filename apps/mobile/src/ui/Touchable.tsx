@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ComponentRef, ReactElement, Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { size } from './tokens';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<ComponentRef<typeof Pressable>>;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }

@@ -3,7 +3,7 @@ import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isHandheld } from '@/platform/handheld';
 import { space, Text } from '@/ui';
-import { Tile } from './Tile';
+import { Tiles } from './Tiles';
 import { ukDayAfter } from './uk-days';
 
 /** From 07:00 to 21:45, so no choice is one that the clocks skip or repeat. */
@@ -27,6 +27,21 @@ export function UkTimePicker({ value, onChange, days }: Props): ReactElement {
   const dayWidth = DAY_WIDTH * fontScale;
   const [hour = '', minute = ''] = value.time.split(':');
 
+  const dayTiles = dates.map((date, index) => {
+    const [weekday = '', ...dayAndMonth] = ukDayLabel(`${date}T12:00:00Z`).split(' ');
+    const caption = ['Today', 'Tomorrow'][index] ?? weekday;
+    return { value: date, label: dayAndMonth.join(' '), caption };
+  });
+  const hourTiles = HOURS.map((option) => {
+    const time = `${option}:${minute}`;
+    return { value: time, label: time, disabled: fromUkClock({ ...value, time }) <= now };
+  });
+  const minuteTiles = MINUTES.map((option) => ({
+    value: `${hour}:${option}`,
+    label: `:${option}`,
+  }));
+  const setTime = (time: string): void => onChange({ ...value, time });
+
   const showChosenDay = (): void => {
     const x = Math.max(0, dates.indexOf(value.date) - 1) * (dayWidth + space.sm);
     strip.current?.scrollTo({ x, animated: false });
@@ -42,52 +57,35 @@ export function UkTimePicker({ value, onChange, days }: Props): ReactElement {
         onContentSizeChange={showChosenDay}
         style={styles.bleed}
       >
-        <View role="radiogroup" aria-label="Day" style={styles.days}>
-          {dates.map((date, index) => {
-            const [weekday = '', ...dayAndMonth] = ukDayLabel(`${date}T12:00:00Z`).split(' ');
-            return (
-              <Tile
-                key={date}
-                caption={['Today', 'Tomorrow'][index] ?? weekday}
-                label={dayAndMonth.join(' ')}
-                selected={date === value.date}
-                onPress={() => onChange({ ...value, date })}
-                style={{ width: dayWidth }}
-              />
-            );
-          })}
-        </View>
+        <Tiles
+          label="Day"
+          tiles={dayTiles}
+          value={value.date}
+          onChange={(date) => onChange({ ...value, date })}
+          style={styles.days}
+          tileStyle={{ width: dayWidth }}
+        />
       </ScrollView>
 
       <Text variant="strong" style={styles.later}>
         Time
       </Text>
-      <View role="radiogroup" aria-label="Hour" style={styles.grid}>
-        {HOURS.map((option) => {
-          const time = `${option}:${minute}`;
-          return (
-            <Tile
-              key={option}
-              label={time}
-              selected={option === hour}
-              disabled={fromUkClock({ ...value, time }) <= now}
-              onPress={() => onChange({ ...value, time })}
-              style={[styles.time, { minWidth: 50 * fontScale }]}
-            />
-          );
-        })}
-      </View>
-      <View role="radiogroup" aria-label="Minutes" style={[styles.grid, styles.later]}>
-        {MINUTES.map((option) => (
-          <Tile
-            key={option}
-            label={`:${option}`}
-            selected={option === minute}
-            onPress={() => onChange({ ...value, time: `${hour}:${option}` })}
-            style={styles.time}
-          />
-        ))}
-      </View>
+      <Tiles
+        label="Hour"
+        tiles={hourTiles}
+        value={value.time}
+        onChange={setTime}
+        style={styles.grid}
+        tileStyle={[styles.time, { minWidth: 50 * fontScale }]}
+      />
+      <Tiles
+        label="Minutes"
+        tiles={minuteTiles}
+        value={value.time}
+        onChange={setTime}
+        style={[styles.grid, styles.later]}
+        tileStyle={styles.time}
+      />
     </View>
   );
 }
