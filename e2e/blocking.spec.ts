@@ -83,8 +83,8 @@ test('a report offers a block, which hides each parent’s card from the other',
   const [priya, sam] = [await signUp('Priya'), await signUp('Sam')];
   const { page } = await priya.open(`/parent/${sam.id}`);
   async function report() {
-    await press(page, 'More');
-    await confirm(page, 'Report');
+    await press(page, 'More options');
+    await press(page, /^Report /);
     await page.getByRole('radio', { name: 'Asking for money' }).click();
     await confirm(page, 'Send report');
     await expect(page.getByRole('heading', { name: 'Block Sam too?' })).toBeVisible();
@@ -107,7 +107,7 @@ test('a report offers a block, which hides each parent’s card from the other',
 test('a block that cannot be sent says so', async ({ signUp }) => {
   const [priya, sam] = [await signUp('Priya'), await signUp('Sam')];
   const { page, network } = await priya.open(`/parent/${sam.id}`);
-  await press(page, 'More');
+  await press(page, 'More options');
   await confirm(page, 'Block Sam');
   await network.cut();
   await confirm(page, 'Block Sam');

@@ -69,7 +69,7 @@ test('a removed message leaves the other’s saved copy, unopened', async ({ sig
   await network.cut();
 
   const { page } = await priya.open(path);
-  await button(page, 'More').click();
+  await button(page, 'More options').click();
   await confirm(page, 'Remove a message');
   await expectAccessible(page);
   await button(page, 'Remove: We’re at 12 Acacia Road').click();
@@ -86,7 +86,7 @@ test('a blocked chat is read-only, and only the blocker can unblock', async ({ s
   const { priya, sam, path } = await startChat(signUp);
   const { page: sams } = await sam.open(path);
   const { page } = await priya.open(path);
-  await button(page, 'More').click();
+  await button(page, 'More options').click();
   await confirm(page, 'Block Sam');
   await expect(page.getByText('Block Sam?')).toBeVisible();
   await confirm(page, 'Block Sam');

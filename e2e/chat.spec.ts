@@ -11,6 +11,7 @@ import {
   socketReady,
   startChat,
 } from './support/chat';
+import { press } from './support/controls';
 
 test('the outbox and typed text survive a reload, and messages keep their order', async ({
   signUp,
@@ -207,8 +208,8 @@ test('either parent can report a chat', async ({ signUp, server }) => {
   const { priya, sam, path } = await startChat(signUp);
   for (const parent of [priya, sam]) {
     const { page } = await parent.open(path);
-    await page.getByRole('button', { name: 'More' }).click();
-    await confirm(page, 'Report');
+    await page.getByRole('button', { name: 'More options' }).click();
+    await press(page, /^Report /);
     await confirm(page, 'Send report');
     await expect(page.getByText('Choose a reason')).toBeVisible();
     await page.getByRole('radio', { name: 'Reselling free items' }).click();

@@ -30,7 +30,7 @@ test('a card shows giving, thanks and live listings, but no place or recipient',
 
   await press(page, OPTIONS);
   await expect(button(page, 'Remove')).toBeHidden();
-  await confirm(page, 'Report');
+  await confirm(page, 'Report this thank-you');
   await page.getByRole('radio', { name: 'Gives away personal details' }).click();
   await confirm(page, 'Send report');
   await expect(shown(page, /A moderator will take a look/)).toBeVisible();
@@ -71,7 +71,7 @@ test('the giver opens their own card from Profile, and removes a thank-you', asy
   const { page } = await priya.open('/profile');
   await press(page, /See your card/);
   await expect(shown(page, 'Nothing listed just now.')).toBeVisible();
-  await expect(button(page, 'More')).toBeHidden();
+  await expect(button(page, 'More options')).toBeHidden();
   await expectAccessible(page);
 
   await press(page, OPTIONS);

@@ -46,7 +46,7 @@ test('a chosen parent withdraws, which frees the item, and asks again', async ({
   const { priya, sam, request, path } = await startChat(signUp);
   await priya.api.chooseRequest({ params: { id: request.id } });
   const { page } = await sam.open(path);
-  await page.getByRole('button', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'More options' }).click();
   await pickAndConfirm(page, 'Withdraw request');
   await standing(page, 'Withdrawn');
   await expect(chatLog(page)).toContainText('You withdrew your request');

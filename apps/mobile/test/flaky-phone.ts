@@ -30,6 +30,7 @@ export function flakyPhone(parent: Parent, conversationId: string) {
     const contents: ChatContents = { pending: [], messages: {} };
     const chats = openChats({
       api,
+      myId: parent.id,
       storage: {
         read: (name) => disk.get(name) ?? null,
         async write(name, value) {

@@ -28,11 +28,17 @@ export interface AppNotification {
 
 export type ClientFrame = { type: 'auth'; token: string } | { type: 'ping' };
 
+/** What changed about a chat. Only `state` (its request, item, pickup or parents) needs a fetch. */
+export type ChatChange =
+  | { change: 'state' }
+  /** A parent wrote, and the `message` frame before this one holds it all. */
+  | { change: 'message' }
+  | { change: 'read'; reader_id: string; seq: number };
+
 /** Frames are hints and HTTP is the truth: fetch after every `ready`. */
 export type ServerFrame =
   | { type: 'ready' }
   | { type: 'pong' }
   | { type: 'message'; message: Message }
-  /** Something about this chat changed: its last message, read marks, request or item. */
-  | { type: 'conversation'; conversation_id: string; item_id: string }
+  | ({ type: 'conversation'; conversation_id: string; item_id: string } & ChatChange)
   | ({ type: 'notification' } & AppNotification);

@@ -2,7 +2,7 @@ export { api, avatarUrl, failureMessage, mediaUrl } from './api';
 export { backoffMs } from './backoff';
 export { probeServer, useIsOnline } from './connectivity';
 export { onLiveEvent, type LiveEvent } from './live-updates';
-export { isMissing, queryClient, refetch } from './query-client';
+export { editCached, isMissing, queryClient, refetch, refetchSoon } from './query-client';
 export { queryKeys } from './query-keys';
 export {
   currentSession,

@@ -1,10 +1,10 @@
-import { isSystemKind, realtime, type ServerFrame } from '@hand-me-down/contract';
+import { realtime, type ServerFrame } from '@hand-me-down/contract';
 import type { QueryKey } from '@tanstack/react-query';
 import { watchForeground } from '@/platform/foreground';
 import { serverAddress } from '@/platform/server-address';
 import { refreshProfile } from './api';
 import { isOnline, onOnlineChanged, probeServer } from './connectivity';
-import { refetch } from './query-client';
+import { refetchSoon } from './query-client';
 import { queryKeys } from './query-keys';
 import { expireSession, type Session } from './session';
 import { RealtimeSocket } from './socket';
@@ -35,17 +35,8 @@ function outdatedBy(event: LiveEvent): QueryKey[] {
         queryKeys.wanted,
       ];
     case 'conversation':
-      return [
-        queryKeys.conversations,
-        queryKeys.unreadCount,
-        queryKeys.conversation(event.conversation_id),
-        queryKeys.handOver(event.conversation_id),
-        queryKeys.item(event.item_id),
-        queryKeys.itemRequests(event.item_id),
-      ];
-    case 'message':
-      // A step in one chat also changes the chats that are linked to it.
-      return isSystemKind(event.message.kind) ? [queryKeys.items, queryKeys.handOvers] : [];
+      // A step in one chat also changes its item, and the chats that are linked to it.
+      return event.change === 'state' ? [queryKeys.chats, queryKeys.items] : [];
     case 'notification':
       // A notice may also say that an item was hidden or paused, or that a meet-up changed.
       return event.conversation_id
@@ -64,7 +55,7 @@ function outdatedBy(event: LiveEvent): QueryKey[] {
 }
 
 function publish(event: LiveEvent): void {
-  outdatedBy(event).forEach((queryKey) => void refetch(queryKey));
+  void refetchSoon(...outdatedBy(event));
   listeners.forEach((listener) => listener(event));
 }
 

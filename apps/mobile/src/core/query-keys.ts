@@ -16,6 +16,7 @@ export const queryKeys = {
 
   chats: ['chats'],
   conversations: ['chats', 'list'],
+  allChats: ['chats', 'list', 'all'],
   openRequests: ['chats', 'list', 'my-requests'],
   needsAnswer: ['chats', 'list', 'needs-answer'],
   unreadCount: ['chats', 'unread'],

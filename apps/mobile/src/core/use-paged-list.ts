@@ -1,8 +1,10 @@
 import type { Page } from '@hand-me-down/contract';
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { failureMessage } from './api';
 import { isOnline, probeServer } from './connectivity';
+import { isOutdated } from './query-client';
 
 export interface PagedList<P extends Page<{ id: string }>> {
   items: P['items'];
@@ -26,11 +28,14 @@ export function usePagedList<P extends Page<{ id: string }>>(
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<P>,
   { keepPrevious = false } = {},
 ): PagedList<P> {
+  const isShown = useIsFocused();
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next_cursor,
+    // A refetch costs a call for every page, so a list behind another screen waits until it shows.
+    enabled: ({ state }) => isShown || !isOutdated(state),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
   const pages = query.data?.pages;

@@ -4,7 +4,7 @@ import { isOutage } from '../db/outage';
 /** What a committed command tells the rest of the service. Events carry only ids. */
 export type Event =
   | { type: 'message'; messageId: string; notify: boolean; parents: string[] }
-  | { type: 'conversation'; conversationId: string }
+  | { type: 'conversation'; conversationId: string; read?: { reader_id: string; seq: number } }
   | { type: 'notice'; noticeId: string; parents: string[] }
   | { type: 'sessions-ended'; sessionIds: string[] }
   /** Events may have been missed. */

@@ -15,6 +15,7 @@ import {
 } from '@/ui';
 import { useChats } from './chat-session';
 import { ChatPhoto } from './ChatPhoto';
+import { clockTime } from './dates';
 import { NotSent } from './NotSent';
 import type { BubbleRow, Delivery } from './rows';
 
@@ -31,7 +32,8 @@ export interface BubbleOptions {
 }
 
 export function Bubble(props: BubbleRow & BubbleOptions): ReactElement {
-  const { id, conversationId, kind, text, time, delivery, pending, removing, onReport } = props;
+  const { id, conversationId, kind, text, createdAt, delivery, pending, removing, onReport } =
+    props;
   const styles = useStyles();
   const { threads } = useChats();
   const online = useIsOnline();
@@ -99,7 +101,7 @@ export function Bubble(props: BubbleRow & BubbleOptions): ReactElement {
           )}
           <View style={[styles.meta, kind === 'photo' && styles.metaOfPhoto]}>
             <Text variant="small" colour={ink} style={styles.time}>
-              {time}
+              {clockTime(createdAt)}
             </Text>
             {filled && <Icon {...marks[delivery]} size={15} colour={ink} />}
           </View>

@@ -1,9 +1,7 @@
-import type { Conversation } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { avatarUrl } from '@/core';
-import { blockAction, type Blockable } from '@/features/blocks';
 import { PickupRow, useAfterwards, type Arrangement } from '@/features/pickups';
 import {
   handOverState,
@@ -17,21 +15,16 @@ import { useCramped } from './use-cramped';
 
 const SHORT_SCREEN = 700;
 
-/** The other parent, unless they have gone or this parent has already blocked them. */
-export function blockable({ other, blocked_by_me }: Conversation): Blockable | undefined {
-  const { id, display_name } = other;
-  return id && !blocked_by_me ? { id, display_name } : undefined;
-}
-
 interface Props {
   arrangement: Arrangement;
-  onReport: () => void;
+  /** Report and Block, which end the menu. */
+  safetyActions: MenuAction[];
   /** Starts the choice of a message to remove. */
   onRemove: () => void;
 }
 
 /** The other parent, the item, and the hand-over's next step. */
-export function ChatHeader({ arrangement, onReport, onRemove }: Props): ReactElement {
+export function ChatHeader({ arrangement, safetyActions, onRemove }: Props): ReactElement {
   const { conversation, linked, agreed, isDue } = arrangement;
   const { item, other, request, role, read_only } = conversation;
   const name = other.display_name;
@@ -41,7 +34,6 @@ export function ChatHeader({ arrangement, onReport, onRemove }: Props): ReactEle
   const cramped = useCramped();
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const viewable = item.status !== 'deleted' && item.status !== 'hidden';
-  const parent = blockable(conversation);
 
   const markGiven: MenuAction | undefined = actions.unreserve && {
     label: 'Mark given',
@@ -64,7 +56,6 @@ export function ChatHeader({ arrangement, onReport, onRemove }: Props): ReactEle
     icon: 'trash-outline',
     onPress: onRemove,
   };
-  const report: MenuAction = { label: 'Report', icon: 'flag-outline', onPress: onReport };
   const menu = [
     givingInMenu ? markGiven : undefined,
     allCollected,
@@ -73,8 +64,7 @@ export function ChatHeader({ arrangement, onReport, onRemove }: Props): ReactEle
     actions.decline,
     actions.withdraw,
     remove,
-    report,
-    parent && blockAction(parent),
+    ...safetyActions,
   ].filter((action) => action !== undefined);
 
   const rows = (
@@ -88,11 +78,11 @@ export function ChatHeader({ arrangement, onReport, onRemove }: Props): ReactEle
       <Header
         title={name}
         picture={<Avatar name={name} uri={avatarUrl(other)} size={40} />}
-        onPressTitle={parent && !read_only ? () => router.push(`/parent/${parent.id}`) : undefined}
+        onPressTitle={read_only ? undefined : () => router.push(`/parent/${other.id}`)}
         trailing={
           <IconButton
             icon="ellipsis-horizontal"
-            label="More"
+            label="More options"
             onPress={() => showMenu({ title: name, actions: menu })}
           />
         }

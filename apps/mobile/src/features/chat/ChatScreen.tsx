@@ -1,21 +1,13 @@
-import { Refusal, type Conversation } from '@hand-me-down/contract';
+import type { Conversation } from '@hand-me-down/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { failureMessage, probeServer, useIsOnline } from '@/core';
+import { useIsOnline } from '@/core';
 import { PickupSheet, useArrangement } from '@/features/pickups';
-import { ReportSheet } from '@/features/reports';
-import {
-  EmptyState,
-  ErrorState,
-  Header,
-  Notice,
-  OfflineNotice,
-  RowSkeleton,
-  Screen,
-  space,
-} from '@/ui';
-import { blockable, ChatHeader } from './ChatHeader';
+import { useSafetyMenu } from '@/features/reports';
+import { Unloaded } from '@/features/unloaded';
+import { Notice, OfflineNotice, Screen, space } from '@/ui';
+import { ChatHeader } from './ChatHeader';
 import { ClosedChat } from './ClosedChat';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -24,32 +16,34 @@ import { useConversation } from './queries';
 export function ChatScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useConversation(id);
-  const conversation = query.data;
-  if (!conversation) {
-    return (
-      <Screen scroll header={<Header title="Chat" />}>
-        <NoChatYet query={query} />
-      </Screen>
-    );
-  }
-
-  return <OpenChat key={id} conversation={conversation} />;
+  if (query.data) return <OpenChat key={id} conversation={query.data} />;
+  return (
+    <Unloaded
+      query={query}
+      title="Chat"
+      goneTitle="We can’t find that chat"
+      whyGone="It may belong to another account."
+      onward={{ label: 'Go to Messages', onPress: () => router.dismissTo('/messages') }}
+    />
+  );
 }
 
 function OpenChat({ conversation }: { conversation: Conversation }): ReactElement {
-  const { id, other, read_only } = conversation;
+  const { id, other, read_only, blocked_by_me } = conversation;
   const online = useIsOnline();
   const arrangement = useArrangement(conversation);
-  const [reporting, setReporting] = useState(false);
   const [removing, setRemoving] = useState(false);
-  const report = useCallback(() => setReporting(true), []);
+  const safety = useSafetyMenu({
+    reportable: [{ kind: 'conversation', id, name: other.display_name }],
+    parent: blocked_by_me ? undefined : other,
+  });
 
   return (
     <Screen
       header={
         <ChatHeader
           arrangement={arrangement}
-          onReport={report}
+          safetyActions={safety.actions}
           onRemove={() => setRemoving(true)}
         />
       }
@@ -57,7 +51,7 @@ function OpenChat({ conversation }: { conversation: Conversation }): ReactElemen
         read_only ? <ClosedChat conversation={conversation} /> : <Composer conversationId={id} />
       }
     >
-      <MessageList arrangement={arrangement} removing={removing} onReport={report} />
+      <MessageList arrangement={arrangement} removing={removing} onReport={safety.report} />
       {(removing || !online) && (
         <View style={styles.banners}>
           {removing && (
@@ -72,35 +66,8 @@ function OpenChat({ conversation }: { conversation: Conversation }): ReactElemen
         </View>
       )}
       <PickupSheet arrangement={arrangement} />
-      <ReportSheet
-        subject={{ kind: 'conversation', id }}
-        name={other.display_name}
-        parent={blockable(conversation)}
-        visible={reporting}
-        onClose={() => setReporting(false)}
-      />
+      {safety.sheets}
     </Screen>
-  );
-}
-
-function NoChatYet({ query }: { query: ReturnType<typeof useConversation> }): ReactElement {
-  const { error, isPaused, refetch } = query;
-  if (error instanceof Refusal && error.status < 429) {
-    return (
-      <EmptyState
-        illustration="letter"
-        title="We can’t find that chat"
-        message="It may belong to another account."
-        action={{ label: 'Go to Messages', onPress: () => router.dismissTo('/messages') }}
-      />
-    );
-  }
-  if (!error && !isPaused) return <RowSkeleton />;
-  return (
-    <ErrorState
-      message={error && failureMessage(error)}
-      onRetry={() => void probeServer().then(() => refetch())}
-    />
   );
 }
 

@@ -2,6 +2,8 @@ import { create } from 'zustand';
 import { api, backoffMs, onLiveEvent, onSignOut, whileSignedIn } from '@/core';
 import { photoFiles } from '@/platform/photo-files';
 import { openChats, type ChatContents, type Chats } from './chats';
+import { listAsRead, listMessage } from './inbox';
+import { countArrival, countReading } from './unread';
 
 interface ChatState extends ChatContents {
   chats: Chats | null;
@@ -30,9 +32,18 @@ export function startChats(): () => void {
   return whileSignedIn(({ storage, userId }) => {
     const chats = openChats({
       api,
+      myId: userId,
       storage,
       files: photoFiles(userId),
       onChange: (contents) => useChatState.setState(contents),
+      onMessage(message) {
+        listMessage(message, userId);
+        countArrival(message, userId);
+      },
+      onRead(id, seq) {
+        listAsRead(id, seq);
+        countReading();
+      },
       retryDelayMs: (failures) => backoffMs(failures, LONGEST_RETRY_WAIT_MS),
     });
     useChatState.setState({ chats });

@@ -1,4 +1,4 @@
-import type { Client } from '@hand-me-down/contract';
+import type { Client, Message } from '@hand-me-down/contract';
 import type { LiveEvent, Session } from '@/core';
 import { Outbox, type OutboxFiles, type PendingMessage } from './outbox';
 import { Threads, type ThreadMap } from './threads';
@@ -10,17 +10,23 @@ export interface ChatContents {
 
 interface ChatsOptions {
   api: Client;
+  myId: string;
   storage: Session['storage'];
   files: OutboxFiles;
   onChange: (contents: Partial<ChatContents>) => void;
+  /** A message has just been sent, by either parent. It may be reported twice. */
+  onMessage?: (message: Message) => void;
+  /** This parent has read a chat as far as `seq`, here or on another device. */
+  onRead?: (conversationId: string, seq: number) => void;
   retryDelayMs: (failures: number) => number;
 }
 
 export interface Chats {
   outbox: Outbox;
   threads: Threads;
-  /** Keeps a chat's read marks and missed messages coming, for as long as it is on screen. */
+  /** Keeps a chat's missed messages coming while it is open, and then lets its history go. */
   watch: (conversationId: string) => () => void;
+  markRead: (conversationId: string, seq: number) => Promise<void>;
   handle: (event: LiveEvent) => void;
   stop: () => void;
 }
@@ -29,7 +35,8 @@ export interface Chats {
 const SWEEP_EVERY_MS = 5 * 60_000;
 
 /** One parent's outbox and threads, joined to each other, to the disk and to the server's events. */
-export function openChats({ api, storage, files, onChange, retryDelayMs }: ChatsOptions): Chats {
+export function openChats(options: ChatsOptions): Chats {
+  const { api, myId, storage, files, onChange, onMessage, onRead, retryDelayMs } = options;
   const watched: string[] = [];
   const threads = new Threads({
     api,
@@ -45,11 +52,23 @@ export function openChats({ api, storage, files, onChange, retryDelayMs }: Chats
     saved: JSON.parse(storage.read('outbox') ?? '[]') as PendingMessage[],
     save: (pending) => storage.write('outbox', JSON.stringify(pending)),
     onChange: (pending) => onChange({ pending }),
-    onSent: (message) => threads.receive(message),
+    onSent: receive,
     retryDelayMs,
   });
   storage.watch('outbox', (saved) => outbox.adopt(JSON.parse(saved) as PendingMessage[]));
   outbox.flush();
+
+  function receive(message: Message): void {
+    threads.receive(message);
+    onMessage?.(message);
+  }
+
+  /** How far this device has reported reading each chat, so that the echo of it is ignored. */
+  const reported = new Map<string, number>();
+  function noteRead(id: string, readerId: string, seq: number): void {
+    threads.markRead(id, readerId, seq);
+    if (readerId === myId) onRead?.(id, seq);
+  }
 
   let sweep: ReturnType<typeof setTimeout> | undefined;
   let nextSweepAt = 0;
@@ -70,12 +89,28 @@ export function openChats({ api, storage, files, onChange, retryDelayMs }: Chats
     watch(id) {
       watched.push(id);
       threads.catchUpQuietly(id);
-      return () => void watched.splice(watched.indexOf(id), 1);
+      return () => {
+        watched.splice(watched.indexOf(id), 1);
+        if (!watched.includes(id)) threads.dropOlder(id);
+      };
+    },
+    async markRead(id, seq) {
+      reported.set(id, seq);
+      await api.markRead({ params: { id }, body: { seq } }).catch((failure: unknown) => {
+        reported.delete(id);
+        throw failure;
+      });
+      noteRead(id, myId, seq);
     },
     handle(event) {
-      if (event.type === 'message') threads.receive(event.message);
-      if (event.type === 'conversation' && watched.includes(event.conversation_id)) {
-        threads.catchUpQuietly(event.conversation_id);
+      if (event.type === 'message') receive(event.message);
+      if (event.type === 'conversation') {
+        const id = event.conversation_id;
+        if (event.change === 'state' && watched.includes(id)) threads.catchUpQuietly(id);
+        if (event.change === 'read') {
+          const isEcho = event.reader_id === myId && event.seq === reported.get(id);
+          if (!isEcho) noteRead(id, event.reader_id, event.seq);
+        }
       }
       if (event.type === 'stale') {
         outbox.flush();

@@ -1,4 +1,4 @@
 export { startChats } from './chat-session';
 export { ChatScreen } from './ChatScreen';
 export { MessagesScreen } from './MessagesScreen';
-export { useUnreadCount } from './queries';
+export { useUnreadCount } from './unread';

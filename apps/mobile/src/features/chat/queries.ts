@@ -1,15 +1,15 @@
 import type { Conversation, Page } from '@hand-me-down/contract';
-import { useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { api, queryClient, queryKeys, usePagedList, useUnread, type PagedList } from '@/core';
-import { setAppBadge } from '@/platform/notifications';
+import { api, queryKeys, usePagedList, type PagedList } from '@/core';
 import { useChats } from './chat-session';
+import { listChat, listedChat } from './inbox';
 import { SAVED_CHATS } from './threads';
 
 /** Also brings the latest chats up to date, so that they can be read offline. */
 export function useConversations(): PagedList<Page<Conversation>> {
   const { threads } = useChats();
-  const list = usePagedList(queryKeys.conversations, (cursor, signal) =>
+  const list = usePagedList(queryKeys.allChats, (cursor, signal) =>
     api.listConversations({ query: { cursor }, signal }),
   );
   useEffect(() => {
@@ -27,24 +27,13 @@ export function useNeedingAnswer(): PagedList<Page<Conversation>> {
 export function useConversation(id: string): UseQueryResult<Conversation> {
   return useQuery({
     queryKey: queryKeys.conversation(id),
-    queryFn: ({ signal }) => api.getConversation({ params: { id }, signal }),
+    queryFn: async ({ signal }) => {
+      const chat = await api.getConversation({ params: { id }, signal });
+      listChat(chat);
+      return chat;
+    },
     // The row in Messages opens the chat at once, and offline.
-    initialData: () =>
-      queryClient
-        .getQueryData<InfiniteData<Page<Conversation>>>(queryKeys.conversations)
-        ?.pages.flatMap((page) => page.items)
-        .find((conversation) => conversation.id === id),
+    initialData: () => listedChat(id),
     staleTime: 0,
   });
-}
-
-/** For the tab's badge. The app icon's badge follows it. */
-export function useUnreadCount(): number {
-  const { messages, notices } = useUnread();
-  const count = messages + notices;
-  useEffect(() => {
-    void setAppBadge(count);
-    return () => void setAppBadge(0);
-  }, [count]);
-  return count;
 }

@@ -4,7 +4,7 @@ import {
   type Message,
   type MessageKind,
 } from '@hand-me-down/contract';
-import { clockTime, dayLabel } from './dates';
+import { dayLabel } from './dates';
 import type { PendingMessage } from './outbox';
 
 export type Delivery = 'waiting' | 'refused' | 'sent' | 'read';
@@ -15,7 +15,7 @@ export interface BubbleRow {
   conversationId: string;
   kind: MessageKind;
   text: string;
-  time: string;
+  createdAt: string;
   /** Null for the other parent's messages. */
   delivery: Delivery | null;
   pending?: PendingMessage;
@@ -45,8 +45,9 @@ export function chatRows(
   const rows: ChatRow[] = [];
   const days = new Set<string>();
   const add = (row: ChatRow, createdAt: string): void => {
-    const day = dayLabel(createdAt);
-    if (!days.has(day)) rows.push({ type: 'day', id: day, text: day });
+    // This runs for every message held, so only a new day is put into words.
+    const day = new Date(createdAt).toDateString();
+    if (!days.has(day)) rows.push({ type: 'day', id: day, text: dayLabel(createdAt) });
     days.add(day);
     rows.push(row);
   };
@@ -54,29 +55,40 @@ export function chatRows(
   // Reading one message reads all before it, which this device may not have fetched again.
   const readThrough = messages.findLast((m) => m.sender_id === reader.id && m.read_at)?.seq ?? 0;
   for (const message of messages) {
-    const { id, conversation_id: conversationId, kind, seq, sender_id, created_at } = message;
+    const {
+      id,
+      conversation_id: conversationId,
+      kind,
+      seq,
+      sender_id,
+      created_at: createdAt,
+    } = message;
     const text = describeMessage(message, reader);
     const mine = seq <= readThrough ? 'read' : 'sent';
     const delivery = sender_id === reader.id ? mine : null;
-    const time = clockTime(created_at);
     add(
       isSystemKind(kind)
         ? { type: 'event', id, kind, text }
-        : { type: 'bubble', id, conversationId, kind, text, time, delivery },
-      created_at,
+        : { type: 'bubble', id, conversationId, kind, text, createdAt, delivery },
+      createdAt,
     );
   }
 
   // The socket can deliver a message while its own answer is still awaited.
   const delivered = new Set(messages.map(({ id }) => id));
   for (const message of pending.filter(({ id }) => !delivered.has(id))) {
-    const { id, conversation_id: conversationId, body: text, created_at, refusal } = message;
+    const {
+      id,
+      conversation_id: conversationId,
+      body: text,
+      created_at: createdAt,
+      refusal,
+    } = message;
     const kind = message.isPhoto ? 'photo' : 'text';
     const delivery = refusal ? 'refused' : 'waiting';
-    const time = clockTime(created_at);
     add(
-      { type: 'bubble', id, conversationId, kind, text, time, delivery, pending: message },
-      created_at,
+      { type: 'bubble', id, conversationId, kind, text, createdAt, delivery, pending: message },
+      createdAt,
     );
   }
   return rows;

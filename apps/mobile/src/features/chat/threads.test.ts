@@ -21,6 +21,27 @@ test('a message removed while offline goes, however far back, and no late copy r
   expect(JSON.stringify(shown)).not.toContain('Acacia');
 });
 
+test('a read mark needs no fetch, and a closed chat keeps only its latest page', async () => {
+  const [priya, sam] = [await signUp('Priya'), await signUp('Sam')];
+  const { conversation_id: id } = await sam.request((await priya.listItem()).id);
+  const first = await sam.say(id, 'Hello');
+  const held = Array.from({ length: 120 }, (_, n) => ({ ...first, seq: n + 1 }));
+  const listMessages = jest.fn();
+  const threads = new Threads({
+    api: { listMessages },
+    saved: { [id]: held },
+    ...rest,
+    onChange() {},
+  });
+
+  threads.markRead(id, priya.id, 119);
+  threads.dropOlder(id);
+  const kept = threads.messages(id);
+  expect(kept).toHaveLength(limits.messagePage);
+  expect(kept.filter(({ read_at }) => !read_at).map(({ seq }) => seq)).toEqual([120]);
+  expect(listMessages).not.toHaveBeenCalled();
+});
+
 test('a catch-up that finds the server away tries again by itself', async () => {
   const [priya, sam] = [await signUp('Priya'), await signUp('Sam')];
   const { conversation_id: id } = await sam.request((await priya.listItem()).id);

@@ -35,13 +35,19 @@ function latestOf(held: Message | undefined, arrived: Message): Message {
   return same ? held : { ...arrived, read_at };
 }
 
+const lastPage = (messages: Message[] = []): Message[] => messages.slice(-limits.messagePage);
+
+function areSame(these: Message[], those: Message[]): boolean {
+  return these.length === those.length && these.every((one, index) => one === those[index]);
+}
+
 function mostRecent(threads: ThreadMap): ThreadMap {
   const lastAt = (messages?: Message[]): string => messages?.at(-1)?.created_at ?? '';
   return Object.fromEntries(
     Object.entries(threads)
       .sort(([, a], [, b]) => (lastAt(a) < lastAt(b) ? 1 : -1))
       .slice(0, SAVED_CHATS)
-      .map(([id, messages]) => [id, messages?.slice(-limits.messagePage)]),
+      .map(([id, messages]) => [id, lastPage(messages)]),
   );
 }
 
@@ -65,9 +71,30 @@ export class Threads {
   /** Takes one message, and fetches any that it shows to be missing. */
   receive(message: Message): void {
     const id = message.conversation_id;
-    const isNewChat = this.messages(id).length === 0;
+    const lacksHistory = this.messages(id).length === 0 && message.seq > 1;
     this.merge(id, [message]);
-    if (isNewChat || hasHole(this.messages(id))) this.catchUpQuietly(id);
+    // A fetch that is under way goes on until no hole is left.
+    if (this.running.has(id)) return;
+    if (lacksHistory || hasHole(this.messages(id))) this.catchUpQuietly(id);
+  }
+
+  /** One parent has read what the other sent, as far as `seq`. */
+  markRead(id: string, readerId: string, seq: number): void {
+    const held = this.messages(id);
+    const read_at = new Date().toISOString();
+    const read = held.filter((one) => one.seq <= seq && one.sender_id !== readerId && !one.read_at);
+    this.merge(
+      id,
+      read.map((message) => ({ ...message, read_at })),
+    );
+    // The mark has overtaken its message.
+    if (seq > (held.at(-1)?.seq ?? seq)) this.catchUpQuietly(id);
+  }
+
+  /** Keeps only a chat's latest page. */
+  dropOlder(id: string): void {
+    const held = this.messages(id);
+    if (held.length > limits.messagePage) this.hold(id, lastPage(held));
   }
 
   /** A fetch already under way may predate the caller's news, so one more follows it. */
@@ -140,10 +167,14 @@ export class Threads {
     const bySeq = new Map(held.map((message) => [message.seq, message]));
     arrived.forEach((message) => bySeq.set(message.seq, latestOf(bySeq.get(message.seq), message)));
     const merged = [...bySeq.values()].sort((a, b) => a.seq - b.seq);
-    if (this.stopped || merged.every((message, index) => message === held[index])) return;
+    if (!areSame(merged, held)) this.hold(conversationId, merged);
+  }
 
-    this.threads = { ...this.threads, [conversationId]: merged };
+  private hold(conversationId: string, messages: Message[]): void {
+    if (this.stopped) return;
+    const before = this.messages(conversationId);
+    this.threads = { ...this.threads, [conversationId]: messages };
     this.options.onChange(this.threads);
-    this.options.save(mostRecent(this.threads));
+    if (!areSame(lastPage(before), lastPage(messages))) this.options.save(mostRecent(this.threads));
   }
 }

@@ -1,32 +1,31 @@
 import type { Conversation, Message } from '@hand-me-down/contract';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
-import { api, queryClient, queryKeys, useInForeground, useIsOnline, useProfile } from '@/core';
+import { useInForeground, useIsOnline, useProfile } from '@/core';
 import { dismissSystemNotification } from '@/platform/notifications';
 import { useChats, useChatState } from './chat-session';
 import { chatRows, type ChatRow } from './rows';
 import { unbrokenThrough } from './threads';
+import { startReading } from './unread';
 
 const NO_MESSAGES: Message[] = [];
 
 /** Marks what is on screen as read, but nothing beyond a message that has yet to arrive. */
 function useMarkRead(id: string, messages: Message[], myId: string): void {
-  const watching = [useIsFocused(), useInForeground(), useIsOnline()].every(Boolean);
-  const through = unbrokenThrough(messages);
-  const seq = messages.findLast((one) => one.seq <= through && one.sender_id !== myId)?.seq;
+  const { markRead } = useChats();
+  const reading = [useIsFocused(), useInForeground(), useIsOnline()].every(Boolean);
+  const seq = unbrokenThrough(messages);
+  const theirs = messages.findLast((one) => one.seq <= seq && one.sender_id !== myId);
+  // A line that no parent sent has one mark between the two, which may be the other's.
+  const unreadSeq = theirs?.read_at && theirs.sender_id ? undefined : theirs?.seq;
 
+  useEffect(() => (reading ? startReading(id) : undefined), [id, reading]);
   useEffect(() => {
-    if (!watching || seq === undefined) return;
+    if (!reading) return;
     void dismissSystemNotification(id);
-    api.markRead({ params: { id }, body: { seq } }).then(
-      () => {
-        void queryClient.invalidateQueries({ queryKey: queryKeys.unreadCount });
-        void queryClient.invalidateQueries({ queryKey: queryKeys.conversations });
-      },
-      // Coming back online runs this again.
-      () => undefined,
-    );
-  }, [id, seq, watching]);
+    // After a failure, coming back online runs this again.
+    if (unreadSeq) markRead(id, unreadSeq).catch(() => undefined);
+  }, [id, markRead, unreadSeq, reading]);
 }
 
 interface Thread {

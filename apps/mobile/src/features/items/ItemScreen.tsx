@@ -15,12 +15,11 @@ import { PhotoCarousel, photoPathsOf } from './PhotoCarousel';
 import { SeekerActions } from './SeekerActions';
 
 function MoreOptions({ item: { id, title, owner } }: { item: Item }): ReactElement {
-  const giver = owner.id ? { ...owner, id: owner.id } : undefined;
   const reportable: ComponentProps<typeof ReportMenu>['reportable'] = [
-    { subject: { kind: 'item', id }, name: 'this item' },
+    { kind: 'item', id, name: 'this item' },
   ];
-  if (giver) reportable.push({ subject: { kind: 'user', id: giver.id }, name: giver.display_name });
-  return <ReportMenu title={title} reportable={reportable} parent={giver} variant="floating" />;
+  if (owner.id) reportable.push({ kind: 'user', id: owner.id, name: owner.display_name });
+  return <ReportMenu title={title} reportable={reportable} parent={owner} variant="floating" />;
 }
 
 export function ItemScreen(): ReactElement {

@@ -1,25 +1,18 @@
 import type { ItemCard, Page } from '@hand-me-down/contract';
 import { useMutation, type InfiniteData } from '@tanstack/react-query';
-import { api, failureMessage, queryClient, queryKeys, refetch } from '@/core';
+import { api, editCached, failureMessage, queryClient, queryKeys, refetch } from '@/core';
 import { toastError } from '@/ui';
 
 type CachedItems = ItemCard | InfiniteData<Page<ItemCard>>;
 
-/** Changes the heart wherever the item is cached, without making any answer look fresher. */
+/** Changes the heart wherever the item is cached. */
 function showLiked(id: string, liked: boolean): void {
   const mark = (item: ItemCard): ItemCard => (item.id === id ? { ...item, liked } : item);
-  for (const { queryKey, state } of queryClient
-    .getQueryCache()
-    .findAll({ queryKey: queryKeys.items })) {
-    queryClient.setQueryData<CachedItems>(
-      queryKey,
-      (data) =>
-        data && 'pages' in data
-          ? { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(mark) })) }
-          : data && mark(data),
-      { updatedAt: state.isInvalidated ? 0 : state.dataUpdatedAt },
-    );
-  }
+  editCached<CachedItems>({ queryKey: queryKeys.items }, (data) =>
+    'pages' in data
+      ? { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(mark) })) }
+      : mark(data),
+  );
 }
 
 /** Shows the like at once and takes it back if it fails. Quick taps reach the server in order. */

@@ -4,14 +4,12 @@ import { api, isMissing } from '@/core';
 import { goBack, toast } from '@/ui';
 import { MeetupForm } from './MeetupForm';
 import { MeetupScreen } from './MeetupScreen';
-import { MeetupUnloaded } from './MeetupUnloaded';
 import { useMeetup } from './queries';
 
 export function EditMeetupScreen(): ReactElement {
   const query = useMeetup(useLocalSearchParams<{ id: string }>().id);
-  if (!query.data || isMissing(query)) return <MeetupUnloaded query={query} />;
-  const { id, title, venue, details, district_code, starts_at, role, going_count } = query.data;
-  if (role !== 'host') return <MeetupScreen />;
+  if (query.data?.role !== 'host' || isMissing(query)) return <MeetupScreen />;
+  const { id, title, venue, details, district_code, starts_at, going_count } = query.data;
   return (
     <MeetupForm
       title="Edit meet-up"

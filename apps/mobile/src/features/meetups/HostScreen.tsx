@@ -5,11 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { api, queryKeys, useProfile } from '@/core';
 import { tomorrowMorning } from '@/features/calendar';
 import { offerNotifications } from '@/features/notifications';
+import { Unloaded } from '@/features/unloaded';
 import { newId } from '@/platform/ids';
 import { toast } from '@/ui';
 import { HostingNeeds } from './HostingNeeds';
 import { MeetupForm } from './MeetupForm';
-import { MeetupUnloaded } from './MeetupUnloaded';
 
 export function HostScreen(): ReactElement | null {
   const { district_code } = useProfile();
@@ -22,7 +22,7 @@ export function HostScreen(): ReactElement | null {
     staleTime: 0,
   });
   if (!district_code) return null;
-  if (!hosting.data) return <MeetupUnloaded query={hosting} />;
+  if (!hosting.data) return <Unloaded query={hosting} title="Host a meet-up" />;
   if (hosting.data.missing.length > 0) return <HostingNeeds missing={hosting.data.missing} />;
 
   const starts_at = fromUkClock(tomorrowMorning()).toISOString();

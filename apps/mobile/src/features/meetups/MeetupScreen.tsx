@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { avatarUrl, isMissing, useIsOnline } from '@/core';
 import { addToCalendar, timeLabel } from '@/features/calendar';
+import { ReportMenu } from '@/features/reports';
+import { Unloaded } from '@/features/unloaded';
 import { Avatar, Badge, Card, Header, ListRow, OfflineNotice, Screen, space, Text } from '@/ui';
 import { DateTile } from './DateTile';
 import { Guests } from './Guests';
 import { badgeOf, goingLabel, isOn, placeLabel } from './labels';
 import { actionsFor } from './MeetupActions';
-import { MeetupUnloaded } from './MeetupUnloaded';
-import { MoreOptions } from './MoreOptions';
 import { useMeetup } from './queries';
 
 function saveToCalendar({ id, title, details, venue, district_code, starts_at }: Meetup): void {
@@ -66,14 +66,24 @@ export function MeetupScreen(): ReactElement {
   const online = useIsOnline();
   const query = useMeetup(id);
   const meetup = query.data;
-  if (!meetup || isMissing(query)) return <MeetupUnloaded query={query} />;
+  if (!meetup || isMissing(query)) {
+    const whyGone = 'This meet-up has been cancelled or taken down.';
+    return <Unloaded query={query} title="Meet-up" whyGone={whyGone} />;
+  }
 
   const hosting = meetup.role === 'host';
   const badge = badgeOf(meetup);
+  const menu = (
+    <ReportMenu
+      title={meetup.title}
+      reportable={[{ kind: 'meetup', id, name: 'this meet-up' }]}
+      parent={meetup.host}
+    />
+  );
   return (
     <Screen
       scroll
-      header={<Header title="Meet-up" trailing={!hosting && <MoreOptions meetup={meetup} />} />}
+      header={<Header title="Meet-up" trailing={!hosting && menu} />}
       footer={actionsFor(meetup)}
     >
       {!online && <OfflineNotice detail="this may have changed" />}

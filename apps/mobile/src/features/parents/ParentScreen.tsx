@@ -1,31 +1,12 @@
 import type { ParentCard } from '@hand-me-down/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import {
-  api,
-  failureMessage,
-  isMissing,
-  queryKeys,
-  refetch,
-  usePagedList,
-  useProfile,
-} from '@/core';
-import { blockAction } from '@/features/blocks';
+import type { ReactElement } from 'react';
+import { api, isMissing, queryKeys, refetch, usePagedList, useProfile } from '@/core';
 import { ItemGrid } from '@/features/items';
-import { ReportSheet } from '@/features/reports';
-import {
-  EmptyState,
-  ErrorState,
-  goBack,
-  Header,
-  IconButton,
-  RowSkeleton,
-  Screen,
-  showMenu,
-  Text,
-  type MenuAction,
-} from '@/ui';
+import { ReportMenu } from '@/features/reports';
+import { Unloaded } from '@/features/unloaded';
+import { Header, Screen, Text } from '@/ui';
 import { AboutParent } from './AboutParent';
 
 export function ParentScreen(): ReactElement {
@@ -36,29 +17,13 @@ export function ParentScreen(): ReactElement {
     refetchOnMount: 'always',
   });
   if (card.data && !isMissing(card)) return <LoadedCard parent={card.data} />;
-  return (
-    <Screen scroll header={<Header title="Parent" />}>
-      <Unloaded query={card} />
-    </Screen>
-  );
-}
-
-function Unloaded({ query }: { query: UseQueryResult }): ReactElement {
   // The same words for a parent who has left, is suspended, or has blocked the viewer.
-  if (isMissing(query)) {
-    return (
-      <EmptyState
-        illustration="kite"
-        title="This parent’s card isn’t available"
-        action={{ label: 'See what’s nearby', onPress: () => router.dismissTo('/') }}
-      />
-    );
-  }
-  if (!query.isError && !query.isPaused) return <RowSkeleton />;
   return (
-    <ErrorState
-      message={query.error && failureMessage(query.error)}
-      onRetry={() => void query.refetch()}
+    <Unloaded
+      query={card}
+      title="Parent"
+      goneTitle="This parent’s card isn’t available"
+      onward={{ label: 'See what’s nearby', onPress: () => router.dismissTo('/') }}
     />
   );
 }
@@ -77,7 +42,12 @@ function LoadedCard({ parent }: { parent: ParentCard }): ReactElement {
   const header = isMe ? (
     <Header title="Your card" />
   ) : (
-    <Header title={`${name}’s card`} trailing={<SafetyMenu parent={parent} />} />
+    <Header
+      title={`${name}’s card`}
+      trailing={
+        <ReportMenu title={name} reportable={[{ kind: 'user', id, name }]} parent={parent} />
+      }
+    />
   );
   return (
     <Screen wide header={header}>
@@ -87,31 +57,5 @@ function LoadedCard({ parent }: { parent: ParentCard }): ReactElement {
         empty={<Text colour="muted">Nothing listed just now.</Text>}
       />
     </Screen>
-  );
-}
-
-function SafetyMenu({ parent }: { parent: ParentCard }): ReactElement {
-  const { id, display_name: name } = parent;
-  const [reporting, setReporting] = useState(false);
-  const actions: MenuAction[] = [
-    { label: 'Report', icon: 'flag-outline', onPress: () => setReporting(true) },
-    blockAction(parent, goBack),
-  ];
-  return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More"
-        onPress={() => showMenu({ title: name, actions })}
-      />
-      <ReportSheet
-        subject={{ kind: 'user', id }}
-        name={name}
-        parent={parent}
-        onBlocked={goBack}
-        visible={reporting}
-        onClose={() => setReporting(false)}
-      />
-    </>
   );
 }

@@ -32,7 +32,7 @@ function OpenPickupSheet({ arrangement }: Props): ReactElement {
     mutationFn: () =>
       api.proposePickup({ params: { id: conversation.id }, body: { id: newId(), at, method } }),
     onSuccess: close,
-    onSettled: refreshHandOver,
+    onSettled: () => void refreshHandOver(),
   });
 
   const name = conversation.other.display_name;

@@ -1,3 +1,3 @@
 export { AppealButton } from './AppealButton';
 export { ReportMenu } from './ReportMenu';
-export { ReportSheet } from './ReportSheet';
+export { useSafetyMenu } from './use-safety-menu';

@@ -41,7 +41,7 @@ function OpenMarkGivenSheet({ item, onClose }: Omit<Props, 'visible'>): ReactEle
       onClose();
       toast('Given. Thank you for passing it on!');
     },
-    onSettled: refreshHandOver,
+    onSettled: () => void refreshHandOver(),
   });
 
   // The count of parents to be told needs every page.

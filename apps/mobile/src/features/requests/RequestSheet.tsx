@@ -28,7 +28,7 @@ export function RequestSheet({ item, visible, onClose }: Props): ReactElement {
         setAtLimit(failure instanceof Refusal && failure.code === 'request_limit');
         throw failure;
       } finally {
-        refreshHandOver();
+        void refreshHandOver();
       }
     },
   });

@@ -1,5 +1,5 @@
 import type { Page, ReceivedRequest } from '@hand-me-down/contract';
-import { api, queryClient, queryKeys, usePagedList, type PagedList } from '@/core';
+import { api, queryKeys, refetchSoon, usePagedList, type PagedList } from '@/core';
 
 export function useItemRequests(id: string): PagedList<Page<ReceivedRequest>> {
   return usePagedList(queryKeys.itemRequests(id), (cursor, signal) =>
@@ -8,7 +8,6 @@ export function useItemRequests(id: string): PagedList<Page<ReceivedRequest>> {
 }
 
 /** A step of the hand-over can change the item, its requests and each of their chats. */
-export function refreshHandOver(): void {
-  void queryClient.invalidateQueries({ queryKey: queryKeys.chats });
-  void queryClient.invalidateQueries({ queryKey: queryKeys.items });
+export function refreshHandOver(): Promise<void> {
+  return refetchSoon(queryKeys.chats, queryKeys.items);
 }

@@ -22,8 +22,12 @@ async function explain(failure: unknown): Promise<void> {
 export function useHandOverStep(): { busy: boolean; run: (step: Step) => void } {
   const { isPending, mutate } = useMutation({
     mutationFn: (step: Step) => step(),
-    onError: (failure) => void explain(failure),
-    onSettled: refreshHandOver,
+    // It stays busy until the screen shows the step as taken.
+    onSuccess: refreshHandOver,
+    onError(failure) {
+      void explain(failure);
+      void refreshHandOver();
+    },
   });
   return { busy: isPending, run: mutate };
 }

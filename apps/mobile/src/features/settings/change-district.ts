@@ -1,5 +1,5 @@
 import { districtLabel, isLiveItem, limits } from '@hand-me-down/contract';
-import { api, queryClient, queryKeys, setProfile } from '@/core';
+import { api, queryKeys, refetchSoon, setProfile } from '@/core';
 import { confirm, toast } from '@/ui';
 
 async function offerToMoveListings(district: string): Promise<boolean> {
@@ -22,8 +22,6 @@ export async function changeDistrict(district_code: string): Promise<void> {
   const move_listings = await offerToMoveListings(district_code);
   await setProfile(await api.updateMe({ body: { district_code, move_listings } }));
   // Every distance on show was measured from the old district.
-  for (const queryKey of [queryKeys.items, queryKeys.chats]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
+  void refetchSoon(queryKeys.items, queryKeys.chats);
   toast(`Your district is now ${districtLabel(district_code)}`);
 }

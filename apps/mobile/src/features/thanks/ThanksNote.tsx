@@ -1,8 +1,8 @@
 import type { Thanks } from '@hand-me-down/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { api, failureMessage } from '@/core';
-import { ReportSheet } from '@/features/reports';
+import { useSafetyMenu } from '@/features/reports';
 import {
   Card,
   confirm,
@@ -27,17 +27,12 @@ async function confirmRemove(id: string): Promise<void> {
   if (!confirmed) return;
   await api.removeThanks({ params: { id } });
   toast('Thank-you removed');
-  await refreshThanks();
+  refreshThanks();
 }
 
 export function ThanksNote({ thanks }: { thanks: Thanks }): ReactElement {
   const { id, text, removable } = thanks;
-  const [reporting, setReporting] = useState(false);
-  const report: MenuAction = {
-    label: 'Report',
-    icon: 'flag-outline',
-    onPress: () => setReporting(true),
-  };
+  const safety = useSafetyMenu({ reportable: [{ kind: 'thanks', id, name: 'this thank-you' }] });
   const remove: MenuAction = {
     label: 'Remove',
     icon: 'trash-outline',
@@ -45,7 +40,7 @@ export function ThanksNote({ thanks }: { thanks: Thanks }): ReactElement {
     onPress: () =>
       void confirmRemove(id).catch((failure: unknown) => toastError(failureMessage(failure))),
   };
-  const actions = removable ? [report, remove] : [report];
+  const actions = removable ? [...safety.actions, remove] : safety.actions;
 
   return (
     <Card style={styles.note}>
@@ -57,12 +52,7 @@ export function ThanksNote({ thanks }: { thanks: Thanks }): ReactElement {
         colour="muted"
         onPress={() => showMenu({ title: 'Thank-you', actions })}
       />
-      <ReportSheet
-        subject={{ kind: 'thanks', id }}
-        name="this thank-you"
-        visible={reporting}
-        onClose={() => setReporting(false)}
-      />
+      {safety.sheets}
     </Card>
   );
 }

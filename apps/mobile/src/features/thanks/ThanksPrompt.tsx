@@ -28,7 +28,7 @@ function Invitation({ requestId, giverName }: Omit<Props, 'canThank' | 'thanks'>
       await api.leaveThanks({ params: { id: requestId }, body });
       setWriting(false);
       toast(`Your thanks are on ${giverName}’s card`, { icon: 'heart' });
-      await refreshThanks();
+      refreshThanks();
     },
   });
   const footer = (

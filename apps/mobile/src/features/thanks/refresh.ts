@@ -1,6 +1,6 @@
-import { queryKeys, refetch } from '@/core';
+import { queryKeys, refetchSoon } from '@/core';
 
 /** A thank-you shows in its chat and on the giver's card. */
-export async function refreshThanks(): Promise<void> {
-  await Promise.all([refetch(queryKeys.chats), refetch(queryKeys.parents)]);
+export function refreshThanks(): void {
+  void refetchSoon(queryKeys.chats, queryKeys.parents);
 }

@@ -57,8 +57,8 @@ export function PostMenu({ post }: { post: WantedPost }): ReactElement {
       ) : (
         <ReportMenu
           title={title}
-          reportable={[{ subject: { kind: 'wanted', id }, name: 'this post' }]}
-          parent={author.id ? { ...author, id: author.id } : undefined}
+          reportable={[{ kind: 'wanted', id, name: 'this post' }]}
+          parent={author}
         />
       )}
     </View>

@@ -98,11 +98,9 @@ describe('the socket', () => {
       await device.flush();
       expect(device.frames[0]).toEqual({ type: 'ready' });
       expect(device.ofType('message').map(({ message }) => message.seq)).toEqual([1, 2]);
-      expect(device.frames).toContainEqual({
-        type: 'conversation',
-        conversation_id,
-        item_id: item.id,
-      });
+      const hint = { type: 'conversation', conversation_id, item_id: item.id };
+      expect(device.frames).toContainEqual({ ...hint, change: 'state' });
+      expect(device.frames).toContainEqual({ ...hint, change: 'message' });
     }
     await stranger.flush();
     expect(stranger.frames).toEqual([{ type: 'ready' }, { type: 'pong' }]);
@@ -116,10 +114,10 @@ describe('the socket', () => {
     await priya.api.chooseRequest(byId(other));
     await world.settle();
     await phone.flush();
-    expect(phone.ofType('conversation').map((hint) => hint.conversation_id)).toEqual([
-      params.id,
-      params.id,
-    ]);
+    const hint = { type: 'conversation', conversation_id: params.id, item_id: item.id };
+    expect(phone.ofType('conversation')).toHaveLength(2);
+    expect(phone.frames).toContainEqual({ ...hint, change: 'read', reader_id: priya.id, seq: 1 });
+    expect(phone.frames).toContainEqual({ ...hint, change: 'state' });
   });
 
   test.each(['{"type":"auth","token":"wrong"}', '{"type":"ping"}', 'null', '{'])(

@@ -138,6 +138,10 @@ export function markRead(
       RETURNING read_seq
     `.execute(tx.db);
     if (rows.length > 0 && (await isChatOpen(tx.db, chat)))
-      tx.record({ type: 'conversation', conversationId });
+      tx.record({
+        type: 'conversation',
+        conversationId,
+        read: { reader_id: caller.id, seq: upTo },
+      });
   });
 }

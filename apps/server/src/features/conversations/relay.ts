@@ -1,3 +1,4 @@
+import type { ChatChange } from '@hand-me-down/contract';
 import type { Context } from '../../context';
 import { prepared, type Param } from '../../db/prepared';
 import type { Event } from '../../realtime/bus';
@@ -26,11 +27,16 @@ async function relayMessage(ctx: Context, messageId: string, parents: string[]):
       type: 'conversation',
       conversation_id: message.conversation_id,
       item_id,
+      change: message.kind === 'text' || message.kind === 'photo' ? 'message' : 'state',
     });
   }
 }
 
-async function relayChange(ctx: Context, conversationId: string): Promise<void> {
+async function relayChange(
+  ctx: Context,
+  conversationId: string,
+  change: ChatChange,
+): Promise<void> {
   const parents = await ctx.db
     .selectFrom('inbox')
     .innerJoin('conversations', 'conversations.id', 'inbox.conversation_id')
@@ -39,12 +45,19 @@ async function relayChange(ctx: Context, conversationId: string): Promise<void> 
     .where('inbox.conversation_id', '=', conversationId)
     .execute();
   for (const { user_id, ...hint } of parents)
-    ctx.sockets.send(user_id, { type: 'conversation', ...hint });
+    ctx.sockets.send(user_id, { type: 'conversation', ...hint, ...change });
 }
 
 /** Turns events into frames for both parents' open apps. */
 export async function relayToSockets(ctx: Context, event: Event): Promise<void> {
-  if (event.type === 'conversation') await relayChange(ctx, event.conversationId);
+  if (event.type === 'conversation') {
+    const { conversationId, read } = event;
+    await relayChange(
+      ctx,
+      conversationId,
+      read ? { change: 'read', ...read } : { change: 'state' },
+    );
+  }
   if (event.type === 'message' && event.parents.some(ctx.sockets.has)) {
     await relayMessage(ctx, event.messageId, event.parents);
   }
