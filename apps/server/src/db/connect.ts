@@ -3,8 +3,8 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
+import { ThriftyClient } from './client';
 import { startEmbedded } from './embedded';
-import { PreparingClient } from './prepared';
 import type { Db, Tables } from './tables';
 
 export interface Database {
@@ -66,7 +66,8 @@ export async function connect(settings: Settings, log: Logger): Promise<Database
     ...(embedded
       ? { ...embedded.connection, max: 1 }
       : {
-          Client: PreparingClient,
+          Client: ThriftyClient,
+          pipeline: true,
           keepAlive: true,
           keepAliveInitialDelayMillis: 60_000,
           connectionString: settings.DATABASE_URL,

@@ -1,25 +1,18 @@
-import { hash } from 'node:crypto';
 import { CompiledQuery, sql, type Compilable, type RawBuilder } from 'kysely';
-import pg from 'pg';
+import { keepStatement, type Handling } from './client';
 import type { Db } from './tables';
 
-// For the few hot queries that take longer to build and plan than to run. They must list their
-// columns: Postgres refuses a kept `SELECT *` once a newer instance has added one.
-
-const names = new Map<string, string>();
-
-/** Runs `prepared` queries as named statements. The embedded database has to do without. */
-export class PreparingClient extends pg.Client {
-  override query = ((text: string, ...rest: unknown[]) => {
-    const name = names.get(text);
-    const plain = pg.Client.prototype.query.bind(this) as (...given: unknown[]) => unknown;
-    return plain(name ? { name, text } : text, ...rest);
-  }) as pg.Client['query'];
-}
+// For hot queries that take longer to build and plan than to run. They must list their columns:
+// Postgres refuses a kept `SELECT *` once a newer instance has added one.
 
 /** Runs SQL that never varies as a named statement. */
-export async function runPrepared<Row>(db: Db, text: string, values: unknown[]): Promise<Row[]> {
-  if (!names.has(text)) names.set(text, hash('sha1', text));
+export async function runPrepared<Row>(
+  db: Db,
+  text: string,
+  values: unknown[],
+  handling?: Handling,
+): Promise<Row[]> {
+  keepStatement(text, handling);
   return (await db.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
 }
 
@@ -32,6 +25,7 @@ export type Param<Input> = <T>(type: string, pick: (input: Input) => T) => RawBu
  */
 export function prepared<Input, Row>(
   build: (param: Param<Input>, db: Db) => RawBuilder<Row> | Compilable<Row>,
+  handling?: Handling,
 ): (db: Db, input: Input) => Promise<Row[]> {
   const picks: ((input: Input) => unknown)[] = [];
   let text: string | undefined;
@@ -46,6 +40,6 @@ export function prepared<Input, Row>(
   return (db, input) => {
     text ??= compile(db);
     const values = picks.map((pick) => pick(input) ?? null);
-    return runPrepared(db, text, values);
+    return runPrepared(db, text, values, handling);
   };
 }

@@ -32,7 +32,7 @@ export interface JobQueue {
 const RETRIES = { retryLimit: 10, retryDelay: 2, retryBackoff: true };
 const BATCH_SIZE = 100;
 /** A batch is given this long to fill, since fetching and completing one costs the same at any size. */
-const GATHER_MS = 200;
+const GATHER_MS = 400;
 /** A job whose instance has died is tried again at the first sweep after this long without a heartbeat. */
 const HEARTBEAT_SECONDS = 15;
 const SWEEP_SECONDS = 10;
@@ -101,7 +101,7 @@ export function createJobQueue({ pool, embedded }: Database, log: Logger): JobQu
         text: string,
         values: unknown[] = [],
       ): Promise<{ rows: unknown[] }> => ({
-        rows: await runPrepared(db, text, values),
+        rows: await runPrepared(db, text, values, { unanswered: true }),
       });
       await boss.send(name, payload, { db: { executeSql } });
     },

@@ -1,20 +1,32 @@
 import { Refusal } from '@hand-me-down/contract';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { prepared, type Param } from '../../db/prepared';
-import type { Db, Row } from '../../db/tables';
+import type { Db, Row, Tables } from '../../db/tables';
 import { blockedBetween } from './visibility';
 
 export const chatNotFound = (): Refusal => new Refusal('not_found', 'This chat can’t be found');
+
+/** Whether a parent is one of the two in a row of `conversations`. */
+export const isInChat = (userId: RawBuilder<unknown>): RawBuilder<SqlBool> =>
+  sql`${userId} IN (conversations.owner_id, conversations.requester_id)`;
+
+/** False once a parent has gone, or either has blocked the other. Lock the chat first. */
+export const chatIsOpen = sql<SqlBool>`(
+  num_nulls(conversations.owner_id, conversations.requester_id) = 0
+  AND NOT ${blockedBetween(sql.ref('conversations.owner_id'), 'conversations.requester_id')}
+)`;
 
 interface Party {
   userId: string;
   conversationId: string;
 }
 
-const conversationOf = (
-  lock: boolean,
-): ((db: Db, party: Party) => Promise<Row<'conversations'>[]>) =>
-  prepared((param: Param<Party>, db) =>
+const conversationOf =
+  (lock: boolean) =>
+  (
+    param: Param<Party>,
+    db: Db,
+  ): SelectQueryBuilder<Tables, 'conversations', Row<'conversations'>> =>
     db
       .selectFrom('conversations')
       .select(['id', 'request_id', 'owner_id', 'requester_id', 'last_seq', 'last_message_at'])
@@ -23,10 +35,11 @@ const conversationOf = (
         '=',
         param('uuid', (party) => party.conversationId),
       )
-      .where(sql<SqlBool>`${param('uuid', (party) => party.userId)} IN (owner_id, requester_id)`)
-      .$if(lock, (query) => query.forNoKeyUpdate()),
-  );
-const [readConversation, lockConversation] = [conversationOf(false), conversationOf(true)];
+      .where(isInChat(param('uuid', (party) => party.userId)))
+      .$if(lock, (query) => query.forNoKeyUpdate());
+
+const readConversation = prepared(conversationOf(false));
+const lockConversation = prepared(conversationOf(true));
 
 export async function myConversation(
   db: Db,
@@ -39,26 +52,8 @@ export async function myConversation(
   return chat;
 }
 
-const blockedChat = prepared((param: Param<string>, db) =>
-  db
-    .selectFrom('conversations')
-    .select('id')
-    .where(
-      'id',
-      '=',
-      param('uuid', (id) => id),
-    )
-    .where(blockedBetween(sql.ref('conversations.owner_id'), 'conversations.requester_id')),
+/** Only takes the lock, with no round trip of its own, for a next statement that checks `isInChat`. */
+export const lockChatAhead = prepared(
+  (param: Param<Party>, db) => conversationOf(true)(param, db).clearSelect(),
+  { unanswered: true },
 );
-
-/** False once a parent has gone, or either has blocked the other. Lock the chat first. */
-export async function isChatOpen(db: Db, chat: Row<'conversations'>): Promise<boolean> {
-  return !!chat.owner_id && !!chat.requester_id && (await blockedChat(db, chat.id)).length === 0;
-}
-
-/** The refusal is the same whatever the cause, so a blocked parent is not told why. */
-export async function requireOpenChat(db: Db, chat: Row<'conversations'>): Promise<void> {
-  if (!(await isChatOpen(db, chat))) {
-    throw new Refusal('wrong_state', 'You can’t send messages in this chat any more');
-  }
-}

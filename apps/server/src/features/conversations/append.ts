@@ -1,8 +1,9 @@
 import { systemMessageBody, type Message, type SystemMessageKind } from '@hand-me-down/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Tx } from '../../db/command';
 import { prepared, type Param } from '../../db/prepared';
-import type { Row } from '../../db/tables';
+import type { Db, Row } from '../../db/tables';
+import { chatIsOpen, isInChat, lockChatAhead } from '../access';
 
 type Content =
   | { kind: 'text'; id?: string; body: string }
@@ -37,44 +38,72 @@ export const messageColumns = [
   'messages.read_at',
 ] as const;
 
-const append = prepared((param: Param<Partial<Message>>) => {
-  const value = (column: keyof Message, type = 'text'): unknown =>
-    param(type, (row) => row[column]);
-  const [sender, now] = [value('sender_id', 'uuid'), value('created_at', 'timestamptz')];
-  return sql<Message & Parents>`
-    WITH chat AS (
-      UPDATE conversations SET last_seq = last_seq + 1, last_message_at = ${now}
-      WHERE id = ${value('conversation_id', 'uuid')}
-      RETURNING id, last_seq, owner_id, requester_id
-    ), counted AS (
-      UPDATE inbox
-      SET last_message_at = ${now}, unread_count = unread_count + (user_id IS DISTINCT FROM ${sender})::int
-      FROM chat WHERE conversation_id = chat.id
-    )
-    INSERT INTO messages (id, conversation_id, seq, kind, sender_id, body, detail, photo_path, created_at)
-    SELECT coalesce(${value('id', 'uuid')}, gen_random_uuid()), chat.id, last_seq, ${value('kind')},
-      ${sender}, ${value('body')}, ${value('detail')}, ${value('photo_path')}, ${now}
-    FROM chat
-    RETURNING ${sql.join(messageColumns.map((column) => sql.ref(column)))},
-      (SELECT owner_id FROM chat), (SELECT requester_id FROM chat)
-  `;
-});
+type Value = (column: keyof Message, type?: string) => RawBuilder<unknown>;
+type Append = (db: Db, row: Partial<Message>) => Promise<(Message & Parents)[]>;
 
 /**
- * The one way into a chat. The conversation's row hands out `seq` and stays locked until commit, so
- * a reader who has seen one message can never be missing an earlier one.
+ * The conversation's row hands out `seq` and stays locked until commit, so a reader who has seen one
+ * message can never be missing an earlier one.
  */
-export async function appendMessage(tx: Tx, draft: NewMessage): Promise<Message> {
+const appendWhere = (condition: (value: Value) => RawBuilder<SqlBool>): Append =>
+  prepared((param: Param<Partial<Message>>) => {
+    const value: Value = (column, type = 'text') => param(type, (row) => row[column]);
+    const [sender, now] = [value('sender_id', 'uuid'), value('created_at', 'timestamptz')];
+    return sql<Message & Parents>`
+      WITH chat AS (
+        UPDATE conversations SET last_seq = last_seq + 1, last_message_at = ${now}
+        WHERE id = ${value('conversation_id', 'uuid')} AND ${condition(value)}
+        RETURNING id, last_seq, owner_id, requester_id
+      ), counted AS (
+        UPDATE inbox
+        SET last_message_at = ${now}, unread_count = unread_count + (user_id IS DISTINCT FROM ${sender})::int
+        FROM chat WHERE conversation_id = chat.id
+      )
+      INSERT INTO messages (id, conversation_id, seq, kind, sender_id, body, detail, photo_path, created_at)
+      SELECT coalesce(${value('id', 'uuid')}, gen_random_uuid()), chat.id, last_seq, ${value('kind')},
+        ${sender}, ${value('body')}, ${value('detail')}, ${value('photo_path')}, ${now}
+      FROM chat
+      RETURNING ${sql.join(messageColumns.map((column) => sql.ref(column)))},
+        (SELECT owner_id FROM chat), (SELECT requester_id FROM chat)
+    `;
+  });
+
+const always = appendWhere(() => sql`true`);
+
+const ifWelcome = appendWhere((value) => {
+  const sender = value('sender_id', 'uuid');
+  return sql`${isInChat(sender)} AND ${chatIsOpen}
+    AND EXISTS (SELECT FROM profiles WHERE id = ${sender} AND NOT suspended)
+    AND NOT EXISTS (SELECT FROM messages WHERE id = ${value('id', 'uuid')})`;
+});
+
+async function append(tx: Tx, statement: Append, draft: NewMessage): Promise<Message | undefined> {
   const { conversationId, senderId, kind, notify = true } = draft;
-  const [row] = await append(tx.db, {
+  const [row] = await statement(tx.db, {
     conversation_id: conversationId,
     kind,
     sender_id: senderId,
     created_at: tx.now.toISOString(),
     ...columnsOf(draft),
   });
-  if (!row) throw new Error(`There is no conversation ${conversationId}`);
+  if (!row) return undefined;
   const { owner_id, requester_id, ...message } = row;
   tx.record({ type: 'message', messageId: message.id, notify, parents: parentsIn(row) });
   return message;
+}
+
+/** For a command that has already decided that this belongs in the chat. */
+export async function appendMessage(tx: Tx, draft: NewMessage): Promise<Message> {
+  const message = await append(tx, always, draft);
+  if (!message) throw new Error(`There is no conversation ${draft.conversationId}`);
+  return message;
+}
+
+export type Sending = NewMessage & { id: string; senderId: string };
+
+/** Does nothing if this id has been sent already, or its sender may not write in the chat. */
+export async function appendIfWelcome(tx: Tx, draft: Sending): Promise<Message | undefined> {
+  // A statement of its own, so that the next one sees any block that this had to wait for.
+  await lockChatAhead(tx.db, { userId: draft.senderId, conversationId: draft.conversationId });
+  return append(tx, ifWelcome, draft);
 }

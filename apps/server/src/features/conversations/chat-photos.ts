@@ -5,11 +5,12 @@ import {
   type Picture,
 } from '@hand-me-down/contract';
 import type { Caller, Context } from '../../context';
+import { command } from '../../db/command';
 import type { RawAnswer } from '../../http/handlers';
 import { myConversation } from '../access';
 import { attachPhotos, pictureNotFound, receivePhoto, storePhoto } from '../photos';
-import { appendMessage } from './append';
-import { sendOnce } from './messages';
+import { appendIfWelcome, type Sending } from './append';
+import { sentEarlier } from './messages';
 
 export async function sendPhoto(
   ctx: Context,
@@ -19,11 +20,15 @@ export async function sendPhoto(
 ): Promise<Message> {
   const photoPath = chatPhotoPath(conversationId, id);
   const upload = await receivePhoto(ctx, photoPath, picture);
-  return sendOnce(ctx, caller, conversationId, id, async (tx) => {
+  const draft: Sending = { conversationId, senderId: caller.id, kind: 'photo', id, photoPath };
+  const sent = await command(ctx, caller, async (tx) => {
+    const message = await appendIfWelcome(tx, draft);
+    if (!message) return undefined;
     await storePhoto(tx, upload, caller.id);
     await attachPhotos(tx, caller.id, [photoPath]);
-    return appendMessage(tx, { conversationId, senderId: caller.id, kind: 'photo', id, photoPath });
+    return message;
   });
+  return sent ?? sentEarlier(ctx, caller, draft);
 }
 
 /** Only for the chat's two parents, and so never cached where another could find it. */

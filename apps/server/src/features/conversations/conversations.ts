@@ -1,8 +1,9 @@
 import { unsent } from '@hand-me-down/contract';
 import type { Tx } from '../../db/command';
+import { myConversation } from '../access';
 import type { UserContent } from '../user-content';
 import { getConversation } from './inbox';
-import { readMessages } from './messages';
+import { readMessages } from './reading';
 
 /** How much of a reported chat is kept, counting back from its end. */
 const REPORTED_MESSAGES = 200;
@@ -29,7 +30,8 @@ export async function openConversation(
 export const conversationContent = {
   async snapshot(tx, reporterId, id) {
     const { item, other } = await getConversation(tx.db, tx.now, reporterId, id);
-    const { items: messages } = await readMessages(tx.db, id, {}, REPORTED_MESSAGES);
+    const chat = await myConversation(tx.db, reporterId, id);
+    const { items: messages } = await readMessages(tx.db, chat, {}, REPORTED_MESSAGES);
     return {
       userId: other.id,
       itemId: item.id,

@@ -1,8 +1,8 @@
 import type { Routes } from '../../http/handlers';
-import { myConversation } from '../access';
 import { sendPhoto, serveChatPhoto } from './chat-photos';
 import { countUnread, getConversation, listConversations } from './inbox';
-import { markRead, readMessages, sendMessage, unsendMessage, unsentSeqs } from './messages';
+import { sendMessage, unsendMessage } from './messages';
+import { listMessages, markRead } from './reading';
 
 export { conversationContent, openConversation } from './conversations';
 export { appendMessage } from './append';
@@ -14,11 +14,8 @@ export const conversationRoutes: Routes<'conversations'> = {
   countUnread: ({ ctx, caller }) => countUnread(ctx.db, caller.id),
   getConversation: ({ ctx, caller, params }) =>
     getConversation(ctx.db, ctx.clock.now(), caller.id, params.id),
-  async listMessages({ ctx, caller, params, query }) {
-    const chat = await myConversation(ctx.db, caller.id, params.id);
-    const page = await readMessages(ctx.db, chat.id, query);
-    return { ...page, unsent_seqs: await unsentSeqs(ctx.db, chat.id) };
-  },
+  listMessages: ({ ctx, caller, params, query }) =>
+    listMessages(ctx.db, caller.id, params.id, query),
   sendMessage: ({ ctx, caller, params, body }) => sendMessage(ctx, caller, params.id, body),
   sendPhoto: ({ ctx, caller, params, picture }) => sendPhoto(ctx, caller, params, picture),
   getChatPhoto: ({ ctx, caller, params }) => serveChatPhoto(ctx, caller.id, params),

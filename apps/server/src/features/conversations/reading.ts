@@ -1,0 +1,123 @@
+import { limits, type Message } from '@hand-me-down/contract';
+import { sql } from 'kysely';
+import type { Caller, Context } from '../../context';
+import { command } from '../../db/command';
+import { prepared, type Param } from '../../db/prepared';
+import type { Db } from '../../db/tables';
+import { chatIsOpen, myConversation } from '../access';
+import { messageColumns } from './append';
+
+interface MessageRange {
+  after_seq?: number;
+  before_seq?: number;
+}
+
+interface MessagePage {
+  items: Message[];
+  has_more: boolean;
+}
+
+const messagesBetween = prepared((param: Param<{ chatId: string; from: number; to: number }>, db) =>
+  db
+    .selectFrom('messages')
+    .select(messageColumns)
+    .where(
+      'conversation_id',
+      '=',
+      param('uuid', ({ chatId }) => chatId),
+    )
+    .where(
+      'seq',
+      '>=',
+      param('bigint', ({ from }) => from),
+    )
+    .where(
+      'seq',
+      '<=',
+      param('bigint', ({ to }) => to),
+    )
+    .orderBy('seq'),
+);
+
+/** `has_more` looks onwards from `after_seq`, and otherwise backwards. `seq` has no gaps. */
+export async function readMessages(
+  db: Db,
+  chat: { id: string; last_seq: number },
+  { after_seq, before_seq = Infinity }: MessageRange,
+  count: number = limits.messagePage,
+): Promise<MessagePage> {
+  const first = (after_seq ?? 0) + 1;
+  const last = Math.min(before_seq - 1, chat.last_seq);
+  const from = after_seq === undefined ? Math.max(first, last - count + 1) : first;
+  const to = Math.min(last, from + count - 1);
+  const items = from <= to ? await messagesBetween(db, { chatId: chat.id, from, to }) : [];
+  return { items, has_more: last - first >= count };
+}
+
+const unsentIn = prepared((param: Param<string>, db) =>
+  db
+    .selectFrom('messages')
+    .select('seq')
+    .where(
+      'conversation_id',
+      '=',
+      param('uuid', (id) => id),
+    )
+    .where('kind', '=', sql.lit('unsent')),
+);
+
+export async function listMessages(
+  db: Db,
+  userId: string,
+  conversationId: string,
+  range: MessageRange,
+): Promise<MessagePage & { unsent_seqs: number[] }> {
+  const chat = await myConversation(db, userId, conversationId);
+  const [page, unsent] = await Promise.all([readMessages(db, chat, range), unsentIn(db, chat.id)]);
+  return { ...page, unsent_seqs: unsent.map(({ seq }) => seq) };
+}
+
+interface ReadMark {
+  chatId: string;
+  readerId: string;
+  seq: number;
+  now: Date;
+}
+
+/** Gives a row only if the mark moved. */
+const moveReadMark = prepared((param: Param<ReadMark>) => {
+  const chat = param('uuid', ({ chatId }) => chatId);
+  const reader = param('uuid', ({ readerId }) => readerId);
+  const upTo = param('int', ({ seq }) => seq);
+  return sql<{ open: boolean }>`
+    WITH newly_read AS (
+      UPDATE messages SET read_at = coalesce(read_at, ${param('timestamptz', ({ now }) => now)})
+      WHERE conversation_id = ${chat} AND sender_id IS DISTINCT FROM ${reader} AND seq <= ${upTo}
+        AND seq > (SELECT read_seq FROM inbox WHERE conversation_id = ${chat} AND user_id = ${reader})
+      RETURNING seq
+    )
+    UPDATE inbox
+    SET read_seq = ${upTo}, unread_count = unread_count - (SELECT count(*) FROM newly_read)
+    WHERE conversation_id = ${chat} AND user_id = ${reader} AND read_seq < ${upTo}
+    RETURNING (SELECT ${chatIsOpen} FROM conversations WHERE id = ${chat}) AS open
+  `;
+});
+
+export function markRead(
+  ctx: Context,
+  caller: Caller,
+  conversationId: string,
+  seq: number,
+): Promise<void> {
+  return command(ctx, caller, async (tx) => {
+    const chat = await myConversation(tx.db, caller.id, conversationId, { lock: true });
+    const read = { reader_id: caller.id, seq: Math.min(seq, chat.last_seq) };
+    const [moved] = await moveReadMark(tx.db, {
+      chatId: chat.id,
+      readerId: caller.id,
+      seq: read.seq,
+      now: tx.now,
+    });
+    if (moved?.open) tx.record({ type: 'conversation', conversationId, read });
+  });
+}
