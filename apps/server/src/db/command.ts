@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { MediaStore } from '../adapters/media-store';
 import type { Caller, Context } from '../context';
 import type { JobName, JobPayloads } from '../jobs/payloads';
-import type { Event } from '../realtime/bus';
+import { idsOnly, type Event } from '../realtime/bus';
 import { prepared, type Param } from './prepared';
 import type { Db } from './tables';
 
@@ -56,8 +56,12 @@ async function attempt<T>(ctx: Context, work: (tx: Tx) => Promise<T>): Promise<T
       committing.push(...recorded);
       return outcome;
     })
-    // Also after a COMMIT whose answer was lost: it may have succeeded, and events are only hints.
-    .finally(() => (committing.length > 0 ? ctx.bus.publish(committing) : undefined));
+    .catch(async (failure: unknown) => {
+      // A COMMIT whose answer was lost may have succeeded. Listeners find out by reading the rows.
+      if (committing.length > 0) await ctx.bus.publish(committing.map(idsOnly));
+      throw failure;
+    });
+  if (committing.length > 0) await ctx.bus.publish(committing);
   queued.forEach(ctx.jobs.wake);
   return result;
 }

@@ -1,14 +1,27 @@
+import type { Message } from '@hand-me-down/contract';
 import type { Logger } from 'pino';
 import { isOutage } from '../db/outage';
 
-/** What a committed command tells the rest of the service. Events carry only ids. */
+export type MessageAndItem = Message & { item_id: string };
+
+/** What a committed command tells the rest of the service. Between instances, only ids travel. */
 export type Event =
-  | { type: 'message'; messageId: string; notify: boolean; parents: string[] }
+  | {
+      type: 'message';
+      messageId: string;
+      notify: boolean;
+      parents: string[];
+      /** Saves the instance that wrote it from reading it back. */
+      written?: MessageAndItem;
+    }
   | { type: 'conversation'; conversationId: string; read?: { reader_id: string; seq: number } }
   | { type: 'notice'; noticeId: string; parents: string[] }
   | { type: 'sessions-ended'; sessionIds: string[] }
   /** Events may have been missed. */
   | { type: 'gap' };
+
+export const idsOnly = (event: Event): Event =>
+  event.type === 'message' ? { ...event, written: undefined } : event;
 
 type Listener = (event: Event) => Promise<void>;
 

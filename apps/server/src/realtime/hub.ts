@@ -1,9 +1,10 @@
+import type { Socket } from 'node:net';
 import { realtime, type ServerFrame } from '@hand-me-down/contract';
 import type { WebSocket } from '@fastify/websocket';
 
 /** This process's signed-in sockets. */
 export interface SocketHub {
-  add: (socket: WebSocket, userId: string, sessionId: string) => void;
+  add: (socket: WebSocket, wire: Socket, userId: string, sessionId: string) => void;
   has: (userId: string) => boolean;
   send: (userId: string, frame: ServerFrame) => void;
   sessionIds: () => string[];
@@ -36,14 +37,25 @@ function keepWhileOpen(index: Map<string, Set<WebSocket>>, key: string, socket: 
 export function createSocketHub(): SocketHub {
   const byUser = new Map<string, Set<WebSocket>>();
   const bySession = new Map<string, Set<WebSocket>>();
+  const wires = new WeakMap<WebSocket, Socket>();
+
+  /** Frames sent in the same tick leave in one write. */
+  function sendTogether(socket: WebSocket, frame: ServerFrame): void {
+    const wire = wires.get(socket);
+    wire?.cork();
+    sendFrame(socket, frame);
+    process.nextTick(() => wire?.uncork());
+  }
+
   return {
-    add(socket, userId, sessionId) {
+    add(socket, wire, userId, sessionId) {
+      wires.set(socket, wire);
       const [oldest, ...rest] = byUser.get(userId) ?? [];
       if (rest.length + 1 >= MAX_SOCKETS_PER_PARENT) oldest?.terminate();
       keepWhileOpen(byUser, userId, socket);
       keepWhileOpen(bySession, sessionId, socket);
     },
-    send: (userId, frame) => byUser.get(userId)?.forEach((socket) => sendFrame(socket, frame)),
+    send: (userId, frame) => byUser.get(userId)?.forEach((socket) => sendTogether(socket, frame)),
     has: (userId) => byUser.has(userId),
     sessionIds: () => [...bySession.keys()],
     closeSessions(sessionIds) {

@@ -1,4 +1,4 @@
-import type { Event } from './bus';
+import { idsOnly, type Event } from './bus';
 
 /** Postgres refuses a NOTIFY payload of 8,000 bytes. */
 const MAX_PAYLOAD_BYTES = 7500;
@@ -17,7 +17,10 @@ function inPieces(event: Event): Event[] {
 /** Events hold only ASCII, so characters are bytes. */
 export function toPayloads(events: Event[]): string[] {
   const payloads: string[] = [];
-  for (const json of events.flatMap(inPieces).map((event) => JSON.stringify(event))) {
+  for (const json of events
+    .map(idsOnly)
+    .flatMap(inPieces)
+    .map((event) => JSON.stringify(event))) {
     const last = payloads.at(-1);
     if (last && last.length + json.length < MAX_PAYLOAD_BYTES)
       payloads[payloads.length - 1] = `${last},${json}`;

@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import { realtime, type ClientFrame } from '@hand-me-down/contract';
@@ -31,13 +32,18 @@ function readFrame(data: RawData): ClientFrame | undefined {
   }
 }
 
-async function admit(ctx: Context, socket: WebSocket, firstFrame: RawData): Promise<boolean> {
+async function admit(
+  ctx: Context,
+  socket: WebSocket,
+  wire: Socket,
+  firstFrame: RawData,
+): Promise<boolean> {
   const frame = readFrame(firstFrame);
   const session = frame?.type === 'auth' ? await findSession(ctx, frame.token) : undefined;
   if (!session) closeAsSignedOut(socket);
   if (!session || socket.readyState !== socket.OPEN) return false;
 
-  ctx.sockets.add(socket, session.caller.id, session.caller.sessionId);
+  ctx.sockets.add(socket, wire, session.caller.id, session.caller.sessionId);
   socket.on('message', (data) => {
     if (readFrame(data)?.type === 'ping') sendFrame(socket, { type: 'pong' });
   });
@@ -93,7 +99,7 @@ export async function serveSockets(app: FastifyInstance, ctx: Context): Promise<
     };
     socket.once('close', stopWaiting);
     socket.once('message', (data) => {
-      admit(ctx, socket, data).then(
+      admit(ctx, socket, request.socket, data).then(
         (admitted) => {
           if (admitted) stopWaiting();
         },

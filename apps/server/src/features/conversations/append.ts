@@ -3,6 +3,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Tx } from '../../db/command';
 import { prepared, type Param } from '../../db/prepared';
 import type { Db, Row } from '../../db/tables';
+import type { MessageAndItem } from '../../realtime/bus';
 import { chatIsOpen, isInChat, lockChatAhead } from '../access';
 
 type Content =
@@ -39,7 +40,7 @@ export const messageColumns = [
 ] as const;
 
 type Value = (column: keyof Message, type?: string) => RawBuilder<unknown>;
-type Append = (db: Db, row: Partial<Message>) => Promise<(Message & Parents)[]>;
+type Append = (db: Db, row: Partial<Message>) => Promise<(MessageAndItem & Parents)[]>;
 
 /**
  * The conversation's row hands out `seq` and stays locked until commit, so a reader who has seen one
@@ -49,11 +50,11 @@ const appendWhere = (condition: (value: Value) => RawBuilder<SqlBool>): Append =
   prepared((param: Param<Partial<Message>>) => {
     const value: Value = (column, type = 'text') => param(type, (row) => row[column]);
     const [sender, now] = [value('sender_id', 'uuid'), value('created_at', 'timestamptz')];
-    return sql<Message & Parents>`
+    return sql<MessageAndItem & Parents>`
       WITH chat AS (
         UPDATE conversations SET last_seq = last_seq + 1, last_message_at = ${now}
         WHERE id = ${value('conversation_id', 'uuid')} AND ${condition(value)}
-        RETURNING id, last_seq, owner_id, requester_id
+        RETURNING id, request_id, last_seq, owner_id, requester_id
       ), counted AS (
         UPDATE inbox
         SET last_message_at = ${now}, unread_count = unread_count + (user_id IS DISTINCT FROM ${sender})::int
@@ -64,7 +65,8 @@ const appendWhere = (condition: (value: Value) => RawBuilder<SqlBool>): Append =
         ${sender}, ${value('body')}, ${value('detail')}, ${value('photo_path')}, ${now}
       FROM chat
       RETURNING ${sql.join(messageColumns.map((column) => sql.ref(column)))},
-        (SELECT owner_id FROM chat), (SELECT requester_id FROM chat)
+        (SELECT owner_id FROM chat), (SELECT requester_id FROM chat),
+        (SELECT item_id FROM requests WHERE id = (SELECT request_id FROM chat))
     `;
   });
 
@@ -87,8 +89,9 @@ async function append(tx: Tx, statement: Append, draft: NewMessage): Promise<Mes
     ...columnsOf(draft),
   });
   if (!row) return undefined;
-  const { owner_id, requester_id, ...message } = row;
-  tx.record({ type: 'message', messageId: message.id, notify, parents: parentsIn(row) });
+  const { owner_id, requester_id, ...written } = row;
+  tx.record({ type: 'message', messageId: written.id, notify, parents: parentsIn(row), written });
+  const { item_id, ...message } = written;
   return message;
 }
 

@@ -17,11 +17,11 @@ const messageWithItem = prepared((param: Param<string>, db) =>
     ),
 );
 
-async function relayMessage(ctx: Context, messageId: string, parents: string[]): Promise<void> {
-  const [row] = await messageWithItem(ctx.db, messageId);
+async function relayMessage(ctx: Context, event: Event & { type: 'message' }): Promise<void> {
+  const row = event.written ?? (await messageWithItem(ctx.db, event.messageId))[0];
   if (!row) return;
   const { item_id, ...message } = row;
-  for (const parent of parents) {
+  for (const parent of event.parents) {
     ctx.sockets.send(parent, { type: 'message', message });
     ctx.sockets.send(parent, {
       type: 'conversation',
@@ -32,18 +32,25 @@ async function relayMessage(ctx: Context, messageId: string, parents: string[]):
   }
 }
 
+const parentsWithItem = prepared((param: Param<string>, db) =>
+  db
+    .selectFrom('inbox')
+    .innerJoin('conversations', 'conversations.id', 'inbox.conversation_id')
+    .innerJoin('requests', 'requests.id', 'conversations.request_id')
+    .select(['inbox.user_id', 'inbox.conversation_id', 'requests.item_id'])
+    .where(
+      'inbox.conversation_id',
+      '=',
+      param('uuid', (id) => id),
+    ),
+);
+
 async function relayChange(
   ctx: Context,
   conversationId: string,
   change: ChatChange,
 ): Promise<void> {
-  const parents = await ctx.db
-    .selectFrom('inbox')
-    .innerJoin('conversations', 'conversations.id', 'inbox.conversation_id')
-    .innerJoin('requests', 'requests.id', 'conversations.request_id')
-    .select(['inbox.user_id', 'inbox.conversation_id', 'requests.item_id'])
-    .where('inbox.conversation_id', '=', conversationId)
-    .execute();
+  const parents = await parentsWithItem(ctx.db, conversationId);
   for (const { user_id, ...hint } of parents)
     ctx.sockets.send(user_id, { type: 'conversation', ...hint, ...change });
 }
@@ -59,6 +66,6 @@ export async function relayToSockets(ctx: Context, event: Event): Promise<void> 
     );
   }
   if (event.type === 'message' && event.parents.some(ctx.sockets.has)) {
-    await relayMessage(ctx, event.messageId, event.parents);
+    await relayMessage(ctx, event);
   }
 }
