@@ -19,6 +19,8 @@ export async function runPrepared<Row>(
 /** Stands for a value of this SQL type, which `pick` takes from each call's input. */
 export type Param<Input> = <T>(type: string, pick: (input: Input) => T) => RawBuilder<T>;
 
+export type Prepared<Input, Row> = (db: Db, input: Input) => Promise<Row[]>;
+
 /**
  * A query with one text and one plan. Each value sits in a subquery, where the planner cannot see
  * it, so Postgres finds that planning afresh gains nothing and keeps the plan.
@@ -26,7 +28,7 @@ export type Param<Input> = <T>(type: string, pick: (input: Input) => T) => RawBu
 export function prepared<Input, Row>(
   build: (param: Param<Input>, db: Db) => RawBuilder<Row> | Compilable<Row>,
   handling?: Handling,
-): (db: Db, input: Input) => Promise<Row[]> {
+): Prepared<Input, Row> {
   const picks: ((input: Input) => unknown)[] = [];
   let text: string | undefined;
 

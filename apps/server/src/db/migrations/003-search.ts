@@ -76,18 +76,24 @@ ALTER TABLE items ADD words tsvector NOT NULL GENERATED ALWAYS AS (
 ) STORED;
 
 -- "pram/t/LS/LS6" is a word, its field (title or description), its postcode area and its district,
--- so a prefix of a key asks for one word in a whole area, or everywhere. Title words also have a key
--- with no place ("pram"), whose one long list is quicker to intersect. "@20824" is the day listed.
+-- so a prefix of a key asks for one word in a whole area, or everywhere. A prefix is slow to read, so
+-- title words also have a key for the area ("pram@LS") and one for everywhere ("pram"). So has the
+-- day listed ("@20824"). There is no query here, since starting one costs more than all the rest.
 CREATE FUNCTION search_keys(words tsvector, district text, listed timestamptz) RETURNS tsvector
 LANGUAGE plpgsql IMMUTABLE STRICT AS $$
 DECLARE
-  place text := rtrim(left(district, 2), '0123456789') || '/' || district;
+  area text := rtrim(left(district, 2), '0123456789');
+  place text := area || '/' || district || ' ';
+  titled text[] := tsvector_to_array(ts_filter(words, '{A}'));
+  described text[] := tsvector_to_array(ts_delete(words, titled));
+  wide text[] := titled || ('@' || floor(date_part('epoch', listed) / 86400));
 BEGIN
-  RETURN array_to_tsvector(
-    ARRAY(SELECT lexeme || CASE weights[1] WHEN 'A' THEN '/t/' ELSE '/d/' END || place FROM unnest(words))
-    || tsvector_to_array(ts_filter(words, '{A}'))
-    || ('@' || floor(date_part('epoch', listed) / 86400))
-  );
+  -- Each separator is the end of a key, so the last word needs an empty one after it.
+  RETURN array_to_tsvector(wide || string_to_array(rtrim(
+    array_to_string(titled || ''::text, '/t/' || place)
+    || array_to_string(described || ''::text, '/d/' || place)
+    || array_to_string(wide || ''::text, '@' || area || ' ')
+  ), ' '));
 END $$;
 
 -- Without fastupdate, which would make every search read the list of recent inserts.

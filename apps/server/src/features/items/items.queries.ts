@@ -44,8 +44,9 @@ interface DetailRow extends ItemRow {
   request_count: number | null;
 }
 
+/** With OFFSET 0 it asks about each row, and does not first list all that the parent has liked. */
 export function likedBy(viewerId: SqlId): RawBuilder<boolean> {
-  return sql`EXISTS (SELECT FROM likes AS mine WHERE mine.user_id = ${viewerId} AND mine.item_id = items.id)`;
+  return sql`EXISTS (SELECT FROM likes AS mine WHERE mine.user_id = ${viewerId} AND mine.item_id = items.id OFFSET 0)`;
 }
 
 /** The distance is from `viewer.district_code`. */

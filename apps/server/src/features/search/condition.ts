@@ -16,13 +16,13 @@ function overlaps(read: Read, part: 'age' | 'typed_age'): RawBuilder<unknown> {
   )::int`;
 }
 
-const rules: Record<Part, (read: Read, now: RawBuilder<unknown>) => RawBuilder<unknown>> = {
+const rules: Record<Part, (read: Read, now: () => RawBuilder<unknown>) => RawBuilder<unknown>> = {
   category_id: (read) => sql`items.category_id = ${read('text', 'category_id')}`,
   shoe_size: (read) => sql`items.shoe_size = ${read('real', 'shoe_size')}`,
   worst_condition: (read) => sql`items.condition <= ${read('item_condition', 'worst_condition')}`,
   can_drop_off: () => sql`items.can_drop_off`,
   within_hours: (read, now) =>
-    sql`items.created_at >= ${now}::timestamptz - make_interval(hours => ${read('int', 'within_hours')})`,
+    sql`items.created_at >= ${now()}::timestamptz - make_interval(hours => ${read('int', 'within_hours')})`,
   under: (read) => sql`coalesce(items.age_from, 0) < ${read('int', 'under')}`,
   age: (read) => sql`items.age_from IS NOT NULL AND ${overlaps(read, 'age')}`,
   typed_age: (read) => sql`CASE WHEN items.age_from IS NULL
@@ -48,7 +48,7 @@ function valueAt(search: ParsedSearch, part: keyof ParsedSearch, field?: string)
 export function matchesSearch(search: ParsedSearch, now: Date): RawBuilder<SqlBool> {
   const read: Read = (type, ...path) => sql`${valueAt(search, ...path)}::${sql.raw(type)}`;
   const given = parts.filter((part) => search[part] !== undefined);
-  return allOf(given.map((part) => rules[part](read, sql`${now}`)));
+  return allOf(given.map((part) => rules[part](read, () => sql`${now}`)));
 }
 
 /** The same rules for a search kept in a jsonb column, so one listing can be tried against many. */
@@ -57,18 +57,27 @@ export function matchesStoredSearch(search: Expression<unknown>, now: Date): Raw
     sql`(${search} #>> ${sql.lit(`{${path.join()}}`)})::${sql.raw(type)}`;
   return allOf(
     parts.map(
-      (part) => sql`(NOT ${search} ? ${sql.lit(part)} OR ${rules[part](read, sql`${now}`)})`,
+      (part) => sql`(NOT ${search} ? ${sql.lit(part)} OR ${rules[part](read, () => sql`${now}`)})`,
     ),
   );
 }
 
-/** And for a prepared query, whose text must be the same for every search. */
+/** Most searches have only these parts. A statement starts sooner without the others. */
+const usualParts: Part[] = ['words', 'category_id', 'typed_age'];
+
+export function isUsual(search: ParsedSearch): boolean {
+  return parts.every((part) => search[part] === undefined || usualParts.includes(part));
+}
+
+/** And for a prepared query, whose text must be the same for every search, or every `usual` one. */
 export function matchesSearchParam<Input extends { search: ParsedSearch; now: Date }>(
   param: Param<Input>,
+  usual: boolean,
 ): RawBuilder<SqlBool> {
   const read: Read = (type, ...path) => param(type, ({ search }) => valueAt(search, ...path));
   const lacks = (part: Part): RawBuilder<unknown> =>
     param('bool', ({ search }) => search[part] === undefined);
-  const now = param('timestamptz', (input) => input.now);
-  return allOf(parts.map((part) => sql`(${lacks(part)} OR ${rules[part](read, now)})`));
+  const now = (): RawBuilder<unknown> => param('timestamptz', (input) => input.now);
+  const possible = usual ? usualParts : parts;
+  return allOf(possible.map((part) => sql`(${lacks(part)} OR ${rules[part](read, now)})`));
 }

@@ -1,6 +1,6 @@
 import { parseSearch, type PlacedFilters } from './language/parse';
 import type { Correction, Reading } from './language/read-terms';
-import { spellingsLike } from './language/spelling';
+import { slipsOf, spellingsLike } from './language/spelling';
 import type { Term } from './language/terms';
 import { vocabulary } from './language/vocabulary';
 import { inflections, isPlainWord } from './language/words';
@@ -39,14 +39,11 @@ export function possibleReadings(filters: PlacedFilters): Reading[] {
     .slice(0, MOST_READINGS);
 }
 
-/** The twin of `word_slips` in SQL. */
-function slipsOf(word: string): string[] {
-  return Array.from(`${word} `, (_, n) => `~${word.slice(0, n)}${word.slice(n + 1)}`);
-}
+const slipCues = (word: string): string[] => slipsOf(word).map((slip) => `~${slip}`);
 
 /** Whether a listing with these cues may be found by a reading that `possibleReadings` lacks. */
 export function mayBeCorrectedTo(filters: PlacedFilters, cues: string[]): boolean {
-  const slips = doubtsIn(filters).typos.flatMap(slipsOf);
+  const slips = doubtsIn(filters).typos.flatMap(slipCues);
   if (slips.length === 0) return false;
   return (
     slips.some((slip) => cues.includes(slip)) || possibleReadings(filters).length === MOST_READINGS
@@ -74,7 +71,7 @@ export function cuesOfSearch(filters: PlacedFilters): string[] {
     ...new Set([
       ...readings.flatMap((reading) => rarestCues(parseSearch(filters, reading).terms) ?? wordless),
       // A typo may also be corrected to a word that only some future listing holds.
-      ...doubtsIn(filters).typos.flatMap(slipsOf),
+      ...doubtsIn(filters).typos.flatMap(slipCues),
     ]),
   ];
 }
@@ -88,7 +85,7 @@ export function cuesOfListing(words: string[]): string[] {
       ANYTHING,
       ...words,
       ...words.flatMap(starts),
-      ...uncurated.filter(isPlainWord).flatMap(slipsOf),
+      ...uncurated.filter(isPlainWord).flatMap(slipCues),
     ]),
   ];
 }

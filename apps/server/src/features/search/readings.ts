@@ -7,10 +7,10 @@ import {
   type Reading,
 } from './language/read-terms';
 import { isRealWord, mayBeTypo, spellingsLike } from './language/spelling';
-import { anyOf } from './language/terms';
+import { anyOf, type Term } from './language/terms';
 import { inflections, splitWords } from './language/words';
 import { filterTerms } from './planning/estimate';
-import { lookUp, type KnownWords } from './planning/known-words';
+import { lookUp, type Asking, type KnownWords } from './planning/known-words';
 import { findBeyond, type Hunt } from './planning/sweep';
 
 // What a parent meant depends on what is listed, and only on listings that they may see.
@@ -26,7 +26,7 @@ export async function prepare(
   seeker: Seeker,
   filters: PlacedFilters,
   reading: Reading,
-  options: Parameters<typeof lookUp>[2] = {},
+  options?: Asking,
 ): Promise<Hunt> {
   const search = parseSearch(filters, reading);
   const known = await lookUp(seeker.db, [...search.terms, ...filterTerms(search)], options);
@@ -100,6 +100,18 @@ export function doubtsIn(filters: PlacedFilters): { typos: string[]; last?: stri
   return { typos, last: unfinishedCandidate(filters.query ?? '', chunks) };
 }
 
+/** The terms of the search if the vocabulary's first guess at each typo proves right. */
+function likelyTerms(filters: PlacedFilters, typos: string[]): Term[] {
+  const corrections = typos.flatMap((typed) =>
+    spellingsLike(typed, new Map())
+      .slice(0, 1)
+      .map((meant) => ({ typed, meant, keep: false })),
+  );
+  return corrections.length > 0
+    ? parseSearch(filters, { corrections, unfinished: false }).terms
+    : [];
+}
+
 /** Guesses at what was meant, best first. The first that finds anything is the one to use. */
 export async function* readingsOf(
   seeker: Seeker,
@@ -107,7 +119,10 @@ export async function* readingsOf(
 ): AsyncGenerator<{ reading: Reading; hunt: Hunt }> {
   const { typos, last } = doubtsIn(filters);
   const open = { corrections: [], unfinished: last !== undefined };
-  const first = await prepare(seeker, filters, open, { doubtful: typos });
+  const first = await prepare(seeker, filters, open, {
+    doubtful: typos,
+    ahead: likelyTerms(filters, typos),
+  });
   const unfinished = last !== undefined && (await isUnfinished(first, last));
   let { known } = first;
 

@@ -1,3 +1,4 @@
+import { group, rollup } from 'd3-array';
 import { isEnglish } from './english';
 import { vocabulary } from './vocabulary';
 import { isPlainWord } from './words';
@@ -7,6 +8,19 @@ const SHORTEST_TYPO = 3;
 const LONG_WORD = 7;
 
 const targets = [...vocabulary.words].filter((word) => isPlainWord(word) && word.length > 2);
+
+/** The word, and the word without each letter in turn. The twin of `word_slips` in SQL. */
+export function slipsOf(word: string): string[] {
+  return Array.from(`${word} `, (_, n) => word.slice(0, n) + word.slice(n + 1));
+}
+
+/** Two words one slip apart share one of their `slipsOf`. */
+const targetsBySlip = rollup(
+  targets.flatMap((word) => slipsOf(word).map((slip) => ({ slip, word }))),
+  (pairs) => pairs.map(({ word }) => word),
+  ({ slip }) => slip,
+);
+const targetsByInitial = group(targets, (word) => word[0]);
 
 export const isRealWord = (word: string): boolean => vocabulary.words.has(word) || isEnglish(word);
 
@@ -45,10 +59,21 @@ function unlikeliness(typed: string, word: string): number {
 export function spellingsLike(typed: string, listed: Map<string, number>): string[] {
   const isNear = (word: string): boolean =>
     withinSlips(typed, word, typed.length >= LONG_WORD && typed[0] === word[0] ? 2 : 1);
-  const near = new Set([...targets.filter(isNear), ...[...listed.keys()].filter(isNear)]);
+  const candidates = [
+    ...slipsOf(typed).flatMap((slip) => targetsBySlip.get(slip) ?? []),
+    ...(typed.length >= LONG_WORD ? (targetsByInitial.get(typed[0]) ?? []) : []),
+    ...listed.keys(),
+  ];
+  const near = new Set(candidates.filter(isNear));
   return [...near]
     .filter((word) => word !== typed && isPlainWord(word))
     .map((word) => ({ word, odds: unlikeliness(typed, word), listings: listed.get(word) ?? 0 }))
-    .sort((a, b) => a.odds - b.odds || b.listings - a.listings || a.word.length - b.word.length)
+    .sort(
+      (a, b) =>
+        a.odds - b.odds ||
+        b.listings - a.listings ||
+        a.word.length - b.word.length ||
+        (a.word < b.word ? -1 : 1),
+    )
     .map(({ word }) => word);
 }

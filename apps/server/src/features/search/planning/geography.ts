@@ -52,9 +52,9 @@ export function boxAround({
   return { south: lat - up, north: lat + up, west: lng - across, east: lng + across };
 }
 
-/** A district or a postcode area, as a search key names it. */
+/** A district or a postcode area. */
 export interface Place {
-  key: string;
+  code: string;
   /** Its likely share of all listings. */
   share: number;
 }
@@ -70,12 +70,12 @@ const country = districts.reduce((sum, district) => sum + sizeOf(district), 0);
 
 const areas = new Map<string, Place>();
 const places = districts.map((district): DistrictPlace => {
-  const key = `${district.code.replace(/\d.*/, '')}/`;
-  const area = areas.get(key) ?? { key, share: 0 };
+  const code = district.code.replace(/\d.*/, '');
+  const area = areas.get(code) ?? { code, share: 0 };
   const share = sizeOf(district) / country;
-  areas.set(key, area);
+  areas.set(code, area);
   area.share += share;
-  return { key: key + district.code, share, district, area };
+  return { code: district.code, share, district, area };
 });
 
 /** Two bytes a district, so all 2,816 origins together come to 16 MB. */
@@ -128,6 +128,9 @@ export function growRing(
   { origin, inner, outer }: Pick<Ring, 'origin' | 'inner' | 'outer'>,
   wantedShare = Infinity,
 ): Ring {
+  if (inner === OWN_DISTRICT && outer === Infinity && wantedShare >= 1)
+    return { origin, inner, outer, places, share: 1 };
+
   const order = nearestFirst(origin);
   const ring: Ring = { origin, inner, outer, places: [], share: 0 };
   let end = countWithin(origin, outer);

@@ -49,13 +49,23 @@ function censusOf({ counted, perDay, indexed, newest }: Answer): Census {
   };
 }
 
-/** Looks up these terms' words, and those one slip from a `doubtful` word, adding to `known`. */
+export interface Asking {
+  /** What is known already, and need not be asked again. */
+  known?: KnownWords;
+  /** Words that may be misspelt: those one slip from them are looked up too. */
+  doubtful?: string[];
+  /** Terms that are likely to be wanted next, which saves a second call. */
+  ahead?: Term[];
+}
+
 export async function lookUp(
   db: Db,
   terms: Term[],
-  { doubtful = [], known }: { doubtful?: string[]; known?: KnownWords } = {},
+  { doubtful = [], ahead = [], known }: Asking = {},
 ): Promise<KnownWords> {
-  const spellings = spellingsIn(terms).filter((spelling) => !known?.asked.has(spelling));
+  const spellings = spellingsIn([...terms, ...ahead]).filter(
+    (spelling) => !known?.asked.has(spelling),
+  );
   if (known && spellings.length + doubtful.length === 0) return known;
 
   const prefixes = spellings.filter(isPrefix).map((prefix) => prefix.slice(0, -1));

@@ -2,7 +2,7 @@ import { DAY, HOUR } from '../../../adapters/clock';
 import type { Clue } from './estimate';
 import type { Ring } from './geography';
 import type { Census } from './known-words';
-import { COST, costOfProbe, probesFor, type Probe } from './probe';
+import { COST, probesFor, type Probe } from './probe';
 
 /** The part of the country, and of the past, that one query covers. Times are in milliseconds. */
 export interface Slice {
@@ -51,10 +51,10 @@ function byDistrict({ slice, wanted, share, census }: Demand): Offer {
   return { plan: { by: 'district' }, cost: length * COST.district + rows * COST.walkedRow };
 }
 
-function byWords({ slice: { ring, since, until }, clues, census }: Demand): Offer[] {
-  return probesFor(clues, ring, since, Math.min(until, census.newest)).map((probe) => ({
+function byWords({ slice, clues, census }: Demand): Offer[] {
+  return probesFor(clues, slice, census).map((probe) => ({
     plan: { by: 'words', probe },
-    cost: costOfProbe(probe, census),
+    cost: probe.cost,
   }));
 }
 

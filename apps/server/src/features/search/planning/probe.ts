@@ -1,27 +1,29 @@
-import { group } from 'd3-array';
+import { group, max, min, sum } from 'd3-array';
 import { DAY } from '../../../adapters/clock';
 import { together, type Clue, type Stem } from './estimate';
-import { isEverywhere, type Ring } from './geography';
+import { isEverywhere, type Place, type Ring } from './geography';
 import type { Census } from './known-words';
 
 // Probes of the index of words by place: which keys to ask for, and what that would cost.
 
-/** One scan of the index: some districts, one postcode area, or everywhere. */
+/** One scan of the index: everywhere, or a postcode area, or only some of its districts. */
 interface Scan {
-  /** The ends of its keys: "LS/LS6" is exact, and "LS/" and "" are prefixes. */
-  places: string[];
+  area?: Place;
+  districts?: Place[];
+  /** The likely share of listings that it covers. */
   share: number;
 }
 
 export interface Probe {
-  scale: 'district' | 'area' | 'everywhere';
   scans: Scan[];
   clues: Clue[];
   /** The days that a listing may be from. Empty leaves time to be checked on the rows. */
   days: number[];
+  cost: number;
 }
 
 const MOST_DAYS = 32;
+const EVERYWHERE: Scan = { share: 1 };
 
 /** Microseconds, fitted to timings of many plans on the benchmark’s data. Only their ratios matter. */
 export const COST = {
@@ -35,20 +37,47 @@ export const COST = {
   posting: 0.008,
   /** The same under a prefix, whose lists are first gathered into a bitmap. */
   prefixPosting: 0.24,
-  /** Testing a listing of the rarest clue against each key. */
+  /** Testing a listing against each key. */
   test: 0.018,
 };
 
-function scansOf(ring: Ring): Pick<Probe, 'scale' | 'scans'>[] {
-  const everywhere = { scale: 'everywhere' as const, scans: [{ places: [''], share: 1 }] };
-  if (isEverywhere(ring)) return [everywhere];
-  const byArea = [...group(ring.places, ({ area }) => area)];
-  const districts = byArea.map(([, places]) => ({
-    places: places.map(({ key }) => key),
-    share: places.reduce((all, { share }) => all + share, 0),
-  }));
-  const areas = byArea.map(([{ key, share }]) => ({ places: [key], share }));
-  return [{ scale: 'district', scans: districts }, { scale: 'area', scans: areas }, everywhere];
+export const coversEverywhere = ({ scans }: Probe): boolean => scans[0] === EVERYWHERE;
+
+/** The index tests the listings of its rarest keys, taking in more until a whole clue is among them. */
+function testedShare(clues: number[][]): number {
+  const commonest = min(clues, (shares) => max(shares)) ?? 0;
+  return sum(clues.flat().filter((share) => share <= commonest));
+}
+
+/** What it costs to ask for these clues and days, in any one scan. */
+function pricing(clues: Clue[], days: number[], census: Census): (scan: Scan) => number {
+  const stems = clues.flatMap((clue) => clue.stems);
+  const titled = sum(stems, ({ field, share }) => (field === 't' ? share : 0));
+  const described = sum(stems, ({ share }) => share) - titled;
+  const daily = days.map(() => census.perDay / census.listings);
+  const dated = days.length > 0 ? Math.min(1, sum(daily)) : 1;
+  const tested = testedShare([...clues.map((clue) => clue.stems.map(({ share }) => share)), daily]);
+  const matching = together(clues) * dated;
+
+  return ({ area, districts, share }) => {
+    const keys = stems.length * (districts?.length ?? 1) + days.length;
+    const reading =
+      titled * COST.posting + described * (districts ? COST.posting : COST.prefixPosting);
+    const eachListing = reading + tested * keys * COST.test + matching * COST.row;
+    const dating = days.length * census.perDay * (area?.share ?? 1) * COST.posting;
+    return COST.scan + keys * COST.key + dating + share * census.listings * eachListing;
+  };
+}
+
+/** For each postcode area that a ring touches, a scan of all of it and one of only the ring's part. */
+function localScans(ring: Ring): [whole: Scan, part: Scan][] {
+  return Array.from(
+    group(ring.places, ({ area }) => area),
+    ([area, districts]) => [
+      { area, share: area.share },
+      { area, districts, share: sum(districts, ({ share }) => share) },
+    ],
+  );
 }
 
 function daysFrom(since: number, until: number): number[] {
@@ -57,53 +86,44 @@ function daysFrom(since: number, until: number): number[] {
   return count <= MOST_DAYS ? Array.from({ length: count }, (_, n) => first + n) : [];
 }
 
-/** The rarest clue, the rarest two and so on, at each scale, with and without the days. */
-export function probesFor(clues: Clue[], ring: Ring, since: number, until: number): Probe[] {
-  if (clues.length === 0) return [];
-  const days = daysFrom(since, until);
-  return scansOf(ring).flatMap((cover) =>
-    clues.flatMap((_, last) => {
-      const probe = { ...cover, clues: clues.slice(0, last + 1), days: [] };
-      return cover.scale === 'everywhere' && days.length > 0 ? [probe, { ...probe, days }] : probe;
-    }),
-  );
+/** The rarest clue, the rarest two and so on; with and without the days; everywhere and by area. */
+export function probesFor(
+  allClues: Clue[],
+  { ring, since, until }: { ring: Ring; since: number; until: number },
+  census: Census,
+): Probe[] {
+  if (allClues.length === 0) return [];
+  const recent = daysFrom(since, Math.min(until, census.newest));
+  const local = isEverywhere(ring) ? [] : localScans(ring);
+  const probes: Probe[] = [];
+  for (let count = 1; count <= allClues.length; count++) {
+    const clues = allClues.slice(0, count);
+    for (const days of recent.length > 0 ? [[], recent] : [[]]) {
+      const price = pricing(clues, days, census);
+      const scans = local.map(([whole, part]) => (price(whole) <= price(part) ? whole : part));
+      if (scans.length > 0) probes.push({ scans, clues, days, cost: sum(scans, price) });
+      probes.push({ scans: [EVERYWHERE], clues, days, cost: price(EVERYWHERE) });
+    }
+  }
+  return probes;
 }
 
-function isExact({ scale }: Probe, { field }: Stem): boolean {
-  return scale === 'district' || (scale === 'everywhere' && field === 't');
+/** The keys are those that `search_keys` makes, in the search migration. */
+function wideKey(word: string, { area }: Scan): string {
+  return area ? `'${word}@${area.code}'` : `'${word}'`;
 }
 
-export function costOfProbe(probe: Probe, { listings, perDay }: Census): number {
-  const { scans, clues, days } = probe;
-  const stems = clues.flatMap((clue) => clue.stems);
-  const covered = listings * scans.reduce((all, { share }) => all + share, 0);
-  const keys =
-    stems.length * scans.reduce((all, { places }) => all + places.length, 0) + days.length;
-  const timeShare = days.length > 0 ? Math.min(1, (days.length * perDay) / listings) : 1;
-
-  const reading = stems.reduce(
-    (all, stem) =>
-      all + covered * stem.share * (isExact(probe, stem) ? COST.posting : COST.prefixPosting),
-    days.length * perDay * COST.posting,
-  );
-  const testing = covered * (clues[0]?.share ?? 0) * (keys / scans.length) * COST.test;
-  const rows = covered * together(clues) * timeShare;
-  return scans.length * COST.scan + keys * COST.key + reading + testing + rows * COST.row;
-}
-
-function keyOf(probe: Probe, stem: Stem, place: string): string {
-  const key = `'${stem.word}/${stem.field}/${place}'`;
-  if (!isExact(probe, stem)) return `${key}:*`;
-  return place ? key : `'${stem.word}'`;
+function keysOf({ word, field }: Stem, scan: Scan): string[] {
+  const start = `${word}/${field}/${scan.area ? `${scan.area.code}/` : ''}`;
+  if (scan.districts) return scan.districts.map(({ code }) => `'${start}${code}'`);
+  return [field === 't' ? wideKey(word, scan) : `'${start}':*`];
 }
 
 /** A tsquery for each scan. Between them they find every match once, and some other listings. */
-export function keysFor(probe: Probe): string[] {
-  const days = probe.days.length > 0 ? [probe.days.map((day) => `'@${day}'`)] : [];
-  return probe.scans.map(({ places }) => {
-    const clues = probe.clues.map(({ stems }) =>
-      stems.flatMap((stem) => places.map((place) => keyOf(probe, stem, place))),
-    );
-    return [...clues, ...days].map((keys) => `(${keys.join('|')})`).join('&');
+export function keysFor({ scans, clues, days }: Probe): string[] {
+  return scans.map((scan) => {
+    const needs = clues.map(({ stems }) => stems.flatMap((stem) => keysOf(stem, scan)));
+    if (days.length > 0) needs.push(days.map((day) => wideKey(`@${day}`, scan)));
+    return needs.map((keys) => `(${keys.join('|')})`).join('&');
   });
 }

@@ -1,9 +1,9 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { prepared, type Param } from '../../../db/prepared';
+import { prepared, type Param, type Prepared } from '../../../db/prepared';
 import type { Db } from '../../../db/tables';
 import { discoverable } from '../../access';
 import { cardColumns, likedBy, type CardRow } from '../../items';
-import { matchesSearchParam } from '../condition';
+import { isUsual, matchesSearchParam } from '../condition';
 import type { ParsedSearch } from '../language/parse';
 import { distanceFrom, isEverywhere } from './geography';
 import type { Plan, Slice } from './plan';
@@ -40,14 +40,23 @@ function timestamp(time: number): string {
   return Number.isFinite(time) ? new Date(time).toISOString() : String(time);
 }
 
+const ROW = sql.raw(cardColumns.join());
+/** A card shows one photo, and JSON is quicker to read than an array. */
+const CARD = sql.raw(
+  cardColumns.join().replace('items.photo_paths', 'to_json(items.photo_paths[1:1]) AS photo_paths'),
+);
+
+/** SQL about the row named `items`, which every plan shares. They differ in how they come by the rows. */
 interface Parts {
-  columns: RawBuilder<unknown>;
-  where: RawBuilder<SqlBool>;
+  card: RawBuilder<unknown>;
+  position: RawBuilder<unknown>;
+  inTime: RawBuilder<SqlBool>;
+  matches: RawBuilder<SqlBool>;
+  visible: RawBuilder<SqlBool>;
   wanted: RawBuilder<unknown>;
 }
 
-/** What every plan shares. They differ only in how they come by the rows. */
-function partsOf<Query extends SliceQuery>(param: Param<Query>): Parts {
+function partsOf<Query extends SliceQuery>(param: Param<Query>, usual: boolean): Parts {
   const viewer = param('uuid', (q) => q.viewerId);
   const fromOrigin = distanceFrom(
     param('text', (q) => q.slice.ring.origin.code),
@@ -59,58 +68,81 @@ function partsOf<Query extends SliceQuery>(param: Param<Query>): Parts {
     items.words @@ ${param('tsquery', (q) => (typeof q.inTitle === 'string' ? q.inTitle : null))},
     ${param('bool', (q) => q.inTitle === true)}
   )`;
-  const inRing = sql`(${param('bool', (q) => isEverywhere(q.slice.ring))} OR ${fromOrigin}
-    BETWEEN ${param('float8', (q) => q.slice.ring.inner)} AND ${param('float8', (q) => q.slice.ring.outer)})`;
-  const afterId = param('uuid', (q) => q.after?.id);
-  const notYetSent = sql`(${afterId} IS NULL
-    OR (items.created_at, items.id) < (${param('timestamptz', (q) => q.after?.created_at)}, ${afterId})
-    OR ${distance} > ${param('float8', (q) => q.after?.distance)})`;
+  // BETWEEN would work out the distance twice.
+  const inRing = sql`(${param('bool', (q) => isEverywhere(q.slice.ring))} OR 1 = width_bucket(
+    ${fromOrigin}, ${param('float8[]', ({ slice: { ring } }) => [ring.inner, ring.outer + 1])}
+  ))`;
+  function notYetSent(): RawBuilder<SqlBool> {
+    const afterId = param('uuid', (q) => q.after?.id);
+    return sql`(${afterId} IS NULL
+      OR (items.created_at, items.id) < (${param('timestamptz', (q) => q.after?.created_at)}, ${afterId})
+      OR ${distance} > ${param('float8', (q) => q.after?.distance)})`;
+  }
 
   return {
-    columns: sql`${sql.raw(cardColumns.join())}, ${likedBy(viewer)} AS liked,
-      ${inTitle} AS in_title, ${distance} AS distance`,
-    // Inside CASE the cheap tests run first, and the planner has no other index to be tempted by.
-    where: sql`${INDEXED}
+    card: sql`${CARD}, ${likedBy(viewer)} AS liked`,
+    position: sql`${inTitle} AS in_title, ${distance} AS distance`,
+    inTime: sql`${INDEXED}
       AND items.created_at >= ${param('timestamptz', (q) => timestamp(q.slice.since))}
-      AND items.created_at < ${param('timestamptz', (q) => timestamp(q.slice.until))}
-      AND CASE WHEN ${matchesSearchParam(param)} AND ${inRing} AND ${notYetSent}
-        THEN ${discoverable(viewer, { rowByRow: true })} END`,
+      AND items.created_at < ${param('timestamptz', (q) => timestamp(q.slice.until))}`,
+    matches: sql`${inRing} AND ${matchesSearchParam(param, usual)} AND ${usual ? sql`true` : notYetSent()}`,
+    visible: discoverable(viewer, { rowByRow: true }),
     wanted: param('int', (q) => q.wanted),
   };
 }
 
-const byTime = (order: RawBuilder<unknown>): ReturnType<typeof prepared<SliceQuery, Match>> =>
-  prepared((param) => {
-    const { columns, where, wanted } = partsOf(param);
-    return sql`SELECT ${columns} FROM items WHERE ${where} ORDER BY ${order} LIMIT ${wanted}`;
-  });
+/** Inside CASE the cheap tests run first, and the planner has no other index to be tempted by. */
+const allTests = ({ inTime, matches, visible }: Parts): RawBuilder<SqlBool> =>
+  sql`${inTime} AND CASE WHEN ${matches} THEN ${visible} END`;
+
+/** Two prepared statements: a short one for the first page of a usual search, and one for any. */
+function statement<Query extends SliceQuery>(
+  build: (parts: Parts, param: Param<Query>) => RawBuilder<Match>,
+): Prepared<Query, Match> {
+  const short = prepared<Query, Match>((param) => build(partsOf(param, true), param));
+  const full = prepared<Query, Match>((param) => build(partsOf(param, false), param));
+  return (db, query) => (!query.after && isUsual(query.search) ? short : full)(db, query);
+}
+
+const byTime = (order: RawBuilder<unknown>): Prepared<SliceQuery, Match> =>
+  statement(
+    (parts) => sql`
+      SELECT ${parts.card}, ${parts.position} FROM items WHERE ${allTests(parts)}
+      ORDER BY ${order} LIMIT ${parts.wanted}`,
+  );
 
 const walkBackInTime = byTime(NEWEST);
 const sortAllInTime = byTime(FULL_ORDER);
 
-const byDistrict = prepared<SliceQuery, Match>((param) => {
-  const { columns, where, wanted } = partsOf(param);
-  const codes = param('text[]', (q) => q.slice.ring.places.map(({ district }) => district.code));
+const byDistrict = statement<SliceQuery>((parts, param) => {
+  const codes = param('text[]', (q) => q.slice.ring.places.map(({ code }) => code));
   // A district's newest are its best, unless title matches have to be picked out from the rest.
   const each = param('int', (q) => (typeof q.inTitle === 'string' ? null : q.wanted));
   return sql`
-    SELECT ${columns} FROM unnest(${codes}) AS ring (code), LATERAL (
-      SELECT * FROM items WHERE items.district_code = ring.code AND ${where}
-      ORDER BY ${NEWEST} LIMIT ${each}
+    SELECT ${parts.card}, in_title, distance FROM (
+      SELECT ${ROW}, ${parts.position} FROM unnest(${codes}) AS ring (code), LATERAL (
+        SELECT * FROM items WHERE items.district_code = ring.code AND ${allTests(parts)}
+        ORDER BY ${NEWEST} LIMIT ${each}
+      ) AS items
+      ORDER BY ${FULL_ORDER} LIMIT ${parts.wanted}
     ) AS items
-    ORDER BY ${FULL_ORDER} LIMIT ${wanted}`;
+    ORDER BY ${FULL_ORDER}`;
 });
 
-const byWords = prepared<SliceQuery & { probe: Probe }, Match>((param) => {
-  const { columns, where, wanted } = partsOf(param);
-  // OFFSET 0 stops Postgres from folding the outer conditions into this scan.
-  return sql`
-    SELECT ${columns} FROM unnest(${param('tsquery[]', (q) => keysFor(q.probe))}) AS scan (keys), LATERAL (
-      SELECT * FROM items
-      WHERE ${INDEXED} AND search_keys(words, district_code, created_at) @@ scan.keys OFFSET 0
+// Each OFFSET 0 stops Postgres from folding the outer conditions in. So only the keys choose the
+// index, and only rows that come early enough for the page are checked for who may see them.
+const byWords = statement<SliceQuery & { probe: Probe }>(
+  ({ card, position, inTime, matches, visible, wanted }, param) => sql`
+    SELECT ${card}, in_title, distance FROM (
+      SELECT ${ROW}, ${position}
+      FROM unnest(${param('tsquery[]', (q) => keysFor(q.probe))}) AS scan (keys), LATERAL (
+        SELECT * FROM items
+        WHERE ${INDEXED} AND search_keys(words, district_code, created_at) @@ scan.keys OFFSET 0
+      ) AS items
+      WHERE ${inTime} AND ${matches} ORDER BY ${FULL_ORDER} OFFSET 0
     ) AS items
-    WHERE ${where} ORDER BY ${FULL_ORDER} LIMIT ${wanted}`;
-});
+    WHERE ${visible} ORDER BY ${FULL_ORDER} LIMIT ${wanted}`,
+);
 
 /** The first matches in a slice, in order. */
 export function readSlice(db: Db, query: SliceQuery, plan: Plan): Promise<Match[]> {

@@ -1,11 +1,12 @@
-import { DAY, HOUR } from '../../../adapters/clock';
+import { HOUR } from '../../../adapters/clock';
 import type { Db } from '../../../db/tables';
 import type { ParsedSearch } from '../language/parse';
-import { CENTIMETRES_PER_MILE, growRing, wholeCountry, type Ring } from './geography';
+import { CENTIMETRES_PER_MILE, wholeCountry } from './geography';
 import { groupsOf, type Group } from './groups';
-import type { Census, KnownWords } from './known-words';
-import { choosePlan, shareOfTime, type Demand, type Plan, type Slice } from './plan';
+import type { KnownWords } from './known-words';
+import { choosePlan, type Demand, type Plan, type Slice } from './plan';
 import { readSlice, type Match, type SliceQuery } from './read-slice';
+import { backInTime, outwards, type Ground } from './slices';
 
 /** One search, ready to run. */
 export interface Hunt {
@@ -20,9 +21,6 @@ export interface Hunt {
 }
 
 type Want = Pick<SliceQuery, 'newestFirst' | 'after' | 'wanted'>;
-
-/** Where a sweep has still to look. */
-type Ground = Pick<Ring, 'origin' | 'inner' | 'outer'> & Omit<Slice, 'ring'>;
 
 /** A slice is sized for more matches than are wanted, since a second query costs more than they do. */
 const MARGIN = 1.6;
@@ -46,27 +44,6 @@ function groundAfter(ground: Ground, { after, newestFirst }: Want): Ground {
     : { ...ground, inner: after.distance };
 }
 
-/** The next ring outwards, sized to hold this share of all listings, and the ground beyond it. */
-function nextRing(ground: Ground, share: number, census: Census): [Slice, Ground | null] {
-  const ring = growRing(ground, share / shareOfTime(ground, census));
-  const rest = ring.outer < ground.outer ? { ...ground, inner: ring.outer + 1 } : null;
-  return [{ ring, since: ground.since, until: ground.until }, rest];
-}
-
-/** The same, going back in time. */
-function nextWindow(ground: Ground, share: number, census: Census): [Slice, Ground | null] {
-  const ring = growRing(ground);
-  const days = ((share / ring.share) * census.listings) / census.perDay;
-  const since = Math.floor(Math.min(ground.until, census.newest) - days * DAY);
-  const isLast = share >= ring.share / 2 || since <= Math.max(ground.since, 0);
-  return isLast
-    ? [{ ring, since: ground.since, until: ground.until }, null]
-    : [
-        { ring, since, until: ground.until },
-        { ...ground, until: since },
-      ];
-}
-
 function planFor(hunt: Hunt, group: Group, slice: Slice, want: Want): Plan {
   const { known, choose = choosePlan } = hunt;
   const inTimeOrder = want.newestFirst && typeof group.inTitle === 'boolean';
@@ -80,20 +57,10 @@ async function read(hunt: Hunt, query: Group & Want, slice: Slice, plan: Plan): 
     : [];
 }
 
-const allOf = (ground: Ground): Slice => ({ ...ground, ring: growRing(ground) });
-
-/** Whether a plan costs much the same whatever the size of the slice, so might as well take all. */
-function readsAll(plan: Plan, { newestFirst }: Want, likelyMatches: number): boolean {
-  if (plan.by === 'time' && plan.stopsEarly) return true;
-  if (plan.by === 'district' || likelyMatches > FEW) return false;
-  if (plan.by === 'time') return !newestFirst;
-  return newestFirst ? plan.probe.days.length === 0 : plan.probe.scale === 'everywhere';
-}
-
 /** Reads slice after slice until it has enough, sizing each by what the others have held. */
 async function sweep(hunt: Hunt, group: Group, start: Ground, want: Want): Promise<Match[]> {
   const { census } = hunt.known;
-  const next = want.newestFirst ? nextWindow : nextRing;
+  const cut = want.newestFirst ? backInTime : outwards;
   const found: Match[] = [];
   let { share } = group;
   let covered = 0;
@@ -102,11 +69,11 @@ async function sweep(hunt: Hunt, group: Group, start: Ground, want: Want): Promi
     const clues = share < group.share / 4 ? group.allClues : group.clues;
     const query = { ...group, ...want, clues, share, wanted: want.wanted - found.length };
     const size = Math.max((MARGIN * query.wanted + SPARE) / share / census.listings, covered / 2);
-    const [slice, rest] = next(ground, size, census);
-    const plan = planFor(hunt, query, slice, query);
-    const takesAll: boolean = rest !== null && readsAll(plan, want, share * census.listings);
-    found.push(...(await read(hunt, query, takesAll ? allOf(ground) : slice, plan)));
-    ground = takesAll ? null : rest;
+    const needed = cut.next(ground, size, census);
+    const plan = planFor(hunt, query, needed, query);
+    const slice = cut.stretch(ground, needed, plan);
+    found.push(...(await read(hunt, query, slice, plan)));
+    ground = cut.rest(ground, slice);
     covered += size;
     share = Math.min(share, (found.length + 0.5) / (covered * census.listings));
   }
@@ -122,8 +89,8 @@ export async function findMatches(hunt: Hunt, want: Want): Promise<Match[]> {
   const { after, wanted } = want;
 
   const { census } = hunt.known;
-  const [slice, beyond] = nextRing(ground, FEW / all.share / census.listings, census);
-  if (title && rest && !after && !beyond) {
+  const slice = outwards.next(ground, FEW / all.share / census.listings, census);
+  if (title && rest && !after && !outwards.rest(ground, slice)) {
     return read(hunt, { ...all, ...want }, slice, planFor(hunt, all, slice, want));
   }
 
