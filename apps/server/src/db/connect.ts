@@ -10,6 +10,8 @@ import type { Db, Tables } from './tables';
 export interface Database {
   db: Db;
   pool: pg.Pool;
+  /** For the job queue's own polling, so that it neither holds up calls nor waits behind them. */
+  jobPool: pg.Pool;
   embedded: boolean;
   /** Runs work that may take far longer than any query should, such as a migration. */
   withoutTimeouts: (work: (db: Db) => Promise<void>) => Promise<void>;
@@ -17,6 +19,7 @@ export interface Database {
 }
 
 const OLDEST_POSTGRES = 15;
+const JOB_CONNECTIONS = 2;
 const VACUUM_EVERY_MS = 10 * 60_000;
 
 const TIMEOUTS = {
@@ -55,29 +58,32 @@ function keepVacuumed(pool: pg.Pool, log: Logger): NodeJS.Timeout {
 const kyselyOver = (pool: pg.Pool): Db =>
   new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 
-/** One code path: a `pg` pool, to `DATABASE_URL` or else to the embedded database. */
-export async function connect(settings: Settings, log: Logger): Promise<Database> {
-  const embedded = settings.DATABASE_URL ? null : await startEmbedded(settings.DATA_DIR);
-  const pool = new pg.Pool({
-    types,
-    // A new connection has to prepare its statements and map Postgres's cache all over again.
-    idleTimeoutMillis: 0,
-    // Connections to the embedded database share one session and could mix up their statements.
-    ...(embedded
-      ? { ...embedded.connection, max: 1 }
-      : {
-          Client: ThriftyClient,
-          pipeline: true,
-          keepAlive: true,
-          keepAliveInitialDelayMillis: 60_000,
-          connectionString: settings.DATABASE_URL,
-          max: settings.DATABASE_CONNECTIONS,
-          ...TIMEOUTS,
-        }),
-  });
+function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
+  // A new connection has to prepare its statements and map Postgres's cache all over again.
+  const pool = new pg.Pool({ types, idleTimeoutMillis: 0, ...config });
   // A dropped connection fails its own query. Unheard, the event would also end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection dropped'));
+  return pool;
+}
+
+/** One code path: a `pg` pool, to `DATABASE_URL` or else to the embedded database. */
+export async function connect(settings: Settings, log: Logger): Promise<Database> {
+  const embedded = settings.DATABASE_URL ? null : await startEmbedded(settings.DATA_DIR);
+  const server: pg.PoolConfig = {
+    connectionString: settings.DATABASE_URL,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 60_000,
+    ...TIMEOUTS,
+  };
+  // Connections to the embedded database share one session and could mix up their statements.
+  const pool = openPool(
+    embedded
+      ? { ...embedded.connection, max: 1 }
+      : { ...server, Client: ThriftyClient, pipeline: true, max: settings.DATABASE_CONNECTIONS },
+    log,
+  );
+  const jobPool = embedded ? pool : openPool({ ...server, max: JOB_CONNECTIONS }, log);
   await checkServer(pool);
 
   const vacuuming = embedded ? keepVacuumed(pool, log) : undefined;
@@ -90,10 +96,11 @@ export async function connect(settings: Settings, log: Logger): Promise<Database
       await work(kyselyOver(patient)).finally(() => patient.end());
     },
     pool,
+    jobPool,
     embedded: embedded !== null,
     async close() {
       clearInterval(vacuuming);
-      await pool.end();
+      for (const each of new Set([pool, jobPool])) await each.end();
       await embedded?.close();
     },
   };

@@ -22,7 +22,7 @@ import { profileRoutes } from './profile';
 import { recallWorkers } from './recalls';
 import { requestRoutes } from './requests';
 import { rightsRoutes, rightsWorkers } from './rights';
-import { searchRoutes, searchWorkers } from './search';
+import { keepCommonWords, searchRoutes, searchWorkers } from './search';
 import { serviceRoutes } from './service';
 import { supportRoutes, supportWorkers } from './support';
 import { upkeepWorkers } from './upkeep';
@@ -77,5 +77,8 @@ export function workers(ctx: Context): Workers {
 export function startFeatures(ctx: Context): () => Promise<void> {
   ctx.bus.subscribe((event) => relayToSockets(ctx, event));
   ctx.bus.subscribe((event) => notifyOpenApps(ctx, event));
-  return watchModeration(ctx);
+  const stops = [watchModeration(ctx), keepCommonWords(ctx)];
+  return async () => {
+    for (const stop of stops) await stop();
+  };
 }

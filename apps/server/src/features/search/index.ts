@@ -19,6 +19,7 @@ export {
   type PlacedFilters,
 } from './language/parse';
 export { vocabularyVersion } from './language/vocabulary';
+export { keepCommonWords } from './planning/common-words';
 export { boxAround, distanceFrom } from './planning/geography';
 export { placeFilters, understandSearch } from './search';
 export { refreshSearchWords, searchItems };

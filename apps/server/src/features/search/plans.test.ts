@@ -8,6 +8,7 @@ import { HOUR } from '../../adapters/clock';
 import { discoverable, stubFields } from '../access';
 import { matchesSearch, matchesStoredSearch, refreshSearchWords, understandSearch } from '.';
 import { splitWords } from './language/words';
+import { commonWords, rememberCommonWords } from './planning/common-words';
 import { offersFor, type Demand } from './planning/plan';
 import type { Match } from './planning/read-slice';
 import { findMatches } from './planning/sweep';
@@ -112,6 +113,15 @@ describe.each([
         world.sql('UPDATE search_words SET listings = 1 + abs(hashtext(word)) % 300000'),
       ]),
   ],
+  [
+    'when words have been listed since the counts were remembered',
+    async () => {
+      const late = `word IN ('scooters', 'jacket', 'highchair', '#age?') OR word = 'cot' AND NOT in_title`;
+      await world.sql(`DELETE FROM search_words WHERE ${late}`);
+      await rememberCommonWords(db);
+      await refreshSearchWords(db);
+    },
+  ],
 ])('%s', (name, setUp) => {
   test('every page of the endpoint equals brute force', async () => {
     await setUp();
@@ -141,7 +151,13 @@ describe.each([
     };
     await fc.assert(
       fc.asyncProperty(filters, fc.boolean(), async (asked, unfinished) => {
-        const seeker = { db, now, viewerId: sam.id, from: asked.from_district };
+        const seeker = {
+          db,
+          now,
+          viewerId: sam.id,
+          from: asked.from_district,
+          common: commonWords(db, now),
+        };
         const open = unfinished && /[a-z]{3}$/.test(asked.query) && !/\d/.test(asked.query);
         const hunt = await prepare(seeker, asked, { corrections: [], unfinished: open });
         const want = { newestFirst: asked.sort === 'newest', wanted: 25 };

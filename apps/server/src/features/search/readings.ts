@@ -1,4 +1,4 @@
-import { parseSearch, splitQuery, type PlacedFilters } from './language/parse';
+import { asTyped, parseSearch, splitQuery, type PlacedFilters } from './language/parse';
 import {
   chunksOf,
   completionsOf,
@@ -9,13 +9,14 @@ import {
 import { isRealWord, mayBeTypo, spellingsLike } from './language/spelling';
 import { anyOf, type Term } from './language/terms';
 import { inflections, splitWords } from './language/words';
+import { canPlanBy } from './planning/common-words';
 import { filterTerms } from './planning/estimate';
 import { lookUp, type Asking, type KnownWords } from './planning/known-words';
 import { findBeyond, type Hunt } from './planning/sweep';
 
 // What a parent meant depends on what is listed, and only on listings that they may see.
 
-export type Seeker = Pick<Hunt, 'db' | 'now' | 'viewerId' | 'from'>;
+export type Seeker = Pick<Hunt, 'db' | 'now' | 'viewerId' | 'from'> & { common?: KnownWords };
 
 export const MOST_CORRECTIONS = 3;
 const GUESSES_PER_TYPO = 3;
@@ -29,7 +30,10 @@ export async function prepare(
   options?: Asking,
 ): Promise<Hunt> {
   const search = parseSearch(filters, reading);
-  const known = await lookUp(seeker.db, [...search.terms, ...filterTerms(search)], options);
+  const terms = [...search.terms, ...filterTerms(search)];
+  const { common } = seeker;
+  const isPlain = !options && !reading.unfinished && common && canPlanBy(common, terms);
+  const known = isPlain ? common : await lookUp(seeker.db, terms, options);
   return { ...seeker, search, known };
 }
 
@@ -67,6 +71,12 @@ async function guessesFor(hunt: Hunt, typed: string): Promise<Correction[]> {
   const dwarfs = (word: string): boolean =>
     (listed.get(word) ?? 0) >= OUTNUMBERED * (listed.get(typed) ?? Infinity);
   return as(held === 1 ? real : real.filter(dwarfs), true);
+}
+
+/** Whether a word is listed, with no real word so close that it might be a slip for it. */
+function seemsMeant({ known }: Hunt, word: string, typos: string[]): boolean {
+  if (!known.counts.has(word)) return false;
+  return !typos.includes(word) || !spellingsLike(word, listingsByWord(known)).some(isRealWord);
 }
 
 /** Each word's first guess, then each word's second, and so on. */
@@ -118,12 +128,15 @@ export async function* readingsOf(
   filters: PlacedFilters,
 ): AsyncGenerator<{ reading: Reading; hunt: Hunt }> {
   const { typos, last } = doubtsIn(filters);
+  if (typos.length === 0 && last === undefined) {
+    yield { reading: asTyped, hunt: await prepare(seeker, filters, asTyped) };
+    return;
+  }
   const open = { corrections: [], unfinished: last !== undefined };
   const first = await prepare(seeker, filters, open, {
     doubtful: typos,
     ahead: likelyTerms(filters, typos),
   });
-  const unfinished = last !== undefined && (await isUnfinished(first, last));
   let { known } = first;
 
   async function* attempts(words: string[], isOpen: boolean): ReturnType<typeof readingsOf> {
@@ -137,6 +150,11 @@ export async function* readingsOf(
     if (await earnsItsPlace(hunt, filters, reading)) yield { reading, hunt };
   }
 
+  // If this finds anything, it has also shown that the words are real and finished.
+  const doubted = last === undefined ? typos : [...typos, last];
+  if (doubted.every((word) => seemsMeant(first, word, typos))) yield* attempt(asTyped);
+
+  const unfinished = last !== undefined && (await isUnfinished(first, last));
   // A half-typed word is completed before it is ever corrected.
   yield* attempts(
     typos.filter((word) => !unfinished || word !== last),

@@ -19,6 +19,7 @@ import {
 } from './language/parse';
 import type { Reading } from './language/read-terms';
 import { findLimited } from './limited';
+import { commonWords } from './planning/common-words';
 import type { Match } from './planning/read-slice';
 import { findBeyond, findMatches } from './planning/sweep';
 import { prepare, readingsOf, type Seeker } from './readings';
@@ -49,7 +50,11 @@ export function placeFilters(viewer: Viewer, asked: SearchFilters): PlacedFilter
 function begin(ctx: SearchContext, viewer: Viewer, asked: SearchFilters): [Seeker, PlacedFilters] {
   const filters = placeFilters(viewer, asked);
   const from = filters.from_district;
-  return [{ db: ctx.db, now: ctx.clock.now(), viewerId: viewer.id, from }, filters];
+  const now = ctx.clock.now();
+  return [
+    { db: ctx.db, now, viewerId: viewer.id, from, common: commonWords(ctx.db, now) },
+    filters,
+  ];
 }
 
 async function findRanked(seeker: Seeker, filters: PlacedFilters, page: Paging): Promise<Outcome> {

@@ -23,13 +23,19 @@ export function spellingsIn(terms: Term[]): string[] {
   return [...new Set(terms.flat().flatMap(({ words }) => words.flat()))];
 }
 
+type Weight = 'A' | '';
+
+function toLexeme(spelling: string, weight: Weight): string {
+  if (isPrefix(spelling)) return `'${spelling.slice(0, -1)}':*${weight}`;
+  return weight ? `'${spelling}':${weight}` : `'${spelling}'`;
+}
+
+function toPhrase({ words, adjacent }: Wording, weight: Weight): string {
+  const choices = words.map((word) => word.map((each) => toLexeme(each, weight)).join('|'));
+  return `(${choices.join(adjacent ? ')<->(' : ')&(')})`;
+}
+
 /** A tsquery for all of these terms. Weight A confines it to the title and facets. */
-export function toTsquery(terms: Term[], weight: 'A' | '' = ''): string {
-  const lexeme = (spelling: string): string => {
-    const flags = (isPrefix(spelling) ? '*' : '') + weight;
-    return `'${spelling.replace('*', '')}'${flags && `:${flags}`}`;
-  };
-  const wording = ({ words, adjacent }: Wording): string =>
-    words.map((word) => `(${word.map(lexeme).join('|')})`).join(adjacent ? '<->' : '&');
-  return terms.map((term) => `(${term.map(wording).join('|')})`).join('&');
+export function toTsquery(terms: Term[], weight: Weight = ''): string {
+  return terms.map((term) => `(${term.map((each) => toPhrase(each, weight)).join('|')})`).join('&');
 }

@@ -1,6 +1,7 @@
 import { ageBands, type AgeRange } from '@hand-me-down/contract';
+import { least, sum } from 'd3-array';
 import { AGE_IN_WORDS, type ParsedSearch } from '../language/parse';
-import { anyOf, isPrefix, type Term, type Wording } from '../language/terms';
+import { anyOf, isPrefix, type Spellings, type Term, type Wording } from '../language/terms';
 import type { KnownWords } from './known-words';
 
 export type Field = 'title' | 'anywhere';
@@ -13,9 +14,11 @@ export interface Stem {
   share: number;
 }
 
-/** Stems of which every match has at least one. */
+/** Every match has one of these stems, or else one of the strays. */
 export interface Clue {
   stems: Stem[];
+  /** Stems too rare to have a count. Few listings have them, if any. */
+  strays: Stem[];
   share: number;
 }
 
@@ -52,8 +55,6 @@ export function filterTerms({ category_id, shoe_size, age, typed_age }: ParsedSe
   ].filter((term) => term !== undefined);
 }
 
-const sum = (numbers: number[]): number => numbers.reduce((a, b) => a + b, 0);
-
 function stemsOf(word: string, field: Field, { counts, census }: KnownWords): Stem[] {
   const { title, description } = counts.get(word) ?? {};
   const stems: Stem[] = [];
@@ -64,40 +65,59 @@ function stemsOf(word: string, field: Field, { counts, census }: KnownWords): St
   return stems;
 }
 
-const shareOf = (stems: Stem[]): number => sum(stems.map(({ share }) => share));
-
 /** The likely share of listings that have all of these clues, given rarest first. */
 export function together(clues: Clue[]): number {
   return clues.reduce((all, { share }, index) => all * share ** (BACK_OFF ** index), 1);
 }
 
-function prune(term: Term, field: Field, known: KnownWords): Term {
-  const listed = (spelling: string): string[] => {
+function straysOf(word: string, field: Field, { counts, isComplete }: KnownWords): Stem[] {
+  if (isComplete) return [];
+  const { title, description } = counts.get(word) ?? {};
+  const strays: Stem[] = title === undefined ? [{ word, field: 't', share: 0 }] : [];
+  if (description === undefined && field === 'anywhere')
+    strays.push({ word, field: 'd', share: 0 });
+  return strays;
+}
+
+/** A word's spellings that a listing may have, with any prefix turned into its completions. */
+function listedSpellings(word: Spellings, field: Field, known: KnownWords): Spellings {
+  if (!known.isComplete) return word;
+  return word.flatMap((spelling) => {
     const words = isPrefix(spelling) ? known.completions.get(spelling) : [spelling];
-    if (!words) return [spelling];
-    return words.filter((word) => stemsOf(word, field, known).length > 0);
-  };
-  const possible = term
-    .map(({ words, adjacent }) => ({ words: words.map((word) => word.flatMap(listed)), adjacent }))
-    .filter(({ words }) => words.every((word) => word.length > 0));
-  const single = new Set(possible.flatMap(({ words }) => (words.length === 1 ? words.flat() : [])));
-  const phrases = possible.filter(({ words }) => words.length > 1);
-  return single.size > 0 ? [anyOf([...single]), ...phrases] : phrases;
+    return words?.filter((each) => stemsOf(each, field, known).length > 0) ?? spelling;
+  });
+}
+
+/** Leaves out wordings that no listing has, and those that add nothing: "rain coat" beside "coat". */
+function prune(term: Term, field: Field, known: KnownWords): Term {
+  const single = new Set<string>();
+  const phrases: Wording[] = [];
+  for (const { words, adjacent } of term) {
+    const listed = words.map((word) => listedSpellings(word, field, known));
+    if (listed.length > 1) phrases.push({ words: listed, adjacent });
+    else listed[0]?.forEach((spelling) => single.add(spelling));
+  }
+  const needed = phrases.filter(({ words }) =>
+    words.every((word) => word.some((spelling) => !single.has(spelling))),
+  );
+  return single.size > 0 ? [anyOf([...single]), ...needed] : needed;
+}
+
+function shareOfWord(word: Spellings, field: Field, known: KnownWords): number {
+  if (word.some(isPrefix)) return SHORT_PREFIX_SHARE;
+  return sum(word, (spelling) => sum(stemsOf(spelling, field, known), ({ share }) => share));
 }
 
 /** Each wording is looked for by its rarest word. A bare prefix has no stem to look for. */
 function clueFor(term: Term, field: Field, known: KnownWords): Clue {
-  const shareOfWord = (word: string[]): number =>
-    word.some(isPrefix)
-      ? SHORT_PREFIX_SHARE
-      : shareOf(word.flatMap((w) => stemsOf(w, field, known)));
-  const rarest = term.map(({ words }) =>
-    words.reduce((a, b) => (shareOfWord(b) < shareOfWord(a) ? b : a)),
+  const rarest = term.flatMap(
+    ({ words }) => least(words, (word) => shareOfWord(word, field, known)) ?? [],
   );
-  const words = [...new Set(rarest.flat())];
+  const words = [...new Set(rarest)];
   return {
     stems: words.some(isPrefix) ? [] : words.flatMap((word) => stemsOf(word, field, known)),
-    share: Math.min(1, shareOfWord(words)),
+    strays: words.flatMap((word) => straysOf(word, field, known)),
+    share: Math.min(1, shareOfWord(words, field, known)),
   };
 }
 

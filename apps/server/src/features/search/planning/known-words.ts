@@ -6,7 +6,7 @@ import { isPrefix, spellingsIn, type Term } from '../language/terms';
 /** A prefix with more completions than this is left as a prefix. */
 const MOST_COMPLETIONS = 400;
 
-/** A missing count means that no live listing has the word there. The counts are only estimates. */
+/** Only estimates. */
 interface Counts {
   title?: number;
   description?: number;
@@ -15,6 +15,8 @@ interface Counts {
 /** What the database holds, as far as one search has asked. */
 export interface KnownWords {
   counts: Map<string, Counts>;
+  /** Whether a missing count means that no live listing has the word there, and not just few. */
+  isComplete: boolean;
   /** Null where there are too many to list. */
   completions: Map<string, string[] | null>;
   asked: Set<string>;
@@ -29,12 +31,14 @@ export interface Census {
   newest: number;
 }
 
+type CountRow = [word: string, inTitle: boolean, listings: number];
+
 interface Answer {
   counted: number;
   perDay: number;
   indexed: number;
   newest: string | null;
-  rows: [word: string, inTitle: boolean, listings: number][];
+  rows: CountRow[];
 }
 
 const TYPICAL_DAYS_LISTED = 30;
@@ -47,6 +51,20 @@ function censusOf({ counted, perDay, indexed, newest }: Answer): Census {
     perDay: perDay || listings / TYPICAL_DAYS_LISTED,
     newest: newest ? Date.parse(newest) : 0,
   };
+}
+
+export function countsOf(rows: CountRow[], known?: KnownWords): KnownWords['counts'] {
+  const counts = new Map(known?.counts);
+  for (const [word, inTitle, listings] of rows) {
+    const { title, description } = counts.get(word) ?? {};
+    counts.set(
+      word,
+      inTitle
+        ? { title: Math.max(listings, title ?? 0), description }
+        : { title, description: Math.max(listings, description ?? 0) },
+    );
+  }
+  return counts;
 }
 
 export interface Asking {
@@ -77,19 +95,14 @@ export async function lookUp(
   ]);
   const [{ answer }] = rows as [{ answer: Answer }];
 
-  const counts = new Map(known?.counts);
-  for (const [word, inTitle, listings] of answer.rows) {
-    const field = inTitle ? 'title' : 'description';
-    const before = counts.get(word);
-    counts.set(word, { ...before, [field]: Math.max(listings, before?.[field] ?? 0) });
-  }
+  const counts = countsOf(answer.rows, known);
   const completions = new Map(known?.completions);
   for (const prefix of prefixes) {
     const words = answer.rows.map(([word]) => word).filter((word) => word.startsWith(prefix));
     completions.set(`${prefix}*`, words.length < MOST_COMPLETIONS ? [...new Set(words)] : null);
   }
   const asked = new Set([...(known?.asked ?? []), ...spellings]);
-  return { counts, completions, asked, census: censusOf(answer) };
+  return { counts, isComplete: true, completions, asked, census: censusOf(answer) };
 }
 
 /**

@@ -1,5 +1,5 @@
 import { group, max, min, sum } from 'd3-array';
-import { DAY } from '../../../adapters/clock';
+import { DAY, HOUR } from '../../../adapters/clock';
 import { together, type Clue, type Stem } from './estimate';
 import { isEverywhere, type Place, type Ring } from './geography';
 import type { Census } from './known-words';
@@ -23,22 +23,24 @@ export interface Probe {
 }
 
 const MOST_DAYS = 32;
+/** Another instance may date a listing a little ahead of this one's time. */
+const CLOCKS_DIFFER_BY = HOUR;
 const EVERYWHERE: Scan = { share: 1 };
 
 /** Microseconds, fitted to timings of many plans on the benchmark’s data. Only their ratios matter. */
 export const COST = {
-  row: 3,
+  row: 3.2,
   /** A row met while walking a btree, which is cheaper than one fetched by a bitmap. */
-  walkedRow: 1.5,
+  walkedRow: 2,
   district: 7,
-  scan: 5,
-  key: 3.5,
+  scan: 1,
+  key: 3.4,
   /** Reading past a listing in an exact key's list. */
-  posting: 0.008,
+  posting: 0.007,
   /** The same under a prefix, whose lists are first gathered into a bitmap. */
-  prefixPosting: 0.24,
+  prefixPosting: 0.25,
   /** Testing a listing against each key. */
-  test: 0.018,
+  test: 0.0075,
 };
 
 export const coversEverywhere = ({ scans }: Probe): boolean => scans[0] === EVERYWHERE;
@@ -93,7 +95,7 @@ export function probesFor(
   census: Census,
 ): Probe[] {
   if (allClues.length === 0) return [];
-  const recent = daysFrom(since, Math.min(until, census.newest));
+  const recent = daysFrom(since, Math.min(until, census.newest + CLOCKS_DIFFER_BY));
   const local = isEverywhere(ring) ? [] : localScans(ring);
   const probes: Probe[] = [];
   for (let count = 1; count <= allClues.length; count++) {
@@ -119,11 +121,13 @@ function keysOf({ word, field }: Stem, scan: Scan): string[] {
   return [field === 't' ? wideKey(word, scan) : `'${start}':*`];
 }
 
-/** A tsquery for each scan. Between them they find every match once, and some other listings. */
+/** A tsquery for each scan. Between them they find every match, and some other listings. */
 export function keysFor({ scans, clues, days }: Probe): string[] {
-  return scans.map((scan) => {
+  const planned = scans.map((scan) => {
     const needs = clues.map(({ stems }) => stems.flatMap((stem) => keysOf(stem, scan)));
     if (days.length > 0) needs.push(days.map((day) => wideKey(`@${day}`, scan)));
     return needs.map((keys) => `(${keys.join('|')})`).join('&');
   });
+  const strays = clues.flatMap((clue) => clue.strays).flatMap((stem) => keysOf(stem, EVERYWHERE));
+  return strays.length > 0 ? [...planned, strays.join('|')] : planned;
 }

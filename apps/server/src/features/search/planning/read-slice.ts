@@ -131,10 +131,11 @@ const byDistrict = statement<SliceQuery>((parts, param) => {
 
 // Each OFFSET 0 stops Postgres from folding the outer conditions in. So only the keys choose the
 // index, and only rows that come early enough for the page are checked for who may see them.
+// The scan for strays can find a listing a second time.
 const byWords = statement<SliceQuery & { probe: Probe }>(
   ({ card, position, inTime, matches, visible, wanted }, param) => sql`
     SELECT ${card}, in_title, distance FROM (
-      SELECT ${ROW}, ${position}
+      SELECT DISTINCT ON (in_title, distance, items.created_at, items.id) ${ROW}, ${position}
       FROM unnest(${param('tsquery[]', (q) => keysFor(q.probe))}) AS scan (keys), LATERAL (
         SELECT * FROM items
         WHERE ${INDEXED} AND search_keys(words, district_code, created_at) @@ scan.keys OFFSET 0
