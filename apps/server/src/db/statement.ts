@@ -18,7 +18,11 @@ interface SqlTypes {
   int: number;
   bool: boolean;
   timestamptz: string;
+  /** As text. */
+  jsonb: string;
+  'jsonb[]': string[];
   'uuid[]': string[];
+  'int[]': number[];
   'text[]': string[];
 }
 

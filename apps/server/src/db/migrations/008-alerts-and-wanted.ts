@@ -35,6 +35,7 @@ CREATE TABLE wanted_offers (
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (wanted_id, item_id)
 );
+CREATE INDEX wanted_offers_by_item ON wanted_offers (item_id);
 
 CREATE FUNCTION moderation_internal.set_wanted_hidden(subject uuid, hide boolean)
 RETURNS TABLE (parent uuid, name text, link text) LANGUAGE sql AS $$

@@ -1,7 +1,7 @@
-import type { CategoryId } from '@hand-me-down/contract';
 import { group } from 'd3-array';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { statement } from '../../db/statement';
 import type { Db, Row } from '../../db/tables';
 import { discoverable, parentVisible } from '../access';
 import { ageOf } from '../items';
@@ -16,10 +16,8 @@ import {
   type ParsedSearch,
 } from '../search';
 import { cellsAround, shelvesFor } from './keys';
+import { asItems, availableListing, draftListing, type Draft, type Listing } from './listing';
 import { searchOf } from './store';
-
-/** A subquery for one row with the columns of `items`. It need not have been published. */
-type ListingRow = RawBuilder<unknown>;
 
 export type MatchedAlert = Pick<
   Row<'alerts'>,
@@ -28,45 +26,56 @@ export type MatchedAlert = Pick<
 
 type Asked = [MatchedAlert, ParsedSearch];
 
-interface Facts extends Pick<Row<'items'>, 'age_from' | 'age_to'> {
-  words: string[];
-  category_id: CategoryId;
-  lat: number;
-  lng: number;
-}
-
-/** Other parents' alerts that the keys point to, and that fit in all but words and age. */
-async function candidatesFor(
-  db: Db,
-  listing: ListingRow,
-  now: Date,
-): Promise<{ alerts: MatchedAlert[]; cues: string[] }> {
-  const { rows: facts } = await sql<Facts>`
-    SELECT tsvector_to_array(words) AS words, category_id, age_from, age_to, lat, lng
-    FROM (${listing}) AS items WHERE status = 'available'
-  `.execute(db);
-  const [item] = facts;
-  if (!item) return { alerts: [], cues: [] };
-
-  const cues = cuesOfListing(item.words);
-  const shelves = JSON.stringify(shelvesFor(item.category_id, ageOf(item), now));
-  const { rows } = await sql<MatchedAlert>`
+const keyedAlerts = statement(
+  {
+    listing: 'jsonb',
+    cues: 'text[]',
+    cells: 'int[]',
+    shelves: 'jsonb',
+    onlyPosts: 'bool',
+    now: 'timestamptz',
+  },
+  (_, { listing, cues, cells, shelves, onlyPosts, now }) => sql<MatchedAlert>`
     SELECT alerts.user_id, alerts.wanted_id, alerts.filters, alerts.grows, alerts.created_at
-    FROM (${listing}) AS items,
-      alerts_keyed(${cues}, ${cellsAround(item)}, ${shelves}) AS keyed,
+    FROM ${asItems(listing)}, alerts_keyed(${cues}, ${cells}, ${shelves}) AS keyed,
       LATERAL (SELECT * FROM alerts WHERE id = keyed OFFSET 0) AS alerts
     WHERE alerts.user_id <> items.owner_id
+      AND (alerts.wanted_id IS NOT NULL OR NOT ${onlyPosts})
       AND ${matchesStoredSearch(sql.ref('alerts.bounds'), now)}
-      AND ${discoverable(sql.ref('alerts.user_id'))}
+      AND ${discoverable(sql.ref('alerts.user_id'), { rowByRow: true })}
       AND ${parentVisible(null, 'alerts.user_id')}
-  `.execute(db);
-  return { alerts: rows, cues };
+  `,
+);
+
+/** Other parents' alerts that the keys point to, and that fit in all but words and age. */
+function candidatesFor(
+  db: Db,
+  listing: Listing,
+  now: Date,
+  { onlyPosts = false } = {},
+): Promise<MatchedAlert[]> {
+  return keyedAlerts(db, {
+    listing: listing.row,
+    cues: cuesOfListing(listing.words),
+    cells: cellsAround(listing),
+    shelves: JSON.stringify(shelvesFor(listing.category_id, ageOf(listing), now)),
+    onlyPosts,
+    now,
+  });
 }
+
+const searchesFinding = statement(
+  { listing: 'jsonb', searches: 'jsonb[]', now: 'timestamptz' },
+  (_, { listing, searches, now }) => sql<{ n: number }>`
+    SELECT n FROM ${asItems(listing)}, unnest(${searches}) WITH ORDINALITY AS asked (search, n)
+    WHERE ${matchesStoredSearch(sql.ref('asked.search'), now)}
+  `,
+);
 
 /** The alerts that have a search which finds the listing. Many parents share one, so it is tried once. */
 async function keepFinding(
   db: Db,
-  listing: ListingRow,
+  listing: Listing,
   now: Date,
   searches: Asked[],
 ): Promise<MatchedAlert[]> {
@@ -74,12 +83,9 @@ async function keepFinding(
     JSON.stringify({ ...search, terms: undefined, area: undefined }),
   );
   if (sharing.size === 0) return [];
+
   const distinct = [...sharing.keys()];
-  const { rows } = await sql<{ n: number }>`
-    SELECT n FROM (${listing}) AS items,
-      unnest(${distinct}::jsonb[]) WITH ORDINALITY AS asked (search, n)
-    WHERE ${matchesStoredSearch(sql.ref('asked.search'), now)}
-  `.execute(db);
+  const rows = await searchesFinding(db, { listing: listing.row, searches: distinct, now });
   const found = rows.flatMap(({ n }) => sharing.get(distinct[n - 1] ?? '') ?? []);
   return [...new Set(found.map(([alert]) => alert))];
 }
@@ -95,8 +101,9 @@ function everyReading(alerts: MatchedAlert[], now: Date): Asked[] {
 }
 
 /** The alerts that would find the listing by some reading of their words. */
-async function plausibleFor(db: Db, listing: ListingRow, now: Date): Promise<MatchedAlert[]> {
-  const { alerts, cues } = await candidatesFor(db, listing, now);
+async function plausibleFor(db: Db, listing: Listing, now: Date): Promise<MatchedAlert[]> {
+  const alerts = await candidatesFor(db, listing, now);
+  const cues = cuesOfListing(listing.words);
   const found = new Set(await keepFinding(db, listing, now, everyReading(alerts, now)));
   return alerts.filter((alert) => found.has(alert) || mayBeCorrectedTo(alert.filters, cues));
 }
@@ -108,7 +115,9 @@ export async function alertsMatching(
   listedAt: string,
 ): Promise<MatchedAlert[]> {
   const now = ctx.clock.now();
-  const listing = sql`SELECT * FROM items WHERE id = ${itemId}`;
+  const listing = await availableListing(ctx.db, itemId);
+  if (!listing) return [];
+
   const certain: MatchedAlert[] = [];
   const doubtful: Asked[] = [];
   for (const alert of await plausibleFor(ctx.db, listing, now)) {
@@ -125,9 +134,9 @@ export async function alertsMatching(
 }
 
 /** The wanted posts that a draft would answer. Search cannot see it yet, so any reading counts. */
-export async function postsAwaiting(db: Db, draft: ListingRow, now: Date): Promise<string[]> {
-  const { alerts } = await candidatesFor(db, draft, now);
-  const posts = alerts.filter(({ wanted_id }) => wanted_id);
-  const found = await keepFinding(db, draft, now, everyReading(posts, now));
+export async function postsAwaiting(db: Db, draft: Draft, now: Date): Promise<string[]> {
+  const listing = await draftListing(db, draft);
+  const posts = await candidatesFor(db, listing, now, { onlyPosts: true });
+  const found = await keepFinding(db, listing, now, everyReading(posts, now));
   return found.flatMap(({ wanted_id }) => wanted_id ?? []);
 }

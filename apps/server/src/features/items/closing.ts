@@ -125,8 +125,13 @@ export const itemContent = {
 
   async erase(tx, userId) {
     for (const item of await lockItemsInvolving(tx, userId)) {
-      if (item.owner_id === userId) await removeItem(tx, item);
+      if (item.owner_id === userId && !item.given_at) await removeItem(tx, item);
     }
-    await tx.db.updateTable('items').set({ title: '' }).where('owner_id', '=', userId).execute();
+    // Given items have nothing left to settle, and their photos go with all the others.
+    await tx.db
+      .updateTable('items')
+      .set({ ...stubFields, title: '', updated_at: tx.now })
+      .where('owner_id', '=', userId)
+      .execute();
   },
 } satisfies UserContent;

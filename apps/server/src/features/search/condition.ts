@@ -1,5 +1,6 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Param } from '../../db/prepared';
+import type { SqlTime } from '../../db/statement';
 import type { ParsedSearch } from './language/parse';
 import { centimetresFrom, CENTIMETRES_PER_MILE } from './planning/geography';
 
@@ -52,7 +53,10 @@ export function matchesSearch(search: ParsedSearch, now: Date): RawBuilder<SqlBo
 }
 
 /** The same rules for a search kept in a jsonb column, so one listing can be tried against many. */
-export function matchesStoredSearch(search: Expression<unknown>, now: Date): RawBuilder<SqlBool> {
+export function matchesStoredSearch(
+  search: Expression<unknown>,
+  now: SqlTime,
+): RawBuilder<SqlBool> {
   const read: Read = (type, ...path) =>
     sql`(${search} #>> ${sql.lit(`{${path.join()}}`)})::${sql.raw(type)}`;
   return allOf(

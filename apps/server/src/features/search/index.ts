@@ -4,7 +4,7 @@ import type { Workers } from '../../jobs/queue';
 import { refreshSearchWords } from './planning/known-words';
 import { searchItems } from './search';
 
-export { matchesSearch, matchesStoredSearch } from './condition';
+export { matchesSearch, matchesSearchParam, matchesStoredSearch } from './condition';
 export {
   cuesOfListing,
   cuesOfSearch,

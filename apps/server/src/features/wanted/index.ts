@@ -1,33 +1,17 @@
-import { districtLabel } from '@hand-me-down/contract';
 import type { Context } from '../../context';
-import type { RawAnswer, Routes } from '../../http/handlers';
+import type { Routes } from '../../http/handlers';
 import type { Workers } from '../../jobs/queue';
-import { gonePage, sharePage } from '../pages';
 import type { UserContent } from '../user-content';
 import { expirePosts, fulfilPosts } from './closing';
-import { findWanting, searchWanted } from './finding';
-import { getPostWithItems, offerItem } from './offers';
+import { findWanting } from './finding';
+import { offerItem } from './offers';
 import { deleteWanted, fulfilWanted, postWanted, renewWanted } from './posting';
-import { getPost, isOpenTo, listMyPosts, postColumns } from './posts.queries';
+import { getPost, listMyPosts, postColumns } from './posts.queries';
+import { searchWanted } from './searching';
+import { getPostWithItems, sharedPostPage } from './viewing';
 
 export { postsSuiting } from './finding';
 export { makeOffer } from './offers';
-
-async function sharedPostPage(ctx: Context, id: string): Promise<RawAnswer> {
-  const post = await ctx.db
-    .selectFrom('wanted_posts')
-    .select(['title', 'district_code'])
-    .where('id', '=', id)
-    .where(isOpenTo(null, ctx.clock.now()))
-    .executeTakeFirst();
-  if (!post) return gonePage();
-  return sharePage(ctx, {
-    title: `Wanted: ${post.title}`,
-    summary: `A parent in ${districtLabel(post.district_code)} is looking for this. Have you one to spare?`,
-    path: `/share/wanted/${id}`,
-    route: `/want/${id}`,
-  });
-}
 
 export const wantedRoutes: Routes<'wanted'> = {
   postWanted: ({ ctx, caller, body }) => postWanted(ctx, caller, body),

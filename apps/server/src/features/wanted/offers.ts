@@ -1,18 +1,9 @@
-import {
-  limits,
-  Refusal,
-  suitsAge,
-  wantedSearch,
-  type ItemCard,
-  type WantedPost,
-} from '@hand-me-down/contract';
+import { limits, Refusal } from '@hand-me-down/contract';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
-import { itemColumns, ownItem, type ItemRow } from '../access';
-import { likedBy, toItemCard } from '../items';
+import { ownItem, type ItemRow } from '../access';
 import { sendNotices } from '../notices';
-import { searchItems } from '../search';
-import { getPost, offerShownTo } from './posts.queries';
+import { getPost } from './posts.queries';
 
 // An offer only shows an item to a post's author. Whether to ask for it, and so to chat, is up to them.
 
@@ -71,34 +62,4 @@ export function offerItem(
   return command(ctx, caller, async (tx) =>
     makeOffer(tx, caller.id, postId, await ownItem(tx.db, caller.id, itemId)),
   );
-}
-
-async function alreadyListed(ctx: Context, author: Caller, post: WantedPost): Promise<ItemCard[]> {
-  const { items } = await searchItems(ctx, author, { ...wantedSearch(post), limit: 100 });
-  return items.filter((item) => !item.is_mine && suitsAge(post.age, item.age));
-}
-
-export async function getPostWithItems(
-  ctx: Context,
-  caller: Caller,
-  id: string,
-): Promise<WantedPost & Record<'offers' | 'nearby', ItemCard[]>> {
-  const post = await getPost(ctx.db, caller, id, ctx.clock.now());
-  const offered = await ctx.db
-    .selectFrom('wanted_offers')
-    .innerJoin('wanted_posts', 'wanted_posts.id', 'wanted_id')
-    .innerJoin('items', 'items.id', 'item_id')
-    .select([...itemColumns, likedBy(caller.id).as('liked')])
-    .where('wanted_id', '=', id)
-    .where(offerShownTo(caller.id))
-    .orderBy('wanted_offers.created_at', 'desc')
-    .limit(limits.page)
-    .execute();
-  const listed =
-    post.is_mine && post.status === 'open' ? await alreadyListed(ctx, caller, post) : [];
-  return {
-    ...post,
-    offers: offered.map((item) => toItemCard(item, caller)),
-    nearby: listed.filter((item) => !offered.some((o) => o.id === item.id)).slice(0, limits.page),
-  };
 }

@@ -49,12 +49,12 @@ export const postColumns = [
 ] as const;
 
 export type PostRow = Omit<Row<'wanted_posts'>, 'shoe_size'>;
-type ShownRow = PostRow & { author: Parent; offer_count: number };
+export type ShownPost = PostRow & { author: Parent; offer_count: number };
 
 export function selectPosts(
   db: Db,
   viewerId: SqlId,
-): SelectQueryBuilder<Tables, 'wanted_posts', ShownRow> {
+): SelectQueryBuilder<Tables, 'wanted_posts', ShownPost> {
   return db
     .selectFrom('wanted_posts')
     .select(postColumns)
@@ -73,7 +73,7 @@ function statusOf(row: PostRow, now: Date): WantedPost['status'] {
   return row.status === 'open' && new Date(row.expires_at) <= now ? 'expired' : row.status;
 }
 
-export function toPost(row: ShownRow, viewer: Viewer, now: Date): WantedPost {
+export function toPost(row: ShownPost, viewer: Viewer, now: Date): WantedPost {
   return {
     id: row.id,
     title: row.title,
