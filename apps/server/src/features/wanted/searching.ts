@@ -74,7 +74,7 @@ function rankedPosts(
       FROM (SELECT *, NULL::item_condition AS condition, false AS can_drop_off FROM wanted_posts) AS items
       WHERE status = 'open' AND ${narrow}
         AND lat BETWEEN ${edge('south')} AND ${edge('north')} AND lng BETWEEN ${edge('west')} AND ${edge('east')}
-        AND ${matchesSearchParam(param)}
+        AND ${matchesSearchParam(param, false)}
       OFFSET 0
     ) AS matches
     WHERE (
