@@ -72,6 +72,8 @@ export async function connect(settings: Settings, log: Logger): Promise<Database
   const embedded = settings.DATABASE_URL ? null : await startEmbedded(settings.DATA_DIR);
   const server: pg.PoolConfig = {
     connectionString: settings.DATABASE_URL,
+    // A kept plan would be compiled again at every run, for longer than any query here takes.
+    options: '-c jit=off',
     keepAlive: true,
     keepAliveInitialDelayMillis: 60_000,
     ...TIMEOUTS,

@@ -101,10 +101,13 @@ function isPossible({ from, to }: AgeRange): boolean {
   return [from, to].every(Number.isInteger) && from <= to && to <= oldestAge && from < oldestAge;
 }
 
+function kindOfThing(text: string): Pick<Setting, 'clothes' | 'unknown'> {
+  const category = suggestCategory(text);
+  return { clothes: category === 'clothing' && !isFootwear(text), unknown: !category };
+}
+
 /** The age that some text mentions, the phrases that give it, and the rest, in lower case. */
 export function splitAge(text: string): { age: AgeRange | null; phrases: string[]; rest: string } {
-  const category = suggestCategory(text);
-  const thing = { clothes: category === 'clothing' && !isFootwear(text), unknown: !category };
   const ages: AgeRange[] = [];
   const phrases: string[] = [];
   let rest = text
@@ -119,7 +122,7 @@ export function splitAge(text: string): { age: AgeRange | null; phrases: string[
       const before = whole.slice(0, offset) + lead;
       if (isSomethingElse(before, match)) return match;
       const after = whole.slice(offset + match.length);
-      const age = read(others.slice(0, -2) as Parts, { ...thing, before, after });
+      const age = read(others.slice(0, -2) as Parts, { ...kindOfThing(text), before, after });
       if (!age || !isPossible(age)) return match;
       ages.push(age);
       phrases.push(match.slice(lead.length));

@@ -1,5 +1,6 @@
 import {
   deletedParent,
+  getDistrict,
   roundedMiles,
   type Item,
   type ItemCard,
@@ -26,11 +27,13 @@ import {
 import { recallsJson } from '../recalls';
 import { ageOf } from './age';
 
+const notOnCards = ['description', 'given_at', 'history_confirmed', 'lat', 'lng'] as const;
+
 export const cardColumns = itemColumns.filter(
-  (column) => column !== 'items.description' && column !== 'items.given_at',
+  (column) => !notOnCards.some((name) => column === `items.${name}`),
 );
 
-export type CardRow = Omit<ItemRow, 'description' | 'given_at'> & { liked: boolean };
+export type CardRow = Omit<ItemRow, (typeof notOnCards)[number]> & { liked: boolean };
 
 interface DetailRow extends ItemRow {
   liked: boolean;
@@ -51,6 +54,7 @@ export function likedBy(viewerId: SqlId): RawBuilder<boolean> {
 
 /** The distance is from `viewer.district_code`. */
 export function toItemCard(row: CardRow, viewer: Viewer): ItemCard {
+  const place = row.district_code ? getDistrict(row.district_code) : undefined;
   return {
     ...toItemBrief(row),
     category_id: row.category_id,
@@ -60,8 +64,8 @@ export function toItemCard(row: CardRow, viewer: Viewer): ItemCard {
     can_drop_off: row.can_drop_off,
     created_at: row.created_at,
     district_code: row.district_code,
-    lat: row.lat,
-    lng: row.lng,
+    lat: place?.lat ?? null,
+    lng: place?.lng ?? null,
     distance_miles: roundedMiles(viewer.district_code, row.district_code),
     is_mine: row.owner_id === viewer.id,
     liked: row.liked,

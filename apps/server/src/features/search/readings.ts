@@ -1,4 +1,10 @@
-import { asTyped, parseSearch, splitQuery, type PlacedFilters } from './language/parse';
+import {
+  asTyped,
+  parseSearch,
+  splitQuery,
+  type ParsedSearch,
+  type PlacedFilters,
+} from './language/parse';
 import {
   chunksOf,
   completionsOf,
@@ -11,7 +17,7 @@ import { anyOf, type Term } from './language/terms';
 import { inflections, splitWords } from './language/words';
 import { canPlanBy } from './planning/common-words';
 import { filterTerms } from './planning/estimate';
-import { lookUp, type Asking, type KnownWords } from './planning/known-words';
+import { lookUp, type KnownWords } from './planning/known-words';
 import { findBeyond, type Hunt } from './planning/sweep';
 
 // What a parent meant depends on what is listed, and only on listings that they may see.
@@ -23,17 +29,26 @@ const GUESSES_PER_TYPO = 3;
 /** One listing may be misspelt. Two make a word, unless the likely word is this much commoner. */
 const OUTNUMBERED = 20;
 
+/** `known` is what this search has looked up so far. */
 export async function prepare(
   seeker: Seeker,
   filters: PlacedFilters,
   reading: Reading,
-  options?: Asking,
+  known?: KnownWords,
 ): Promise<Hunt> {
   const search = parseSearch(filters, reading);
-  const terms = [...search.terms, ...filterTerms(search)];
+  const terms = termsToPlan(search);
   const { common } = seeker;
-  const isPlain = !options && !reading.unfinished && common && canPlanBy(common, terms);
-  const known = isPlain ? common : await lookUp(seeker.db, terms, options);
+  const isPlain = common && !reading.unfinished && canPlanBy(common, terms);
+  return { ...seeker, search, known: isPlain ? common : await lookUp(seeker.db, terms, { known }) };
+}
+
+const termsToPlan = (search: ParsedSearch): Term[] => [...search.terms, ...filterTerms(search)];
+
+/** Afresh, and with the words close to each typo, since what is listed decides how to read them. */
+async function survey(seeker: Seeker, filters: PlacedFilters, doubts: Doubts): Promise<Hunt> {
+  const search = parseSearch(filters, { corrections: [], unfinished: doubts.last !== undefined });
+  const known = await lookUp(seeker.db, termsToPlan(search), { doubtful: doubts.typos });
   return { ...seeker, search, known };
 }
 
@@ -96,12 +111,18 @@ async function earnsItsPlace(
   if (!reading.corrections.some(({ keep }) => keep)) return true;
   const corrections = reading.corrections.map((correction) => ({ ...correction, keep: false }));
   const anywhere = { ...filters, radius_miles: undefined };
-  const bare = await prepare(hunt, anywhere, { ...reading, corrections }, { known: hunt.known });
+  const bare = await prepare(hunt, anywhere, { ...reading, corrections }, hunt.known);
   return (await findBeyond(bare, 1)).length > 0;
 }
 
-/** The words that may be misspelt, and the one that may be unfinished. */
-export function doubtsIn(filters: PlacedFilters): { typos: string[]; last?: string } {
+interface Doubts {
+  /** The words that may be misspelt. */
+  typos: string[];
+  /** The word that may be unfinished. */
+  last?: string;
+}
+
+export function doubtsIn(filters: PlacedFilters): Doubts {
   const chunks = chunksOf(splitQuery(filters.query ?? '').words);
   const loose = chunks.flatMap((chunk) => (chunk.length === 1 ? chunk : []));
   const typos = filters.exact
@@ -110,34 +131,19 @@ export function doubtsIn(filters: PlacedFilters): { typos: string[]; last?: stri
   return { typos, last: unfinishedCandidate(filters.query ?? '', chunks) };
 }
 
-/** The terms of the search if the vocabulary's first guess at each typo proves right. */
-function likelyTerms(filters: PlacedFilters, typos: string[]): Term[] {
-  const corrections = typos.flatMap((typed) =>
-    spellingsLike(typed, new Map())
-      .slice(0, 1)
-      .map((meant) => ({ typed, meant, keep: false })),
-  );
-  return corrections.length > 0
-    ? parseSearch(filters, { corrections, unfinished: false }).terms
-    : [];
-}
-
 /** Guesses at what was meant, best first. The first that finds anything is the one to use. */
 export async function* readingsOf(
   seeker: Seeker,
   filters: PlacedFilters,
 ): AsyncGenerator<{ reading: Reading; hunt: Hunt }> {
-  const { typos, last } = doubtsIn(filters);
-  if (typos.length === 0 && last === undefined) {
+  const doubts = doubtsIn(filters);
+  const { typos, last } = doubts;
+  const doubted = last === undefined ? typos : [...typos, last];
+  if (doubted.length === 0) {
     yield { reading: asTyped, hunt: await prepare(seeker, filters, asTyped) };
     return;
   }
-  const open = { corrections: [], unfinished: last !== undefined };
-  const first = await prepare(seeker, filters, open, {
-    doubtful: typos,
-    ahead: likelyTerms(filters, typos),
-  });
-  let { known } = first;
+  const first = await survey(seeker, filters, doubts);
 
   async function* attempts(words: string[], isOpen: boolean): ReturnType<typeof readingsOf> {
     const guesses = [];
@@ -145,13 +151,11 @@ export async function* readingsOf(
     for (const corrections of combine(guesses)) yield* attempt({ corrections, unfinished: isOpen });
   }
   async function* attempt(reading: Reading): ReturnType<typeof readingsOf> {
-    const hunt = await prepare(seeker, filters, reading, { known });
-    known = hunt.known;
-    if (await earnsItsPlace(hunt, filters, reading)) yield { reading, hunt };
+    if (await earnsItsPlace(first, filters, reading))
+      yield { reading, hunt: await prepare(seeker, filters, reading, first.known) };
   }
 
   // If this finds anything, it has also shown that the words are real and finished.
-  const doubted = last === undefined ? typos : [...typos, last];
   if (doubted.every((word) => seemsMeant(first, word, typos))) yield* attempt(asTyped);
 
   const unfinished = last !== undefined && (await isUnfinished(first, last));

@@ -1,3 +1,4 @@
+import { group } from 'd3-array';
 import { isEnglish } from './english';
 import { anyOf, phraseOf, toTsquery, type Term, type Wording } from './terms';
 import { vocabulary, type Hint } from './vocabulary';
@@ -77,8 +78,11 @@ function joinedWith(left: Chunk | undefined, right: Chunk | undefined, open: boo
   return [anyOf(open ? [`${joined}*`] : inflections(joined))];
 }
 
+const namesByOpening = group(vocabulary.names, (name) => name.slice(0, 2));
+
 export function completionsOf(start: string): string[] {
-  return vocabulary.names.filter((name) => name.startsWith(start));
+  const names = start.length < 2 ? vocabulary.names : namesByOpening.get(start.slice(0, 2));
+  return names?.filter((name) => name.startsWith(start)) ?? [];
 }
 
 function completions(start: string): Wording[] {

@@ -67,23 +67,13 @@ export function countsOf(rows: CountRow[], known?: KnownWords): KnownWords['coun
   return counts;
 }
 
-export interface Asking {
-  /** What is known already, and need not be asked again. */
-  known?: KnownWords;
-  /** Words that may be misspelt: those one slip from them are looked up too. */
-  doubtful?: string[];
-  /** Terms that are likely to be wanted next, which saves a second call. */
-  ahead?: Term[];
-}
-
+/** Looks up these terms' words, and those one slip from a `doubtful` word, adding to `known`. */
 export async function lookUp(
   db: Db,
   terms: Term[],
-  { doubtful = [], ahead = [], known }: Asking = {},
+  { doubtful = [], known }: { doubtful?: string[]; known?: KnownWords } = {},
 ): Promise<KnownWords> {
-  const spellings = spellingsIn([...terms, ...ahead]).filter(
-    (spelling) => !known?.asked.has(spelling),
-  );
+  const spellings = spellingsIn(terms).filter((spelling) => !known?.asked.has(spelling));
   if (known && spellings.length + doubtful.length === 0) return known;
 
   const prefixes = spellings.filter(isPrefix).map((prefix) => prefix.slice(0, -1));
