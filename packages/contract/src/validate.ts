@@ -12,6 +12,10 @@ export function validate<T>(
   input: unknown,
   { stripUnknown = false } = {},
 ): Validated<T> {
+  // joi is far quicker with its default options, and they differ only for input that fails.
+  const quick = schema.joi.validate(input);
+  if (!quick.error) return { ok: true, value: quick.value };
+
   const result = schema.joi.validate(input, {
     abortEarly: false,
     stripUnknown,

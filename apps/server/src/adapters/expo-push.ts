@@ -4,6 +4,7 @@ import type { ExpoPushMessage, ExpoPushReceipt, ExpoPushTicket } from 'expo-serv
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import type { Db } from '../db/tables';
+import { gather } from '../jobs/gather';
 import type { Settings } from '../settings';
 import { DAY, MINUTE, shifted, type Clock } from './clock';
 import { storeDevice, type PushNotifier } from './push-notifier';
@@ -93,23 +94,13 @@ export async function createExpoNotifier(
     }
   }
 
-  let gathering: { batch: Parameters<typeof deliver>[0]; delivered: Promise<void> } | undefined;
+  const deliverTogether = gather(0, deliver);
 
   return {
     registerDevice: storeDevice(db),
 
     /** Everything sent in the same tick goes as one batch. */
-    send(userId, notification) {
-      const current: NonNullable<typeof gathering> = (gathering ??= {
-        batch: [],
-        delivered: Promise.resolve().then(() => {
-          gathering = undefined;
-          return deliver(current.batch);
-        }),
-      });
-      current.batch.push([userId, notification]);
-      return current.delivered;
-    },
+    send: (userId, notification) => deliverTogether([userId, notification]),
 
     async checkReceipts() {
       const madeBefore = (ago: number): string => shifted(clock.now(), -ago).toISOString();

@@ -76,7 +76,7 @@ export function workers(ctx: Context): Workers {
 /** Starts what runs outside calls and jobs, and returns how to stop it. */
 export function startFeatures(ctx: Context): () => Promise<void> {
   ctx.bus.subscribe((event) => relayToSockets(ctx, event));
-  ctx.bus.subscribe((event) => notifyOpenApps(ctx, event));
+  ctx.bus.subscribe(notifyOpenApps(ctx));
   const stops = [watchModeration(ctx), keepCommonWords(ctx)];
   return async () => {
     for (const stop of stops) await stop();

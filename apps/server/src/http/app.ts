@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Context } from '../context';
 import { serveSockets } from '../realtime/socket';
 import { serveEndpoints } from './endpoints';
@@ -35,6 +35,30 @@ function drainOnClose(app: FastifyInstance): void {
   });
 }
 
+/** Fastify's own plugin for helmet would parse this policy again for every call. */
+function sendSecurityHeaders(app: FastifyInstance, { settings }: Context): void {
+  const isHttps = settings.PUBLIC_URL?.startsWith('https:') ?? false;
+  const setHeaders = helmet({
+    strictTransportSecurity: isHttps,
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        // Picked photos are blobs, and the HEIC decoder is WebAssembly.
+        'script-src': ["'self'", "'wasm-unsafe-eval'"],
+        'worker-src': ["'self'", 'blob:'],
+        'img-src': ["'self'", 'blob:', 'data:'],
+        'connect-src': ["'self'", 'blob:', 'data:'],
+        'font-src': ["'self'", 'data:'],
+        'style-src': ["'self'", "'unsafe-inline'"],
+        'upgrade-insecure-requests': isHttps ? [] : null,
+      },
+    },
+  });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
+}
+
 export async function buildApp(ctx: Context, checkAnswers: boolean): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = ctx.log;
   const app = Fastify({
@@ -55,23 +79,7 @@ export async function buildApp(ctx: Context, checkAnswers: boolean): Promise<Fas
   drainOnClose(app);
   parseBodies(app);
 
-  const isHttps = ctx.settings.PUBLIC_URL?.startsWith('https:') ?? false;
-  await app.register(helmet, {
-    strictTransportSecurity: isHttps,
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      directives: {
-        // Picked photos are blobs, and the HEIC decoder is WebAssembly.
-        'script-src': ["'self'", "'wasm-unsafe-eval'"],
-        'worker-src': ["'self'", 'blob:'],
-        'img-src': ["'self'", 'blob:', 'data:'],
-        'connect-src': ["'self'", 'blob:', 'data:'],
-        'font-src': ["'self'", 'data:'],
-        'style-src': ["'self'", "'unsafe-inline'"],
-        'upgrade-insecure-requests': isHttps ? [] : null,
-      },
-    },
-  });
+  sendSecurityHeaders(app, ctx);
   // Sessions travel in a header, never a cookie, so another origin can borrow nothing.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });

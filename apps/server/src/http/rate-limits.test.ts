@@ -76,6 +76,17 @@ test.runIf(onPostgres)('two instances share one count', async () => {
   ]);
 });
 
+test.runIf(onPostgres)(
+  'and the calls that each first let through by itself count too',
+  async () => {
+    const sam = await direct.parent();
+    const apis = [sam.api, clientFor(proxied.url, sam.token)];
+    const search = (i: number) => apis[i % 2].searchItems({ query: {} });
+    await times(300, search);
+    expect(await refusal(search(0))).toMatchObject({ status: 429 });
+  },
+);
+
 test('ordinary use is never refused, and a flood of messages is', async () => {
   const [priya, sam] = await times(40, () => signUpParent(direct.url));
   const photo = await picture();

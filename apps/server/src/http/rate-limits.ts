@@ -22,6 +22,8 @@ interface Limit {
   per: (keyof Source)[];
   /** A call that succeeds is not counted. */
   failuresOnly?: true;
+  /** How many calls each instance lets through before it asks the others. */
+  unshared?: number;
   message?: string;
 }
 
@@ -40,13 +42,13 @@ export const rateLimits = {
   signedOutCalls: { calls: 600, minutes: 15, per: ['network'] },
   accountChanges: { calls: 10, minutes: 60, per: ['parent'] },
   uploads: { calls: 400, minutes: 60, per: ['parent'] },
-  messages: { calls: 120, minutes: 1, per: ['parent'] },
+  messages: { calls: 120, minutes: 1, per: ['parent'], unshared: 10 },
   requests: { calls: 60, minutes: 60, per: ['parent'] },
   meetupPlans: { calls: 30, minutes: 60, per: ['parent'] },
   reports: { calls: 30, minutes: 60, per: ['parent'] },
-  searches: { calls: 300, minutes: 1, per: ['parent'] },
+  searches: { calls: 300, minutes: 1, per: ['parent'], unshared: 30 },
   exports: { calls: 5, minutes: 60, per: ['parent'] },
-  otherWrites: { calls: 600, minutes: 1, per: ['parent'] },
+  otherWrites: { calls: 600, minutes: 1, per: ['parent'], unshared: 30 },
 } satisfies Record<string, Limit>;
 
 type LimitName = keyof typeof rateLimits;
@@ -116,28 +118,42 @@ export type Throttle = <T>(
 
 export const noThrottle: Throttle = (_name, _source, call) => call();
 
-export function createThrottle({ pool, embedded }: Database): Throttle {
-  function limiterFor([keyPrefix, { calls, minutes }]: [string, Limit]): [
-    string,
-    RateLimiterAbstract,
-  ] {
-    const options = { keyPrefix, points: calls, duration: minutes * 60 };
-    // The Postgres store names its statements, and those collide on the embedded database.
-    const limiter = embedded
-      ? new RateLimiterMemory(options)
-      : new RateLimiterPostgres({
-          ...options,
-          storeClient: pool,
-          storeType: 'pool',
-          tableName: 'rate_limits',
-          tableCreated: true,
-        });
-    return [keyPrefix, limiter];
-  }
-  const limiters = Object.fromEntries(Object.entries(rateLimits).map(limiterFor)) as Record<
-    LimitName,
-    RateLimiterAbstract
-  >;
+type Counter = Pick<RateLimiterAbstract, 'consume' | 'reward'>;
+
+/**
+ * An instance counts a parent's first few calls by itself, and adds them to the shared count only if
+ * more follow. Ordinary use then costs the database nothing.
+ */
+function afterFirstFew(shared: RateLimiterAbstract, few: number): Counter {
+  const own = new RateLimiterMemory({ points: Number.MAX_SAFE_INTEGER, duration: shared.duration });
+  return {
+    async consume(key) {
+      const tally = await own.consume(key);
+      const calls = tally.consumedPoints;
+      return calls <= few ? tally : shared.consume(key, calls === few + 1 ? calls : 1);
+    },
+    reward: (key) => shared.reward(key),
+  };
+}
+
+function counterFor({ pool, embedded }: Database, name: string, limit: Limit): Counter {
+  const options = { keyPrefix: name, points: limit.calls, duration: limit.minutes * 60 };
+  // The Postgres store names its statements, and those collide on the embedded database.
+  if (embedded) return new RateLimiterMemory(options);
+  const shared = new RateLimiterPostgres({
+    ...options,
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+  });
+  return limit.unshared ? afterFirstFew(shared, limit.unshared) : shared;
+}
+
+export function createThrottle(database: Database): Throttle {
+  const limiters = Object.fromEntries(
+    Object.entries(rateLimits).map(([name, limit]) => [name, counterFor(database, name, limit)]),
+  ) as Record<LimitName, Counter>;
 
   return async (name, source, call) => {
     const refunds: (() => Promise<unknown>)[] = [];

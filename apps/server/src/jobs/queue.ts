@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Database } from '../db/connect';
 import { runPrepared } from '../db/prepared';
 import type { Db } from '../db/tables';
+import { gather } from './gather';
 import type { JobName, JobPayloads } from './payloads';
 
 /** Must be safe to run twice: a failed or interrupted job is retried. */
@@ -38,16 +39,6 @@ const HEARTBEAT_SECONDS = 15;
 const SWEEP_SECONDS = 10;
 /** Each sweep counts every row, and each message leaves one. */
 const KEEP_FINISHED_SECONDS = 600;
-
-function gathered(wake: () => void): () => void {
-  let timer: NodeJS.Timeout | undefined;
-  return () => {
-    timer ??= setTimeout(() => {
-      timer = undefined;
-      wake();
-    }, GATHER_MS).unref();
-  };
-}
 
 export function createJobQueue({ jobPool: pool, embedded }: Database, log: Logger): JobQueue {
   const boss = new PgBoss({
@@ -87,7 +78,8 @@ export function createJobQueue({ jobPool: pool, embedded }: Database, log: Logge
       if (jobs.length === batchSize) boss.notifyWorker(id);
     });
     const wake = (): void => boss.notifyWorker(id);
-    wakers.set(name, batched ? gathered(wake) : wake);
+    const wakeSoon = gather<void>(GATHER_MS, wake);
+    wakers.set(name, batched ? () => void wakeSoon() : wake);
   }
 
   return {

@@ -7,6 +7,13 @@ export interface Sources {
   noticeIds?: string[];
 }
 
+export function merged(batch: Sources[]): Sources {
+  return {
+    messageIds: batch.flatMap(({ messageIds = [] }) => messageIds),
+    noticeIds: batch.flatMap(({ noticeIds = [] }) => noticeIds),
+  };
+}
+
 /** What these say, and to whom. Socket, push and email all take their words from here. */
 export async function notificationsOf(
   db: Db,

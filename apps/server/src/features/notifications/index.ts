@@ -1,30 +1,34 @@
 import { batchedNoticeKinds } from '@hand-me-down/contract';
 import type { Context } from '../../context';
 import type { Routes } from '../../http/handlers';
+import { gather } from '../../jobs/gather';
 import type { Workers } from '../../jobs/queue';
 import type { Event } from '../../realtime/bus';
-import { notificationsOf, type Sources } from './addressed';
+import { merged, notificationsOf, type Sources } from './addressed';
 import { mailDigests, pushAlertDigests } from './digests';
 import { mailNotifications, unsubscribe, unsubscribePage } from './mail';
 
+/** Too short to notice, and on a busy instance one query then serves several. */
+const GATHER_MS = 25;
+
 /** Every instance hears every event, and tells the apps that are connected to it. */
-export async function notifyOpenApps(ctx: Context, event: Event): Promise<void> {
-  if (!('parents' in event) || !event.parents.some(ctx.sockets.has)) return;
-  if (event.type === 'message' && !event.notify) return;
-  const sources =
-    event.type === 'message' ? { messageIds: [event.messageId] } : { noticeIds: [event.noticeId] };
-  for (const { userId, notification } of await notificationsOf(ctx.db, sources)) {
-    await ctx.notifier.send(userId, notification);
-  }
+export function notifyOpenApps(ctx: Context): (event: Event) => Promise<void> {
+  const tell = gather<Sources>(GATHER_MS, async (batch) => {
+    for (const { userId, notification } of await notificationsOf(ctx.db, merged(batch))) {
+      await ctx.notifier.send(userId, notification);
+    }
+  });
+  return async (event) => {
+    if (!('parents' in event) || !event.parents.some(ctx.sockets.has)) return;
+    if (event.type === 'notice') await tell({ noticeIds: [event.noticeId] });
+    else if (event.notify) await tell({ messageIds: [event.messageId] });
+  };
 }
 
 /** An open socket does not excuse a push: a phone reports its socket closed many minutes late. */
 async function pushAtOnce({ db, push }: Context, batch: Sources[]): Promise<void> {
   if (!push) return;
-  const all = await notificationsOf(db, {
-    messageIds: batch.flatMap(({ messageIds = [] }) => messageIds),
-    noticeIds: batch.flatMap(({ noticeIds = [] }) => noticeIds),
-  });
+  const all = await notificationsOf(db, merged(batch));
   const urgent = all.filter(
     ({ notification }) => !batchedNoticeKinds.some((kind) => kind === notification.kind),
   );
