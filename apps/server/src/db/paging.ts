@@ -57,6 +57,12 @@ export const timeKey = s.object({ at: s.timestamp(), id: s.uuid() });
 /** A list's time and id columns. */
 export type TimeOrder = { latestFirst: [string, string] } | { earliestFirst: [string, string] };
 
+export type PagedStatement<D extends Declared, Row> = (
+  db: Db,
+  inputs: Inputs<D>,
+  query: PageQuery,
+) => Promise<Page<Row>>;
+
 const NIL = '00000000-0000-0000-0000-000000000000';
 
 /** A `statement` for a list in time order. `build` says which rows, and this pages them. */
@@ -64,7 +70,7 @@ export function pagedStatement<D extends Declared, Joined, From extends keyof Jo
   declared: D,
   order: TimeOrder,
   build: (db: Db, inputs: Placeholders<D>) => SelectQueryBuilder<Joined, From, Row>,
-): (db: Db, inputs: Inputs<D>, query: PageQuery) => Promise<Page<Row>> {
+): PagedStatement<D, Row> {
   const [[at, id], direction, beyond, start] =
     'latestFirst' in order
       ? ([order.latestFirst, 'desc', '<', 'infinity'] as const)

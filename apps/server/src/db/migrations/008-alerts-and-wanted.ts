@@ -23,7 +23,7 @@ CREATE TABLE wanted_posts (
 );
 CREATE INDEX wanted_by_author ON wanted_posts (author_id, created_at DESC, id DESC);
 CREATE INDEX wanted_by_place ON wanted_posts (lat, lng) WHERE status = 'open';
-CREATE INDEX wanted_by_words ON wanted_posts USING gin (words) WHERE status = 'open';
+CREATE INDEX wanted_by_words ON wanted_posts USING gin (words) WITH (fastupdate = off) WHERE status = 'open';
 CREATE INDEX wanted_by_expiry ON wanted_posts (expires_at) WHERE status = 'open';
 
 CREATE TRIGGER wanted_at_centroid BEFORE INSERT OR UPDATE OF district_code, lat, lng ON wanted_posts

@@ -4,14 +4,12 @@ import type { SqlId } from '../../db/statement';
 // Who may see what. These rules read the moderators' columns afresh, so a bare UPDATE takes effect on
 // the next call.
 
-/** Whether either has blocked the other. */
+/** Whether either has blocked the other. One viewer's blocks are read once, however many the rows. */
 export function blockedBetween(viewer: SqlId, parentColumn: string): RawBuilder<SqlBool> {
-  const parent = sql.ref(parentColumn);
-  return sql`EXISTS (
-    SELECT FROM blocks
-    WHERE (blocks.blocker_id = ${viewer} AND blocks.blocked_id = ${parent})
-       OR (blocks.blocked_id = ${viewer} AND blocks.blocker_id = ${parent})
-  )`;
+  return sql`((${sql.ref(parentColumn)} = ANY(ARRAY(
+    SELECT blocks.blocked_id FROM blocks WHERE blocks.blocker_id = ${viewer}
+    UNION ALL SELECT blocks.blocker_id FROM blocks WHERE blocks.blocked_id = ${viewer}
+  ))) IS TRUE)`;
 }
 
 interface Checking {

@@ -44,15 +44,22 @@ export function cellsAround(place: { lat: number; lng: number }): number[] {
 type AgeKind = 'any' | 'fixed' | 'growing';
 
 const shelfOf = (category: string, kind: AgeKind): string => `${category}/${kind}`;
+/** The alerts of wanted posts have no category, and are kept apart so that a draft can ask for them alone. */
+const POSTS = 'posts';
+
 const monthNumber = (at: Date): number => monthsBetween(new Date(0), at);
 const ALL_AGES: AgeRange = { from: 0, to: oldestAge };
 
 export function keysOf({
   id,
+  wanted_id,
   filters,
   grows,
   created_at,
-}: Pick<Row<'alerts'>, 'id' | 'filters' | 'grows' | 'created_at'>): Row<'alert_keys'>[] {
+}: Pick<
+  Row<'alerts'>,
+  'id' | 'wanted_id' | 'filters' | 'grows' | 'created_at'
+>): Row<'alert_keys'>[] {
   const { lat, lng } = getDistrict(filters.from_district);
   const grid = REACHES.findIndex((reach) => (filters.radius_miles ?? Infinity) <= reach);
   const kind = grows ? 'growing' : filteredAge(filters) ? 'fixed' : 'any';
@@ -62,14 +69,14 @@ export function keysOf({
   return cuesOfSearch(filters).map((word) => ({
     word,
     cell: grid < 0 ? EVERYWHERE : cellOf(grid, lat, lng),
-    shelf: shelfOf(filters.category_id ?? '*', kind),
+    shelf: wanted_id ? POSTS : shelfOf(filters.category_id ?? '*', kind),
     youngest: from - since,
     oldest: to - since,
     alert_id: id,
   }));
 }
 
-type Shelf = Pick<Row<'alert_keys'>, 'shelf' | 'youngest' | 'oldest'>;
+export type Shelf = Pick<Row<'alert_keys'>, 'shelf' | 'youngest' | 'oldest'>;
 
 /** Wide enough for `grownAge`, which counts whole months and rounds out to whole sizes. */
 function atEpoch(age: AgeRange, now: Date): AgeRange {
@@ -79,15 +86,21 @@ function atEpoch(age: AgeRange, now: Date): AgeRange {
   return { from: from - since, to: to === oldestAge ? oldestAge : to - since + 1 };
 }
 
+export function postShelf(age: AgeRange | null): Shelf {
+  const { from, to } = age ?? ALL_AGES;
+  return { shelf: POSTS, youngest: from, oldest: to };
+}
+
 export function shelvesFor(category: string, age: AgeRange | null, now: Date): Shelf[] {
   const ages: Partial<Record<AgeKind, AgeRange>> = age
     ? { any: age, fixed: age, growing: atEpoch(age, now) }
     : { any: ALL_AGES };
-  return [category, '*'].flatMap((name) =>
+  const searches = [category, '*'].flatMap((name) =>
     Object.entries(ages).map(([kind, { from, to }]) => ({
       shelf: shelfOf(name, kind as AgeKind),
       youngest: from,
       oldest: to,
     })),
   );
+  return [...searches, postShelf(age)];
 }

@@ -15,7 +15,7 @@ import {
   understandSearch,
   type ParsedSearch,
 } from '../search';
-import { cellsAround, shelvesFor } from './keys';
+import { cellsAround, postShelf, shelvesFor, type Shelf } from './keys';
 import { asItems, availableListing, draftListing, type Draft, type Listing } from './listing';
 import { searchOf } from './store';
 
@@ -32,15 +32,14 @@ const keyedAlerts = statement(
     cues: 'text[]',
     cells: 'int[]',
     shelves: 'jsonb',
-    onlyPosts: 'bool',
+
     now: 'timestamptz',
   },
-  (_, { listing, cues, cells, shelves, onlyPosts, now }) => sql<MatchedAlert>`
+  (_, { listing, cues, cells, shelves, now }) => sql<MatchedAlert>`
     SELECT alerts.user_id, alerts.wanted_id, alerts.filters, alerts.grows, alerts.created_at
     FROM ${asItems(listing)}, alerts_keyed(${cues}, ${cells}, ${shelves}) AS keyed,
       LATERAL (SELECT * FROM alerts WHERE id = keyed OFFSET 0) AS alerts
     WHERE alerts.user_id <> items.owner_id
-      AND (alerts.wanted_id IS NOT NULL OR NOT ${onlyPosts})
       AND ${matchesStoredSearch(sql.ref('alerts.bounds'), now)}
       AND ${discoverable(sql.ref('alerts.user_id'), { rowByRow: true })}
       AND ${parentVisible(null, 'alerts.user_id')}
@@ -52,14 +51,13 @@ function candidatesFor(
   db: Db,
   listing: Listing,
   now: Date,
-  { onlyPosts = false } = {},
+  shelves: Shelf[],
 ): Promise<MatchedAlert[]> {
   return keyedAlerts(db, {
     listing: listing.row,
     cues: cuesOfListing(listing.words),
     cells: cellsAround(listing),
-    shelves: JSON.stringify(shelvesFor(listing.category_id, ageOf(listing), now)),
-    onlyPosts,
+    shelves: JSON.stringify(shelves),
     now,
   });
 }
@@ -102,7 +100,8 @@ function everyReading(alerts: MatchedAlert[], now: Date): Asked[] {
 
 /** The alerts that would find the listing by some reading of their words. */
 async function plausibleFor(db: Db, listing: Listing, now: Date): Promise<MatchedAlert[]> {
-  const alerts = await candidatesFor(db, listing, now);
+  const shelves = shelvesFor(listing.category_id, ageOf(listing), now);
+  const alerts = await candidatesFor(db, listing, now, shelves);
   const cues = cuesOfListing(listing.words);
   const found = new Set(await keepFinding(db, listing, now, everyReading(alerts, now)));
   return alerts.filter((alert) => found.has(alert) || mayBeCorrectedTo(alert.filters, cues));
@@ -136,7 +135,7 @@ export async function alertsMatching(
 /** The wanted posts that a draft would answer. Search cannot see it yet, so any reading counts. */
 export async function postsAwaiting(db: Db, draft: Draft, now: Date): Promise<string[]> {
   const listing = await draftListing(db, draft);
-  const posts = await candidatesFor(db, listing, now, { onlyPosts: true });
+  const posts = await candidatesFor(db, listing, now, [postShelf(ageOf(listing))]);
   const found = await keepFinding(db, listing, now, everyReading(posts, now));
   return found.flatMap(({ wanted_id }) => wanted_id ?? []);
 }

@@ -7,7 +7,7 @@ import type {
   Parent,
 } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { mapPage, pagedStatement } from '../../db/paging';
+import { mapPage, pagedStatement, type PagedStatement } from '../../db/paging';
 import { only, statement, type Placeholders } from '../../db/statement';
 import type { Db, Tables } from '../../db/tables';
 import {
@@ -47,7 +47,11 @@ interface Line extends Message, Pick<ItemRow, 'title' | 'status' | 'photo_paths'
 function selectLines(
   db: Db,
   { user, now }: Reader,
-): SelectQueryBuilder<Tables, 'inbox' | 'conversations' | 'requests' | 'items' | 'messages', Line> {
+): SelectQueryBuilder<
+  Tables & { other: { id: string | null } },
+  'inbox' | 'conversations' | 'requests' | 'items' | 'messages' | 'other',
+  Line
+> {
   return db
     .selectFrom('inbox')
     .innerJoin('conversations', 'conversations.id', 'inbox.conversation_id')
@@ -58,6 +62,11 @@ function selectLines(
         .onRef('messages.conversation_id', '=', 'conversations.id')
         .onRef('messages.seq', '=', 'conversations.last_seq'),
     )
+    .crossJoinLateral(
+      sql<{ id: string | null }>`(
+        SELECT CASE conversations.owner_id WHEN ${user} THEN conversations.requester_id ELSE conversations.owner_id END AS id
+      )`.as('other'),
+    )
     .select(messageColumns)
     .select([
       'inbox.unread_count',
@@ -65,18 +74,14 @@ function selectLines(
       'items.status',
       'items.photo_paths',
       viewable(user).as('viewable'),
-      blockedBetween(sql.ref('conversations.owner_id'), 'conversations.requester_id').as('blocked'),
-      sql<boolean>`EXISTS (
-        SELECT FROM blocks
-        WHERE blocker_id = ${user} AND blocked_id IN (conversations.owner_id, conversations.requester_id)
-      )`.as('blocked_by_me'),
+      blockedBetween(user, 'other.id').as('blocked'),
+      sql<boolean>`(
+        other.id = ANY(ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = ${user}))
+      ) IS TRUE`.as('blocked_by_me'),
       needsAnswer(user, now).as('needs_answer'),
       requestJson.as('request'),
       sql<boolean>`conversations.owner_id IS NOT DISTINCT FROM ${user}`.as('is_owner'),
-      sql<Parent>`CASE conversations.owner_id
-        WHEN ${user} THEN ${parentJson('conversations.requester_id')}
-        ELSE ${parentJson('conversations.owner_id')}
-      END`.as('other'),
+      parentJson('other.id').as('other'),
     ])
     .where('inbox.user_id', '=', user);
 }
@@ -113,9 +118,11 @@ export async function getConversation(
   return toConversation(only(await lineById(db, { user, now, id }), chatNotFound));
 }
 
-/** Finds the few chats that are under way from the requests' side, without reading every line. */
+/** Finds the few chats that are under way from the requests' side, so no other line is joined. */
 function underWay(requestIds: RawBuilder<unknown>): RawBuilder<SqlBool> {
-  return sql`conversations.request_id = ANY(ARRAY(${requestIds}))`;
+  return sql`inbox.conversation_id = ANY(ARRAY(
+    SELECT id FROM conversations WHERE request_id = ANY(ARRAY(${requestIds}))
+  ))`;
 }
 
 const asked = ({ user }: Reader): RawBuilder<unknown> =>
@@ -127,7 +134,7 @@ const received = ({ user }: Reader): RawBuilder<unknown> => sql`
 
 const listOf = (
   filter: (inputs: Reader) => RawBuilder<SqlBool>,
-): ((db: Db, inputs: { user: string; now: Date }, query: PageQuery) => Promise<Page<Line>>) =>
+): PagedStatement<typeof reader, Line> =>
   pagedStatement(
     reader,
     { latestFirst: ['inbox.last_message_at', 'inbox.conversation_id'] },

@@ -7,16 +7,13 @@ import { givenCount } from '../access';
 const counts = statement(
   { user: 'uuid', nearby: 'text[]', now: 'timestamptz' },
   (db, { user, nearby, now }) =>
-    db
-      .selectFrom('profiles')
-      .select([
-        givenCount('profiles.id').as('given_count'),
-        sql<number>`(
+    db.selectNoFrom([
+      givenCount(user).as('given_count'),
+      sql<number>`(
         SELECT coalesce(sum(count), 0) FROM rehomed_counts
         WHERE month = (SELECT uk_month(${now})) AND rehomed_counts.district_code = ANY(${nearby}::text[])
       )`.as('rehomed_count'),
-      ])
-      .where('id', '=', user),
+    ]),
 );
 
 export const impactRoutes: Routes<'impact'> = {

@@ -112,7 +112,10 @@ export function selectItems(
       sql<string | null>`(SELECT created_at FROM profiles WHERE id = items.owner_id)`.as(
         'joined_at',
       ),
-      givenCount('items.owner_id').as('given_count'),
+      // Apart, so that a page of the viewer's own items counts them once.
+      sql<number>`CASE items.owner_id
+        WHEN ${viewerId} THEN ${givenCount(viewerId)} ELSE ${givenCount(sql.ref('items.owner_id'))}
+      END`.as('given_count'),
       awaitsConfirmation.as('awaits_confirmation'),
       sql<ItemRequest | null>`(
         SELECT ${requestJson} FROM requests JOIN conversations ON request_id = requests.id

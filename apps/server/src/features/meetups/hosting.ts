@@ -24,7 +24,7 @@ const hostingNeedsMet = statement({ userId: 'uuid', now: 'timestamptz' }, (db, {
     .selectFrom('credentials')
     .select([
       // A listing marked as given to nobody has no chosen request, and so does not count.
-      sql<boolean>`(${receivedCount('credentials.user_id')} > 0 OR EXISTS (
+      sql<boolean>`(${receivedCount(userId)} > 0 OR EXISTS (
         SELECT FROM items JOIN requests ON requests.item_id = items.id AND requests.status = 'chosen'
         WHERE items.owner_id = ${userId} AND items.given_at IS NOT NULL
       ))`.as('hand_over'),

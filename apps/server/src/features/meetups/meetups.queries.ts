@@ -11,7 +11,7 @@ import {
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/command';
-import { mapPage, pagedStatement, type TimeOrder } from '../../db/paging';
+import { mapPage, pagedStatement, type PagedStatement, type TimeOrder } from '../../db/paging';
 import { only, statement, type SqlId, type SqlTime } from '../../db/statement';
 import type { Db, Row, Tables } from '../../db/tables';
 import { districtOf, parentJson, parentVisible, type Viewer } from '../access';
@@ -82,21 +82,28 @@ export async function getMeetup(db: Db, viewer: Viewer, id: string): Promise<Mee
 }
 
 const browsing = { viewer: 'uuid', now: 'timestamptz' } as const;
+const searching = { ...browsing, districts: 'text[]' } as const;
 const soonestFirst: TimeOrder = { earliestFirst: ['starts_at', 'id'] };
 
-const anywhere = pagedStatement(browsing, soonestFirst, (db, { viewer, now }) =>
-  shownTo(db, viewer).where(notOver(now)).where('status', '=', 'scheduled'),
-);
-
-const inDistricts = pagedStatement(
-  { ...browsing, districts: 'text[]' },
-  soonestFirst,
-  (db, { viewer, now, districts }) =>
+const scheduledIn = (
+  near: (districts: RawBuilder<string[]>) => RawBuilder<SqlBool>,
+): PagedStatement<typeof searching, Shown> =>
+  pagedStatement(searching, soonestFirst, (db, { viewer, now, districts }) =>
     shownTo(db, viewer)
       .where(notOver(now))
       .where('status', '=', 'scheduled')
-      .where(sql<SqlBool>`district_code = ANY(${districts}::text[])`),
+      .where(near(districts)),
+  );
+
+/** Gathers each district's meet-ups, and sorts them. */
+const byDistrict = scheduledIn((districts) => sql`district_code = ANY(${districts}::text[])`);
+
+/** Reads the whole country's in time order, which soon fills a page for a wide area. */
+const byTime = scheduledIn(
+  (districts) => sql`(${districts} IS NULL OR district_code IN (SELECT unnest(${districts})))`,
 );
+
+const MANY_DISTRICTS = 150;
 
 export async function listNearby(
   ctx: Context,
@@ -108,10 +115,9 @@ export async function listNearby(
   }: PageQuery & { from_district?: string; radius_miles?: number },
 ): Promise<Page<Meetup>> {
   const origin = districtOf(caller, from_district, 'from_district');
-  const inputs = { viewer: caller.id, now: ctx.clock.now() };
-  const page = await (radius_miles === undefined
-    ? anywhere(ctx.db, inputs, query)
-    : inDistricts(ctx.db, { ...inputs, districts: districtsWithin(origin, radius_miles) }, query));
+  const districts = radius_miles === undefined ? null : districtsWithin(origin, radius_miles);
+  const read = districts && districts.length < MANY_DISTRICTS ? byDistrict : byTime;
+  const page = await read(ctx.db, { viewer: caller.id, now: ctx.clock.now(), districts }, query);
   return mapPage(page, (row) => toMeetup(row, { id: caller.id, district_code: origin }));
 }
 

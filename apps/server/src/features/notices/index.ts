@@ -29,9 +29,8 @@ const noticeColumns = [
   'read_at',
 ] as const;
 
-const recipient = sql.ref('notices.user_id');
 /** A recall always shows: whoever took the item still has it, whatever has become of its giver. */
-const stillVisible: RawBuilder<SqlBool> = sql`(
+const stillVisibleTo = (recipient: SqlId): RawBuilder<SqlBool> => sql`(
   notices.kind = 'recall' OR (
     ${parentVisible(recipient, 'notices.about_user_id')}
     AND NOT EXISTS (
@@ -67,7 +66,7 @@ export async function noticeNotifications(db: Db, ids: string[]): Promise<Addres
     .selectFrom('notices')
     .select(['user_id', 'id', 'kind', 'title', 'body', 'link', 'item_id'])
     .where(sql<SqlBool>`id = ANY(${ids})`)
-    .where(stillVisible)
+    .where(stillVisibleTo(sql.ref('notices.user_id')))
     .orderBy('created_at', 'desc')
     .execute();
   return notices.map(({ user_id, ...notice }) => ({
@@ -78,7 +77,7 @@ export async function noticeNotifications(db: Db, ids: string[]): Promise<Addres
 
 export function unreadNoticeCount(userId: SqlId): RawBuilder<number> {
   return sql`(
-    SELECT count(*) FROM notices WHERE user_id = ${userId} AND read_at IS NULL AND ${stillVisible}
+    SELECT count(*) FROM notices WHERE user_id = ${userId} AND read_at IS NULL AND ${stillVisibleTo(userId)}
   )`;
 }
 
@@ -86,7 +85,11 @@ const latestNotices = pagedStatement(
   { user: 'uuid' },
   { latestFirst: ['created_at', 'id'] },
   (db, { user }) =>
-    db.selectFrom('notices').select(noticeColumns).where('user_id', '=', user).where(stillVisible),
+    db
+      .selectFrom('notices')
+      .select(noticeColumns)
+      .where('user_id', '=', user)
+      .where(stillVisibleTo(user)),
 );
 
 export const noticeRoutes: Routes<'notices'> = {
@@ -110,7 +113,7 @@ export const noticeContent = {
         .selectFrom('notices')
         .select(noticeColumns)
         .where('user_id', '=', userId)
-        .where(stillVisible)
+        .where(stillVisibleTo(userId))
         .execute(),
     },
   }),

@@ -1,5 +1,4 @@
 import type { ItemCard, Page, PageQuery, ParentCard } from '@hand-me-down/contract';
-import { sql } from 'kysely';
 import { mapPage, pagedStatement } from '../../db/paging';
 import { only, statement } from '../../db/statement';
 import type { Db } from '../../db/tables';
@@ -24,8 +23,8 @@ const visibleCard = statement(viewing, (db, { viewer, id }) =>
       'display_name',
       'avatar_path',
       'created_at as joined_at',
-      givenCount('profiles.id').as('given_count'),
-      thanksJson(viewer, sql`giver_id = ${id}`).as('thanks'),
+      givenCount(id).as('given_count'),
+      thanksJson(viewer, id).as('thanks'),
     ])
     .where('id', '=', id)
     .where((eb) => eb('id', '=', viewer).or(parentVisible(viewer, 'profiles.id'))),

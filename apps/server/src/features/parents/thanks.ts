@@ -12,20 +12,27 @@ import type { UserContent } from '../user-content';
 
 const notFound = (): Refusal => new Refusal('not_found', 'This thank-you can’t be found');
 
-function shownTo(viewerId: SqlId): RawBuilder<SqlBool> {
+function shownTo(
+  viewerId: SqlId,
+  giverId: SqlId = sql.ref('thanks.giver_id'),
+): RawBuilder<SqlBool> {
   return sql`(
     thanks.text IS NOT NULL AND NOT thanks.hidden
     AND ${parentVisible(viewerId, 'thanks.author_id')}
-    AND NOT ${blockedBetween(sql.ref('thanks.giver_id'), 'thanks.author_id')}
+    AND NOT ${blockedBetween(giverId, 'thanks.author_id')}
   )`;
 }
 
-/** The latest of those that `match`, with nothing that would show who wrote one or what it was for. */
-export function thanksJson(viewerId: SqlId, match: RawBuilder<SqlBool>): RawBuilder<Thanks[]> {
+/** A giver's latest, with nothing that would show who wrote one or what it was for. */
+export function thanksJson(
+  viewerId: SqlId,
+  giverId: SqlId,
+  match = sql`true`,
+): RawBuilder<Thanks[]> {
   return sql`(
     SELECT coalesce(json_agg(latest), '[]') FROM (
       SELECT thanks.id, text, ${viewerId} IN (giver_id, author_id) AS removable
-      FROM thanks WHERE ${match} AND ${shownTo(viewerId)}
+      FROM thanks WHERE thanks.giver_id = ${giverId} AND ${match} AND ${shownTo(viewerId, giverId)}
       ORDER BY thanks.created_at DESC LIMIT ${limits.page}
     ) AS latest
   )`;
@@ -45,7 +52,7 @@ const thanksOfRequest = statement({ user: 'uuid', request: 'uuid' }, (db, { user
         AND ${parentVisible(user, 'items.owner_id')}
       )`.as('handed_over'),
       sql<boolean>`EXISTS (SELECT FROM thanks WHERE request_id = ${request})`.as('already'),
-      thanksJson(user, sql`request_id = ${request}`).as('shown'),
+      thanksJson(user, sql.ref('items.owner_id'), sql`request_id = ${request}`).as('shown'),
     ])
     .where('requests.id', '=', request),
 );

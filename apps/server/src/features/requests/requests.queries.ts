@@ -78,8 +78,8 @@ const receivedRequests = pagedStatement(
         'note.body as note',
         'profiles.district_code',
         'profiles.created_at as joined_at',
-        givenCount('profiles.id').as('given_count'),
-        receivedCount('profiles.id').as('received_count'),
+        givenCount(sql.ref('profiles.id')).as('given_count'),
+        receivedCount(sql.ref('profiles.id')).as('received_count'),
         missedPickups(sql.ref('profiles.id'), now).as('missed_pickups'),
       ])
       .where('requests.item_id', '=', item),

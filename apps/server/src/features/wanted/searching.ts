@@ -57,8 +57,6 @@ function rankedPosts(
     param(type, (asked) => asked.origin[field]);
   const after = (type: string, field: keyof Infer<typeof postKey>): RawBuilder<unknown> =>
     param(type, (asked) => asked.after?.[field]);
-  const edge = (side: keyof typeof EVERYWHERE): RawBuilder<unknown> =>
-    param('float8', ({ search: { area } }) => (area ? boxAround(area) : EVERYWHERE)[side]);
   const distance = distanceFrom(
     origin('text', 'code'),
     origin('float8', 'lat'),
@@ -71,10 +69,11 @@ function rankedPosts(
       SELECT id AS post_id, created_at AS posted,
         CASE WHEN ${param('bool', (asked) => asked.newestFirst)} THEN 0 ELSE ${distance} END AS distance,
         coalesce(NOT ts_filter(words, '{a}') @@ ${wordsOf(param)}, false)::int AS rank
-      FROM (SELECT *, NULL::item_condition AS condition, false AS can_drop_off FROM wanted_posts) AS items
-      WHERE status = 'open' AND ${narrow}
-        AND lat BETWEEN ${edge('south')} AND ${edge('north')} AND lng BETWEEN ${edge('west')} AND ${edge('east')}
-        AND ${matchesSearchParam(param, false)}
+      FROM (
+        SELECT *, NULL::item_condition AS condition, false AS can_drop_off FROM wanted_posts
+        WHERE status = 'open' AND ${narrow} OFFSET 0
+      ) AS items
+      WHERE ${inBox(param)} AND ${matchesSearchParam(param, false)}
       OFFSET 0
     ) AS matches
     WHERE (
@@ -87,6 +86,12 @@ function rankedPosts(
 
 const wordsOf = (param: Param<Asked>): RawBuilder<unknown> =>
   param('tsquery', ({ search }) => search.words);
+
+function inBox(param: Param<Asked>): RawBuilder<unknown> {
+  const edge = (side: keyof typeof EVERYWHERE): RawBuilder<unknown> =>
+    param('float8', ({ search: { area } }) => (area ? boxAround(area) : EVERYWHERE)[side]);
+  return sql`lat BETWEEN ${edge('south')} AND ${edge('north')} AND lng BETWEEN ${edge('west')} AND ${edge('east')}`;
+}
 
 /** Only as many matches as fill the page are checked for who may see them. */
 function pageOfPosts(
@@ -109,7 +114,7 @@ function pageOfPosts(
 }
 
 const byWords = pageOfPosts((param) => sql`words @@ ${wordsOf(param)}`);
-const byPlace = pageOfPosts(() => sql`true`);
+const byPlace = pageOfPosts(inBox);
 
 /** In the order of items: title matches first, then nearest, then newest. */
 export async function searchWanted(
