@@ -1,4 +1,4 @@
-import { Refusal } from '@hand-me-down/contract';
+import { Refusal, type ItemStatus } from '@hand-me-down/contract';
 import {
   sql,
   type RawBuilder,
@@ -13,6 +13,10 @@ import { requestIsLive } from './requests';
 import { viewable } from './visibility';
 
 export const itemNotFound = (): Refusal => new Refusal('not_found', 'This item can’t be found');
+
+export function noLongerListed(status: ItemStatus): Refusal {
+  return new Refusal('wrong_state', `This item has been ${status}, so it can’t be changed`);
+}
 
 export const itemColumns = [
   'items.id',

@@ -1,7 +1,10 @@
-import { liveItemStatuses, liveRequestStatuses } from '@hand-me-down/contract';
+import { liveItemStatuses, liveRequestStatuses, Refusal } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { SqlId } from '../../db/statement';
 import { viewable } from './visibility';
+
+export const requestNotFound = (): Refusal =>
+  new Refusal('not_found', 'This request can’t be found');
 
 /** Over `requests`. */
 export const requestIsLive = sql<SqlBool>`requests.status IN (${sql.join(liveRequestStatuses)})`;

@@ -10,17 +10,18 @@ import { command, type Tx } from '../../db/command';
 import {
   itemColumns,
   lockItemsInvolving,
+  noLongerListed,
   ownItem,
+  requestNotFound,
   stubFields,
   viewableItem,
   type ItemRow,
 } from '../access';
 import { discardPhotos } from '../photos';
 import { forgetRecalls } from '../recalls';
-import { findRequests, requestNotFound, settleRequests } from '../requests';
+import { findRequests, settleRequests } from '../requests';
 import type { UserContent } from '../user-content';
 import { getItem } from './items.queries';
-import { noLongerListed } from './listing';
 
 // The two ways that a listing ends: given, or deleted.
 

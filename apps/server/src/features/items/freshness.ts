@@ -1,9 +1,9 @@
 import { isLiveItem, type Item } from '@hand-me-down/contract';
 import type { Caller, Context } from '../../context';
 import { command } from '../../db/command';
-import { confirmedAt, ownItem } from '../access';
+import { confirmedAt, noLongerListed, ownItem } from '../access';
 import { getItem } from './items.queries';
-import { checkItemLimit, noLongerListed } from './listing';
+import { checkItemLimit } from './listing';
 
 // An owner's answers to "Still available?". The asking is in ../upkeep.
 

@@ -2,8 +2,9 @@ import type { Routes } from '../../http/handlers';
 import { deleteItem, markGiven } from './closing';
 import { confirmItems, relistItem } from './freshness';
 import { getItem } from './items.queries';
-import { editItem, publishItem, uploadItemPhoto } from './listing';
+import { editItem, publishItem } from './listing';
 import { listMyItems } from './my-items';
+import { uploadItemPhoto } from './uploading';
 
 export { ageColumns, ageOf } from './age';
 export { giveItem, itemContent } from './closing';

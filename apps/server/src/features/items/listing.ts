@@ -1,7 +1,5 @@
 import {
-  getDistrict,
   isLiveItem,
-  itemPhotoPath,
   limits,
   liveItemStatuses,
   readAge,
@@ -9,75 +7,18 @@ import {
   refuseUnsafeGoods,
   type Body,
   type Item,
-  type ItemStatus,
   type ListingText,
-  type Picture,
 } from '@hand-me-down/contract';
 import { sql } from 'kysely';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
-import { confirmedAt, districtOf, itemNotFound, ownItem } from '../access';
-import { attachPhotos, discardPhotos, receivePhoto, storePhoto } from '../photos';
+import { confirmedAt, districtOf, noLongerListed, ownItem } from '../access';
+import { discardPhotos } from '../photos';
 import { refuseObjectionable } from '../public-text';
 import { matchRecalls } from '../recalls';
 import { ageAfterEdit, ageColumns } from './age';
 import { getItem } from './items.queries';
-
-/** An item is at its district's centroid. No address is ever stored. */
-function placeOf(code: string): { district_code: string; lat: number; lng: number } {
-  const { lat, lng } = getDistrict(code);
-  return { district_code: code, lat, lng };
-}
-
-export function noLongerListed(status: ItemStatus): Refusal {
-  return new Refusal('wrong_state', `This item has been ${status}, so it can’t be changed`);
-}
-
-/** The first parent to use an id keeps it for good. Returns its item's status, if it is published. */
-async function claimItemId(tx: Tx, ownerId: string, itemId: string): Promise<ItemStatus | null> {
-  await tx.db
-    .insertInto('item_claims')
-    .values({ item_id: itemId, owner_id: ownerId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  const { status } = await tx.db
-    .selectFrom('item_claims')
-    .leftJoin('items', 'items.id', 'item_claims.item_id')
-    .select('items.status')
-    .where('item_id', '=', itemId)
-    .where('item_claims.owner_id', '=', ownerId)
-    .executeTakeFirstOrThrow(itemNotFound);
-  if (status === 'deleted') throw noLongerListed(status);
-  return status;
-}
-
-export async function uploadItemPhoto(
-  ctx: Context,
-  caller: Caller,
-  { id, n }: { id: string; n: number },
-  picture: Picture,
-): Promise<{ path: string }> {
-  const path = itemPhotoPath(id, n);
-  const upload = await receivePhoto(ctx, path, picture);
-  await command(ctx, caller, async (tx) => {
-    const status = await claimItemId(tx, caller.id, id);
-    if (status && !isLiveItem(status)) throw noLongerListed(status);
-    await storePhoto(tx, upload, caller.id, id);
-  });
-  return { path };
-}
-
-async function attachOwnPhotos(
-  tx: Tx,
-  ownerId: string,
-  itemId: string,
-  paths: string[],
-): Promise<void> {
-  if (paths.some((path) => !path.startsWith(`items/${itemId}/`))) {
-    throw Refusal.ofField('invalid_input', 'photo_paths', 'Use only photos uploaded for this item');
-  }
-  await attachPhotos(tx, ownerId, paths);
-}
+import { attachOwnPhotos, claimItemId } from './uploading';
 
 export async function checkItemLimit(tx: Tx, ownerId: string): Promise<void> {
   const { count } = await tx.db
@@ -118,7 +59,7 @@ export function publishItem(
         .values({
           ...fields,
           ...ageColumns(age),
-          ...placeOf(district),
+          district_code: district,
           owner_id: caller.id,
           created_at: tx.now,
           updated_at: tx.now,
@@ -144,7 +85,7 @@ export function editItem(
     const { age = ageAfterEdit(item, changes.title), ...fields } = changes;
     const listing = { ...item, ...fields };
     checkWording(listing);
-    const { photo_paths: kept, district_code } = fields;
+    const kept = fields.photo_paths;
     if (kept) {
       await attachOwnPhotos(tx, caller.id, id, kept);
       await discardPhotos(tx, { paths: item.photo_paths.filter((path) => !kept.includes(path)) });
@@ -154,7 +95,7 @@ export function editItem(
       .set({
         ...fields,
         ...ageColumns(age),
-        ...(district_code && placeOf(district_code)),
+
         ...confirmedAt(tx.now),
       })
       .where('id', '=', id)
@@ -168,7 +109,7 @@ export function editItem(
 export async function moveLiveItems(tx: Tx, ownerId: string, districtCode: string): Promise<void> {
   await tx.db
     .updateTable('items')
-    .set({ ...placeOf(districtCode), updated_at: tx.now })
+    .set({ district_code: districtCode, updated_at: tx.now })
     .where('owner_id', '=', ownerId)
     .where('status', 'in', [...liveItemStatuses, 'paused'])
     .execute();

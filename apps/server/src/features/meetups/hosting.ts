@@ -9,13 +9,13 @@ import {
   type Meetup,
 } from '@hand-me-down/contract';
 import { sql } from 'kysely';
-import { DAY, shifted } from '../../adapters/clock';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
 import { only, statement } from '../../db/statement';
 import type { Db } from '../../db/tables';
 import { districtOf, receivedCount } from '../access';
 import { refuseObjectionable } from '../public-text';
+import { requireTimeAhead } from '../times';
 import { getMeetup, notOver, lockOwnMeetup, planColumns, type MeetupRow } from './meetups.queries';
 import { tellOfCancelling, tellOfChange } from './telling';
 
@@ -49,12 +49,8 @@ export function requireScheduled(tx: Tx, { status, starts_at }: MeetupRow): void
   if (meetupEnd(starts_at) <= tx.now) throw new Refusal('wrong_state', 'This meet-up is over');
 }
 
-function requireTimeAhead(tx: Tx, startsAt: string): void {
-  const at = new Date(startsAt);
-  if (at <= tx.now || at > shifted(tx.now, limits.meetupDaysAhead * DAY)) {
-    const message = `Choose a time in the next ${limits.meetupDaysAhead} days`;
-    throw Refusal.ofField('invalid_input', 'starts_at', message);
-  }
+function requireStartAhead(tx: Tx, startsAt: string): void {
+  requireTimeAhead(tx.now, 'starts_at', startsAt, limits.meetupDaysAhead);
 }
 
 export function hostMeetup(
@@ -74,7 +70,7 @@ export function hostMeetup(
       .executeTakeFirst();
     if (earlier?.host_id === caller.id) return getMeetup(tx.db, caller, id);
 
-    requireTimeAhead(tx, starts_at);
+    requireStartAhead(tx, starts_at);
     const [missing] = await missingToHost(tx.db, caller.id, tx.now);
     if (missing) {
       throw new Refusal(
@@ -107,7 +103,7 @@ export function editMeetup(
     requireScheduled(tx, before);
     const after = { ...before, ...changes };
     const rescheduled = after.starts_at !== before.starts_at;
-    if (rescheduled) requireTimeAhead(tx, after.starts_at);
+    if (rescheduled) requireStartAhead(tx, after.starts_at);
 
     if (planColumns.some((column) => after[column] !== before[column])) {
       await tx.db

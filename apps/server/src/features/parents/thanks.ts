@@ -4,10 +4,9 @@ import type { Caller, Context } from '../../context';
 import { command } from '../../db/command';
 import { statement, type SqlId } from '../../db/statement';
 import type { Db } from '../../db/tables';
-import { blockedBetween, parentVisible } from '../access';
+import { blockedBetween, parentVisible, requestNotFound } from '../access';
 import { appendMessage } from '../conversations';
 import { refuseObjectionable } from '../public-text';
-import { requestNotFound } from '../requests';
 import type { UserContent } from '../user-content';
 
 const notFound = (): Refusal => new Refusal('not_found', 'This thank-you can’t be found');

@@ -1,8 +1,8 @@
 import { limits, Refusal, type Body, type Pickup } from '@hand-me-down/contract';
-import { DAY, shifted } from '../../adapters/clock';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
 import { announcePickup, moveRequest, setPickupStatus, type PickupRow } from '../requests';
+import { requireTimeAhead } from '../times';
 import { canMeetOver, lockArrangement, pairOf, toPickup, type Arrangement } from './arrangement';
 
 const cannotArrange = (): Refusal =>
@@ -65,14 +65,7 @@ export function proposePickup(
     if (earlier && isBetween(earlier, arrangement)) return toPickup(earlier);
     if (earlier) throw new Refusal('id_taken', 'Another pickup already has that id');
 
-    const at = new Date(form.at);
-    if (at <= tx.now || at > shifted(tx.now, limits.pickupDaysAhead * DAY)) {
-      throw Refusal.ofField(
-        'invalid_input',
-        'at',
-        `Choose a time in the next ${limits.pickupDaysAhead} days`,
-      );
-    }
+    requireTimeAhead(tx.now, 'at', form.at, limits.pickupDaysAhead);
     const pair = pairOf(arrangement.chat);
     if (!pair || !canMeetOver(arrangement.own)) throw cannotArrange();
 

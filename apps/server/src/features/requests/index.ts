@@ -14,7 +14,7 @@ export {
 } from './pickup-rows';
 export { findRequests } from './requests.queries';
 export { readmitRequests } from './restoring';
-export { requestNotFound } from './requests.service';
+
 export {
   chooseNextRequester,
   endRequestsBetween,

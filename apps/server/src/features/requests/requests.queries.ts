@@ -1,13 +1,13 @@
 import {
-  liveRequestStatuses,
   roundedMiles,
   type ItemRequest,
   type Page,
   type PageQuery,
   type ReceivedRequest,
 } from '@hand-me-down/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { mapPage, pagedStatement } from '../../db/paging';
+import { only, statement } from '../../db/statement';
 import type { Db } from '../../db/tables';
 import {
   countsTowardsRequestLimit,
@@ -15,6 +15,7 @@ import {
   parentJson,
   parentVisible,
   receivedCount,
+  requestIsLive,
   requestJson,
   type ItemRow,
 } from '../access';
@@ -22,35 +23,40 @@ import { missedPickups } from './missed-pickups';
 
 type RequestFilter = Partial<Record<'id' | 'item_id' | 'requester_id', string>>;
 
-export async function findRequests(db: Db, filter: RequestFilter): Promise<ItemRequest[]> {
+async function requestsWhere(
+  db: Db,
+  filter: RequestFilter,
+  condition: RawBuilder<SqlBool>,
+): Promise<ItemRequest[]> {
+  const equalities = Object.entries(filter).map(
+    ([column, id]) => sql`${sql.ref(`requests.${column}`)} = ${id}`,
+  );
   const rows = await db
-    .selectFrom((eb) =>
-      eb
-        .selectFrom('requests')
-        .selectAll()
-        .where((where) => where.and(filter))
-        .as('requests'),
-    )
+    .selectFrom('requests')
     .innerJoin('conversations', 'conversations.request_id', 'requests.id')
     .select(requestJson.as('request'))
+    .where(sql<SqlBool>`${sql.join([condition, ...equalities], sql` AND `)}`)
     .orderBy('conversations.id')
     .execute();
   return rows.map(({ request }) => request);
 }
 
-export async function findLiveRequests(db: Db, filter: RequestFilter): Promise<ItemRequest[]> {
-  const requests = await findRequests(db, filter);
-  return requests.filter(({ status }) => liveRequestStatuses.includes(status));
-}
+export const findRequests = (db: Db, filter: RequestFilter): Promise<ItemRequest[]> =>
+  requestsWhere(db, filter, sql`true`);
 
-export async function countLiveRequests(db: Db, userId: string): Promise<number> {
-  const { count } = await db
+export const findLiveRequests = (db: Db, filter: RequestFilter): Promise<ItemRequest[]> =>
+  requestsWhere(db, filter, requestIsLive);
+
+const countedRequests = statement({ user: 'uuid' }, (db, { user }) =>
+  db
     .selectFrom('requests')
     .innerJoin('items', 'items.id', 'requests.item_id')
     .select(sql<number>`count(*)`.as('count'))
-    .where(countsTowardsRequestLimit(userId))
-    .executeTakeFirstOrThrow();
-  return count;
+    .where(countsTowardsRequestLimit(user)),
+);
+
+export async function countLiveRequests(db: Db, user: string): Promise<number> {
+  return only(await countedRequests(db, { user })).count;
 }
 
 const receivedRequests = pagedStatement(

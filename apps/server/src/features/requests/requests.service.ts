@@ -10,7 +10,7 @@ import {
 } from '@hand-me-down/contract';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
-import { lockUnsettledItems, viewableItem, type ItemRow } from '../access';
+import { lockUnsettledItems, requestNotFound, viewableItem, type ItemRow } from '../access';
 import { appendMessage, openConversation } from '../conversations';
 import { countLiveRequests, findLiveRequests, findRequests } from './requests.queries';
 import { moveRequest } from './transitions';
@@ -90,9 +90,6 @@ async function myRequest(tx: Tx, userId: string, id: string): Promise<[ItemReque
   if (!request) throw requestNotFound();
   return [request, item];
 }
-
-export const requestNotFound = (): Refusal =>
-  new Refusal('not_found', 'This request can’t be found');
 
 /** Nobody is sent to meet a suspended stranger. */
 async function checkCanBeChosen(tx: Tx, request: ItemRequest): Promise<void> {

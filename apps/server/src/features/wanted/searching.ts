@@ -11,8 +11,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Caller, Context } from '../../context';
 import { pager, timeKey } from '../../db/paging';
-import { prepared, type Param } from '../../db/prepared';
-import type { Db } from '../../db/tables';
+import { prepared, type Param, type Prepared } from '../../db/prepared';
 import {
   boxAround,
   correctedQuery,
@@ -94,9 +93,7 @@ function inBox(param: Param<Asked>): RawBuilder<unknown> {
 }
 
 /** Only as many matches as fill the page are checked for who may see them. */
-function pageOfPosts(
-  narrow: (param: Param<Asked>) => RawBuilder<unknown>,
-): (db: Db, asked: Asked) => Promise<Found[]> {
+function pageOfPosts(narrow: (param: Param<Asked>) => RawBuilder<unknown>): Prepared<Asked, Found> {
   return prepared((param: Param<Asked>, db) => {
     const viewer = param('uuid', (asked) => asked.viewerId);
     return selectPosts(db, viewer)
