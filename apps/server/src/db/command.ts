@@ -4,7 +4,7 @@ import type { MediaStore } from '../adapters/media-store';
 import type { Caller, Context } from '../context';
 import type { JobName, JobPayloads } from '../jobs/payloads';
 import { idsOnly, type Event } from '../realtime/bus';
-import { prepared, type Param } from './prepared';
+import { statement } from './statement';
 import type { Db } from './tables';
 
 /** What a command may use. The pool is left out: on the embedded database it would deadlock. */
@@ -84,16 +84,8 @@ export const signInAgain = (): Refusal => new Refusal('unauthenticated', 'Please
 export const accountRestricted = (): Refusal =>
   new Refusal('account_restricted', 'Account restricted – contact support');
 
-const profileLock = prepared((param: Param<string>, db) =>
-  db
-    .selectFrom('profiles')
-    .select('suspended')
-    .where(
-      'id',
-      '=',
-      param('uuid', (id) => id),
-    )
-    .forNoKeyUpdate(),
+const profileLock = statement({ userId: 'uuid' }, (db, { userId }) =>
+  db.selectFrom('profiles').select('suspended').where('id', '=', userId).forNoKeyUpdate(),
 );
 
 /** Undefined when the account has gone. */
@@ -101,7 +93,7 @@ export async function lockProfile(
   tx: Tx,
   userId: string,
 ): Promise<{ suspended: boolean } | undefined> {
-  return (await profileLock(tx.db, userId))[0];
+  return (await profileLock(tx.db, { userId }))[0];
 }
 
 /**

@@ -8,6 +8,7 @@ import {
   type PrimitiveValueListNode,
   type RawBuilder,
 } from 'kysely';
+import type { Handling } from './client';
 import { prepared, type Param } from './prepared';
 import type { Db } from './tables';
 
@@ -17,6 +18,7 @@ interface SqlTypes {
   text: string;
   int: number;
   bool: boolean;
+  bytea: Buffer;
   timestamptz: string;
   /** As text. */
   jsonb: string;
@@ -68,6 +70,7 @@ interface Query<Row> {
 export function statement<D extends Declared, Row>(
   declared: D,
   build: (db: Db, inputs: Placeholders<D>) => Query<Row>,
+  handling?: Handling,
 ): (db: Db, inputs: Inputs<D>) => Promise<Row[]> {
   return prepared((param: Param<Inputs<D>>, db) => {
     const placeholders = Object.entries(declared).map(([name, type]) => [
@@ -77,7 +80,7 @@ export function statement<D extends Declared, Row>(
     return build(db, Object.fromEntries(placeholders) as Placeholders<D>).withPlugin(
       inlineConstants,
     );
-  });
+  }, handling);
 }
 
 /** The first row, where there must be one. */

@@ -78,8 +78,8 @@ export function createJobQueue({ jobPool: pool, embedded }: Database, log: Logge
       if (jobs.length === batchSize) boss.notifyWorker(id);
     });
     const wake = (): void => boss.notifyWorker(id);
-    const wakeSoon = gather<void>(GATHER_MS, wake);
-    wakers.set(name, batched ? () => void wakeSoon() : wake);
+    const wakeSoon = gather<JobName>(GATHER_MS, wake);
+    wakers.set(name, batched ? () => void wakeSoon(name) : wake);
   }
 
   return {

@@ -1,6 +1,6 @@
 import { Refusal } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { prepared, type Param } from '../../db/prepared';
+import { statement, type Placeholders } from '../../db/statement';
 import type { Db, Row, Tables } from '../../db/tables';
 import { blockedBetween } from './visibility';
 
@@ -16,30 +16,21 @@ export const chatIsOpen = sql<SqlBool>`(
   AND NOT ${blockedBetween(sql.ref('conversations.owner_id'), 'conversations.requester_id')}
 )`;
 
-interface Party {
-  userId: string;
-  conversationId: string;
+const party = { userId: 'uuid', conversationId: 'uuid' } as const;
+
+function selectChat(
+  db: Db,
+  { userId, conversationId }: Placeholders<typeof party>,
+): SelectQueryBuilder<Tables, 'conversations', Row<'conversations'>> {
+  return db
+    .selectFrom('conversations')
+    .select(['id', 'request_id', 'owner_id', 'requester_id', 'last_seq', 'last_message_at'])
+    .where('id', '=', conversationId)
+    .where(isInChat(userId));
 }
 
-const conversationOf =
-  (lock: boolean) =>
-  (
-    param: Param<Party>,
-    db: Db,
-  ): SelectQueryBuilder<Tables, 'conversations', Row<'conversations'>> =>
-    db
-      .selectFrom('conversations')
-      .select(['id', 'request_id', 'owner_id', 'requester_id', 'last_seq', 'last_message_at'])
-      .where(
-        'id',
-        '=',
-        param('uuid', (party) => party.conversationId),
-      )
-      .where(isInChat(param('uuid', (party) => party.userId)))
-      .$if(lock, (query) => query.forNoKeyUpdate());
-
-const readConversation = prepared(conversationOf(false));
-const lockConversation = prepared(conversationOf(true));
+const readConversation = statement(party, selectChat);
+const lockConversation = statement(party, (db, who) => selectChat(db, who).forNoKeyUpdate());
 
 export async function myConversation(
   db: Db,
@@ -53,7 +44,8 @@ export async function myConversation(
 }
 
 /** Only takes the lock, with no round trip of its own, for a next statement that checks `isInChat`. */
-export const lockChatAhead = prepared(
-  (param: Param<Party>, db) => conversationOf(true)(param, db).clearSelect(),
+export const lockChatAhead = statement(
+  party,
+  (db, who) => selectChat(db, who).clearSelect().forNoKeyUpdate(),
   { unanswered: true },
 );

@@ -1,7 +1,7 @@
 import { systemMessageBody, type Message, type SystemMessageKind } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Tx } from '../../db/command';
-import { prepared, type Param } from '../../db/prepared';
+import { statement, type Inputs, type Placeholders } from '../../db/statement';
 import type { Db, Row } from '../../db/tables';
 import type { MessageAndItem } from '../../realtime/bus';
 import { chatIsOpen, isInChat, lockChatAhead } from '../access';
@@ -13,11 +13,14 @@ type Content =
 
 type NewMessage = Content & { conversationId: string; senderId: string | null; notify?: boolean };
 
-function columnsOf(content: Content): Pick<Message, 'body'> & Partial<Message> {
-  if (content.kind === 'text') return { id: content.id, body: content.body };
-  if (content.kind === 'photo')
-    return { id: content.id, body: 'Photo', photo_path: content.photoPath };
-  return { body: systemMessageBody(content.kind, content.detail), detail: content.detail };
+function columnsOf(
+  content: Content,
+): Record<'id' | 'body' | 'detail' | 'photoPath', string | null> {
+  const blank = { id: null, detail: null, photoPath: null };
+  if (content.kind === 'text') return { ...blank, id: content.id ?? null, body: content.body };
+  if (content.kind === 'photo') return { ...blank, ...content, body: 'Photo' };
+  const { kind, detail } = content;
+  return { ...blank, body: systemMessageBody(kind, detail), detail: detail ?? null };
 }
 
 type Parents = Pick<Row<'conversations'>, 'owner_id' | 'requester_id'>;
@@ -39,21 +42,31 @@ export const messageColumns = [
   'messages.read_at',
 ] as const;
 
-type Value = (column: keyof Message, type?: string) => RawBuilder<unknown>;
-type Append = (db: Db, row: Partial<Message>) => Promise<(MessageAndItem & Parents)[]>;
+const inputs = {
+  id: 'uuid',
+  chat: 'uuid',
+  sender: 'uuid',
+  kind: 'text',
+  body: 'text',
+  detail: 'text',
+  photoPath: 'text',
+  now: 'timestamptz',
+} as const;
+
+type Given = Placeholders<typeof inputs>;
+type Append = (db: Db, row: Inputs<typeof inputs>) => Promise<(MessageAndItem & Parents)[]>;
 
 /**
  * The conversation's row hands out `seq` and stays locked until commit, so a reader who has seen one
  * message can never be missing an earlier one.
  */
-const appendWhere = (condition: (value: Value) => RawBuilder<SqlBool>): Append =>
-  prepared((param: Param<Partial<Message>>) => {
-    const value: Value = (column, type = 'text') => param(type, (row) => row[column]);
-    const [sender, now] = [value('sender_id', 'uuid'), value('created_at', 'timestamptz')];
+const appendWhere = (condition: (given: Given) => RawBuilder<SqlBool>): Append =>
+  statement(inputs, (_, given) => {
+    const { id, chat, sender, kind, body, detail, photoPath, now } = given;
     return sql<MessageAndItem & Parents>`
       WITH chat AS (
         UPDATE conversations SET last_seq = last_seq + 1, last_message_at = ${now}
-        WHERE id = ${value('conversation_id', 'uuid')} AND ${condition(value)}
+        WHERE id = ${chat} AND ${condition(given)}
         RETURNING id, request_id, last_seq, owner_id, requester_id
       ), counted AS (
         UPDATE inbox
@@ -61,8 +74,8 @@ const appendWhere = (condition: (value: Value) => RawBuilder<SqlBool>): Append =
         FROM chat WHERE conversation_id = chat.id
       )
       INSERT INTO messages (id, conversation_id, seq, kind, sender_id, body, detail, photo_path, created_at)
-      SELECT coalesce(${value('id', 'uuid')}, gen_random_uuid()), chat.id, last_seq, ${value('kind')},
-        ${sender}, ${value('body')}, ${value('detail')}, ${value('photo_path')}, ${now}
+      SELECT coalesce(${id}, gen_random_uuid()), chat.id, last_seq, ${kind},
+        ${sender}, ${body}, ${detail}, ${photoPath}, ${now}
       FROM chat
       RETURNING ${sql.join(messageColumns.map((column) => sql.ref(column)))},
         (SELECT owner_id FROM chat), (SELECT requester_id FROM chat),
@@ -72,22 +85,15 @@ const appendWhere = (condition: (value: Value) => RawBuilder<SqlBool>): Append =
 
 const always = appendWhere(() => sql`true`);
 
-const ifWelcome = appendWhere((value) => {
-  const sender = value('sender_id', 'uuid');
-  return sql`${isInChat(sender)} AND ${chatIsOpen}
+const ifWelcome = appendWhere(
+  ({ id, sender }) => sql`${isInChat(sender)} AND ${chatIsOpen}
     AND EXISTS (SELECT FROM profiles WHERE id = ${sender} AND NOT suspended)
-    AND NOT EXISTS (SELECT FROM messages WHERE id = ${value('id', 'uuid')})`;
-});
+    AND NOT EXISTS (SELECT FROM messages WHERE id = ${id})`,
+);
 
-async function append(tx: Tx, statement: Append, draft: NewMessage): Promise<Message | undefined> {
-  const { conversationId, senderId, kind, notify = true } = draft;
-  const [row] = await statement(tx.db, {
-    conversation_id: conversationId,
-    kind,
-    sender_id: senderId,
-    created_at: tx.now.toISOString(),
-    ...columnsOf(draft),
-  });
+async function append(tx: Tx, run: Append, draft: NewMessage): Promise<Message | undefined> {
+  const { conversationId: chat, senderId: sender, kind, notify = true } = draft;
+  const [row] = await run(tx.db, { ...columnsOf(draft), chat, sender, kind, now: tx.now });
   if (!row) return undefined;
   const { owner_id, requester_id, ...written } = row;
   tx.record({ type: 'message', messageId: written.id, notify, parents: parentsIn(row), written });

@@ -2,7 +2,7 @@ import { limits, type Message } from '@hand-me-down/contract';
 import { sql } from 'kysely';
 import type { Caller, Context } from '../../context';
 import { command } from '../../db/command';
-import { prepared, type Param } from '../../db/prepared';
+import { statement } from '../../db/statement';
 import type { Db } from '../../db/tables';
 import { chatIsOpen, myConversation } from '../access';
 import { messageColumns } from './append';
@@ -17,26 +17,16 @@ interface MessagePage {
   has_more: boolean;
 }
 
-const messagesBetween = prepared((param: Param<{ chatId: string; from: number; to: number }>, db) =>
-  db
-    .selectFrom('messages')
-    .select(messageColumns)
-    .where(
-      'conversation_id',
-      '=',
-      param('uuid', ({ chatId }) => chatId),
-    )
-    .where(
-      'seq',
-      '>=',
-      param('bigint', ({ from }) => from),
-    )
-    .where(
-      'seq',
-      '<=',
-      param('bigint', ({ to }) => to),
-    )
-    .orderBy('seq'),
+const messagesBetween = statement(
+  { chatId: 'uuid', from: 'int', to: 'int' },
+  (db, { chatId, from, to }) =>
+    db
+      .selectFrom('messages')
+      .select(messageColumns)
+      .where('conversation_id', '=', chatId)
+      .where('seq', '>=', from)
+      .where('seq', '<=', to)
+      .orderBy('seq'),
 );
 
 /** `has_more` looks onwards from `after_seq`, and otherwise backwards. `seq` has no gaps. */
@@ -54,16 +44,12 @@ export async function readMessages(
   return { items, has_more: last - first >= count };
 }
 
-const unsentIn = prepared((param: Param<string>, db) =>
+const unsentIn = statement({ chatId: 'uuid' }, (db, { chatId }) =>
   db
     .selectFrom('messages')
     .select('seq')
-    .where(
-      'conversation_id',
-      '=',
-      param('uuid', (id) => id),
-    )
-    .where('kind', '=', sql.lit('unsent')),
+    .where('conversation_id', '=', chatId)
+    .where('kind', '=', 'unsent'),
 );
 
 export async function listMessages(
@@ -73,25 +59,19 @@ export async function listMessages(
   range: MessageRange,
 ): Promise<MessagePage & { unsent_seqs: number[] }> {
   const chat = await myConversation(db, userId, conversationId);
-  const [page, unsent] = await Promise.all([readMessages(db, chat, range), unsentIn(db, chat.id)]);
+  const [page, unsent] = await Promise.all([
+    readMessages(db, chat, range),
+    unsentIn(db, { chatId: chat.id }),
+  ]);
   return { ...page, unsent_seqs: unsent.map(({ seq }) => seq) };
 }
 
-interface ReadMark {
-  chatId: string;
-  readerId: string;
-  seq: number;
-  now: Date;
-}
-
 /** Gives a row only if the mark moved. */
-const moveReadMark = prepared((param: Param<ReadMark>) => {
-  const chat = param('uuid', ({ chatId }) => chatId);
-  const reader = param('uuid', ({ readerId }) => readerId);
-  const upTo = param('int', ({ seq }) => seq);
-  return sql<{ open: boolean }>`
+const moveReadMark = statement(
+  { chat: 'uuid', reader: 'uuid', upTo: 'int', now: 'timestamptz' },
+  (_, { chat, reader, upTo, now }) => sql<{ open: boolean }>`
     WITH newly_read AS (
-      UPDATE messages SET read_at = coalesce(read_at, ${param('timestamptz', ({ now }) => now)})
+      UPDATE messages SET read_at = coalesce(read_at, ${now})
       WHERE conversation_id = ${chat} AND sender_id IS DISTINCT FROM ${reader} AND seq <= ${upTo}
         AND seq > (SELECT read_seq FROM inbox WHERE conversation_id = ${chat} AND user_id = ${reader})
       RETURNING seq
@@ -100,8 +80,8 @@ const moveReadMark = prepared((param: Param<ReadMark>) => {
     SET read_seq = ${upTo}, unread_count = unread_count - (SELECT count(*) FROM newly_read)
     WHERE conversation_id = ${chat} AND user_id = ${reader} AND read_seq < ${upTo}
     RETURNING (SELECT ${chatIsOpen} FROM conversations WHERE id = ${chat}) AS open
-  `;
-});
+  `,
+);
 
 export function markRead(
   ctx: Context,
@@ -113,9 +93,9 @@ export function markRead(
     const chat = await myConversation(tx.db, caller.id, conversationId, { lock: true });
     const read = { reader_id: caller.id, seq: Math.min(seq, chat.last_seq) };
     const [moved] = await moveReadMark(tx.db, {
-      chatId: chat.id,
-      readerId: caller.id,
-      seq: read.seq,
+      chat: chat.id,
+      reader: caller.id,
+      upTo: read.seq,
       now: tx.now,
     });
     if (moved?.open) tx.record({ type: 'conversation', conversationId, read });

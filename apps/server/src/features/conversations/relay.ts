@@ -1,24 +1,20 @@
 import type { ChatChange } from '@hand-me-down/contract';
 import type { Context } from '../../context';
-import { prepared, type Param } from '../../db/prepared';
+import { statement } from '../../db/statement';
 import type { Event } from '../../realtime/bus';
 import { messageColumns } from './append';
 
-const messageWithItem = prepared((param: Param<string>, db) =>
+const messageWithItem = statement({ id: 'uuid' }, (db, { id }) =>
   db
     .selectFrom('messages')
     .innerJoin('conversations', 'conversations.id', 'messages.conversation_id')
     .innerJoin('requests', 'requests.id', 'conversations.request_id')
     .select([...messageColumns, 'requests.item_id'])
-    .where(
-      'messages.id',
-      '=',
-      param('uuid', (id) => id),
-    ),
+    .where('messages.id', '=', id),
 );
 
 async function relayMessage(ctx: Context, event: Event & { type: 'message' }): Promise<void> {
-  const row = event.written ?? (await messageWithItem(ctx.db, event.messageId))[0];
+  const row = event.written ?? (await messageWithItem(ctx.db, { id: event.messageId }))[0];
   if (!row) return;
   const { item_id, ...message } = row;
   for (const parent of event.parents) {
@@ -32,17 +28,13 @@ async function relayMessage(ctx: Context, event: Event & { type: 'message' }): P
   }
 }
 
-const parentsWithItem = prepared((param: Param<string>, db) =>
+const parentsWithItem = statement({ id: 'uuid' }, (db, { id }) =>
   db
     .selectFrom('inbox')
     .innerJoin('conversations', 'conversations.id', 'inbox.conversation_id')
     .innerJoin('requests', 'requests.id', 'conversations.request_id')
     .select(['inbox.user_id', 'inbox.conversation_id', 'requests.item_id'])
-    .where(
-      'inbox.conversation_id',
-      '=',
-      param('uuid', (id) => id),
-    ),
+    .where('inbox.conversation_id', '=', id),
 );
 
 async function relayChange(
@@ -50,7 +42,7 @@ async function relayChange(
   conversationId: string,
   change: ChatChange,
 ): Promise<void> {
-  const parents = await parentsWithItem(ctx.db, conversationId);
+  const parents = await parentsWithItem(ctx.db, { id: conversationId });
   for (const { user_id, ...hint } of parents)
     ctx.sockets.send(user_id, { type: 'conversation', ...hint, ...change });
 }

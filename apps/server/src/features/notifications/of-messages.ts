@@ -4,7 +4,7 @@ import {
   type NotificationSettings,
 } from '@hand-me-down/contract';
 import { sql, type SqlBool } from 'kysely';
-import { prepared, type Param } from '../../db/prepared';
+import { statement } from '../../db/statement';
 import type { Db } from '../../db/tables';
 import { blockedBetween, parentJson, viewable } from '../access';
 import type { Addressed } from '../notices';
@@ -40,7 +40,7 @@ const wordings: Record<MessageKind, Wording> = {
 
 const blocked = blockedBetween(sql.ref('conversations.owner_id'), 'conversations.requester_id');
 
-const recipientsOf = prepared((param: Param<string[]>, db) =>
+const recipientsOf = statement({ ids: 'uuid[]' }, (db, { ids }) =>
   db
     .selectFrom('messages')
     .innerJoin('conversations', 'conversations.id', 'messages.conversation_id')
@@ -64,7 +64,7 @@ const recipientsOf = prepared((param: Param<string[]>, db) =>
       viewable(null).as('viewable'),
       parentJson('messages.sender_id').as('sender'),
     ])
-    .where(sql<SqlBool>`messages.id = ANY(${param('uuid[]', (ids) => ids)}::uuid[])`)
+    .where(sql<SqlBool>`messages.id = ANY(${ids}::uuid[])`)
     .whereRef('inbox.user_id', 'is distinct from', 'messages.sender_id')
     // After a block, only news that saves a wasted journey still gets through.
     .where(sql<SqlBool>`(messages.kind = 'pickup_cancelled' OR NOT ${blocked})`)
@@ -74,7 +74,7 @@ const recipientsOf = prepared((param: Param<string[]>, db) =>
 
 /** For whoever did not send each message, unless they have turned its kind off. */
 export async function messageNotifications(db: Db, ids: string[]): Promise<Addressed[]> {
-  const recipients = await recipientsOf(db, ids);
+  const recipients = await recipientsOf(db, { ids });
   return recipients
     .filter((recipient) => recipient[wordings[recipient.kind].setting])
     .map((recipient) => {

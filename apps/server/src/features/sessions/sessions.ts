@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { DAY, shifted } from '../../adapters/clock';
 import type { Caller, Context } from '../../context';
 import type { Tx } from '../../db/command';
-import { prepared, type Param } from '../../db/prepared';
+import { statement } from '../../db/statement';
 import { loadProfile, profileColumns } from './own-profile';
 
 /** A session ends after this long without use. */
@@ -39,32 +39,26 @@ interface Session {
   moderationPending: boolean;
 }
 
-const liveSession = prepared((param: Param<{ token: string; now: Date }>, db) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('profiles', 'profiles.id', 'sessions.user_id')
-    .innerJoin('credentials', 'credentials.user_id', 'sessions.user_id')
-    .select(profileColumns)
-    .select([
-      'sessions.id as sessionId',
-      'sessions.expires_at',
-      sql<boolean>`EXISTS (SELECT FROM moderation_follow_ups)`.as('moderationPending'),
-    ])
-    .where(
-      'token_hash',
-      '=',
-      param('bytea', ({ token }) => hashSecret(token)),
-    )
-    .where(
-      'expires_at',
-      '>',
-      param('timestamptz', ({ now }) => now.toISOString()),
-    ),
+const liveSession = statement(
+  { tokenHash: 'bytea', now: 'timestamptz' },
+  (db, { tokenHash, now }) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('profiles', 'profiles.id', 'sessions.user_id')
+      .innerJoin('credentials', 'credentials.user_id', 'sessions.user_id')
+      .select(profileColumns)
+      .select([
+        'sessions.id as sessionId',
+        'sessions.expires_at',
+        sql<boolean>`EXISTS (SELECT FROM moderation_follow_ups)`.as('moderationPending'),
+      ])
+      .where('token_hash', '=', tokenHash)
+      .where('expires_at', '>', now),
 );
 
 export async function findSession(ctx: Context, token: string): Promise<Session | undefined> {
   const now = ctx.clock.now();
-  const [row] = await liveSession(ctx.db, { token, now });
+  const [row] = await liveSession(ctx.db, { tokenHash: hashSecret(token), now: now.toISOString() });
   if (!row) return undefined;
 
   const { expires_at, moderationPending, ...caller } = row;

@@ -30,7 +30,7 @@ export function keepCommonWords({ db, log }: Context): () => Promise<void> {
       log.warn({ err }, 'Words could not be counted'),
     );
   let remembering = remember();
-  const timer = setInterval(() => (remembering = remember()), REMEMBER_FOR).unref();
+  const timer = setInterval(() => void (remembering = remember()), REMEMBER_FOR).unref();
   return () => {
     clearInterval(timer);
     return remembering;
