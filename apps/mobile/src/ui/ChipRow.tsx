@@ -14,7 +14,7 @@ import {
   type LayoutRectangle,
 } from 'react-native';
 import { Chip } from './Chip';
-import { size, space } from './tokens';
+import { revealsFocus, size, space } from './tokens';
 
 interface GroupProps {
   /** Names the group for a screen reader. */
@@ -103,6 +103,6 @@ export function ChipRow<T>({ options, value, onChange, ...group }: RowProps<T>):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', columnGap: space.sm, rowGap: 2 },
   wrapped: { flexWrap: 'wrap' },
-  bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, ...revealsFocus },
   inset: { paddingHorizontal: space.lg },
 });

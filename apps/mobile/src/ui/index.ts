@@ -27,5 +27,5 @@ export { FieldNote, TextField, type TextFieldRef } from './TextField';
 export { makeStyles, useColours, useFontsReady } from './theme';
 export { Thumbnail } from './Thumbnail';
 export { dismissToast, toast, toastError, ToastHost } from './toast';
-export { radius, size, space, typeScale } from './tokens';
+export { radius, revealsFocus, size, space, typeScale } from './tokens';
 export { Touchable } from './Touchable';

@@ -75,3 +75,6 @@ export const typeScale = {
   label: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
 } as const;
+
+/** For a sideways scroller. A browser leaves a focused control be if even a sliver of it shows. */
+export const revealsFocus: object = { scrollPaddingInline: 96 };

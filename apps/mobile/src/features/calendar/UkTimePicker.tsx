@@ -2,7 +2,7 @@ import { fromUkClock, ukDayLabel, type WallClock } from '@hand-me-down/contract'
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isHandheld } from '@/platform/handheld';
-import { space, Text } from '@/ui';
+import { revealsFocus, space, Text } from '@/ui';
 import { Tiles } from './Tiles';
 import { ukDayAfter } from './uk-days';
 
@@ -93,7 +93,7 @@ export function UkTimePicker({ value, onChange, days }: Props): ReactElement {
 const styles = StyleSheet.create({
   picker: { gap: space.sm },
   later: { marginTop: space.xs },
-  bleed: { marginHorizontal: -space.lg },
+  bleed: { marginHorizontal: -space.lg, ...revealsFocus },
   days: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   time: { flexGrow: 1, flexBasis: '17%' },
