@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { api, queryKeys } from '@/core';
 import { radius, Skeleton, space, Text, useColours } from '@/ui';
 
 const HEIGHT = 98;
+const NARROWEST = 120;
 
 interface CountProps {
   count: number;
@@ -14,8 +15,9 @@ interface CountProps {
 }
 
 function Count({ count, what, ground }: CountProps): ReactElement {
+  const flexBasis = NARROWEST * useWindowDimensions().fontScale;
   return (
-    <View accessible style={[styles.count, { backgroundColor: useColours()[ground] }]}>
+    <View accessible style={[styles.count, { flexBasis, backgroundColor: useColours()[ground] }]}>
       <Text variant="small">
         <Text variant="title">{`${count.toLocaleString('en-GB')}\n`}</Text>
         {`${count === 1 ? 'thing' : 'things'} ${what}`}
@@ -50,6 +52,6 @@ export function Impact(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', gap: space.sm },
-  count: { flex: 1, minHeight: HEIGHT, padding: space.md, borderRadius: radius.md },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  count: { flexGrow: 1, minHeight: HEIGHT, padding: space.md, borderRadius: radius.md },
 });

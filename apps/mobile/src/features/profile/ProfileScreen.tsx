@@ -22,6 +22,7 @@ import {
   Touchable,
 } from '@/ui';
 import { Impact } from './Impact';
+import { Shortcuts } from './Shortcuts';
 
 const openSettings = (): void => router.push('/settings');
 const openHelp = (): void => router.push('/settings/help');
@@ -67,6 +68,7 @@ function AboutMe(): ReactElement {
         </Card>
       </Touchable>
       <Impact />
+      <Shortcuts />
     </View>
   );
 }
@@ -74,21 +76,6 @@ function AboutMe(): ReactElement {
 function Settings(): ReactElement {
   return (
     <Card list>
-      <ListRow
-        title="Open requests"
-        icon="hand-left-outline"
-        onPress={() => router.push('/open-requests')}
-      />
-      <ListRow
-        title="Alerts"
-        icon="notifications-outline"
-        onPress={() => router.push('/saved-searches')}
-      />
-      <ListRow
-        title="My wanted posts"
-        icon="megaphone-outline"
-        onPress={() => router.push('/want/mine')}
-      />
       <ListRow title="Edit profile" icon="person-outline" onPress={openSettings} />
       <ListRow title="Feedback and help" icon="help-circle-outline" onPress={openHelp} />
       <ListRow
