@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
@@ -69,4 +70,19 @@ test('a signed-out parent deletes their account from the web page', async ({ pag
   expect((await sam.api.getConversation({ params: { id } })).other.display_name).toBe(
     'Deleted user',
   );
+});
+
+test('the pages that links and mail lead to are accessible', async ({ page, signUp }) => {
+  const priya = await signUp('Priya');
+  const item = await priya.listItem();
+  const post = await priya.api.postWanted({ body: { id: randomUUID(), title: 'Travel cot' } });
+  for (const [path, heading] of [
+    [`/share/${item.id}`, 'Red scooter'],
+    [`/share/wanted/${post.id}`, 'Wanted: Travel cot'],
+    [`/unsubscribe/${randomUUID()}`, 'Stop these emails?'],
+  ]) {
+    await page.goto(path);
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(heading);
+    await expectAccessible(page);
+  }
 });

@@ -80,7 +80,7 @@ test('the worker never passes the app off as one of the server’s own pages', a
   await installed(page);
 
   const paths = ['/terms', '/privacy', '/delete-account', `/share/${id}`, '/pages/style.css'];
-  paths.push('/auth/facebook/callback');
+  paths.push('/auth/facebook/callback', `/unsubscribe/${id}`);
   for (const path of paths) {
     const answer = await page.goto(path);
     expect(answer!.fromServiceWorker(), path).toBe(false);

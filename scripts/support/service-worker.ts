@@ -41,7 +41,9 @@ export async function writeServiceWorker(webFolder: string): Promise<void> {
         urlPattern: ({ request, url }) =>
           request.mode === 'navigate' &&
           // The server's own pages are not the app's, so its shell cannot stand in for them.
-          !/^\/(auth|media|share|pages|terms|privacy|delete-account)(\/|$)/.test(url.pathname),
+          !/^\/(auth|media|share|pages|terms|privacy|delete-account|unsubscribe)(\/|$)/.test(
+            url.pathname,
+          ),
         handler: 'NetworkOnly',
         options: { plugins: [giveUpQuickly], precacheFallback: { fallbackURL: '/index.html' } },
       },
