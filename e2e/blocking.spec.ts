@@ -6,7 +6,7 @@ import { button, press, shown } from './support/controls';
 const tile = (page: Page, title: string) => page.getByRole('link', { name: new RegExp(title) });
 
 async function block(page: Page, name: string) {
-  await press(page, /^More( options)?$/);
+  await press(page, 'More options');
   await confirm(page, `Block ${name}`);
   await expect(shown(page, /reservation or pickup between you will end/)).toBeVisible();
   await expectAccessible(page);

@@ -186,12 +186,18 @@ test('a chat of 5,000 messages keeps few rows, and typing redraws none', async (
   expect(await redrawnBy(type, notes)).toBe(0);
   expect(await redrawnBy(type, composer(page))).toBe(1);
 
-  let mostMounted = 0;
-  await expect(async () => {
-    await chatLog(page).evaluate((list) => (list.scrollTop = 0));
-    mostMounted = Math.max(mostMounted, await notes.count());
-    expect(await page.getByText('You requested this item').count()).toBe(1);
-  }).toPass({ intervals: [20] });
+  const mostMounted = await chatLog(page).evaluate(async (list) => {
+    let most = 0;
+    while (!list.textContent.includes('You requested this item')) {
+      // The list fetches a page each time that its top comes near again.
+      for (const top of [2000, 0]) {
+        list.scrollTop = top;
+        await new Promise((done) => requestAnimationFrame(() => setTimeout(done)));
+        most = Math.max(most, list.textContent.split('Note ').length - 1);
+      }
+    }
+    return most;
+  });
   const growth = (await heapMegabytes(page)) - atFirst;
   console.info(
     `5,000 messages: at most ${mostMounted} rows, and ${growth.toFixed(1)} MB more heap`,

@@ -57,6 +57,7 @@ test('the app says what hosting needs, then posts a meet-up in UK time', async (
   await expect(page.getByText(/looks like a phone number/)).toBeVisible();
   await row(page, 'Day and time').click();
   await page.getByRole('radio', { name: '14:00' }).click();
+  await expectAccessible(page);
   await page.getByRole('button', { name: /^Use / }).click();
   await expectAccessible(page);
 
@@ -175,6 +176,7 @@ test('reported and hidden, it is off for those going, and its host can appeal', 
   await expect(host.getByText('Hidden by a moderator')).toBeVisible();
   await row(host, 'Appeal about').click();
   await host.getByLabel('Why should it be shown?').fill('It is a library');
+  await expectAccessible(host);
   await button(host, 'Send appeal').click();
   await expect(host.getByText('Appeal sent')).toBeVisible();
   expect(await server.sql('SELECT appeal_kind FROM feedback')).toEqual([{ appeal_kind: 'meetup' }]);

@@ -147,6 +147,7 @@ test('one choice, one pickup and one “All collected” cover linked requests',
 
   await agree(sam, priya, id);
   await expect(pinned(page)).toContainText('2 items');
+  await expect(button(page, 'All collected')).toBeVisible();
   await button(page, 'Also asked for Toy drum').click();
   await expectAccessible(page);
   await page

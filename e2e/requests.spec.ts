@@ -47,6 +47,7 @@ test('a chosen parent withdraws, which frees the item, and asks again', async ({
   await priya.api.chooseRequest({ params: { id: request.id } });
   const { page } = await sam.open(path);
   await page.getByRole('button', { name: 'More options' }).click();
+  await expectAccessible(page);
   await pickAndConfirm(page, 'Withdraw request');
   await standing(page, 'Withdrawn');
   await expect(chatLog(page)).toContainText('You withdrew your request');
@@ -67,6 +68,7 @@ for (const [recipient, told, outcome] of [
     await expect(page.getByRole('heading', { name: 'Who got it?' })).toBeVisible();
     await page.getByRole('radio', { name: recipient }).click();
     await expect(page.getByText(`${told} will be told`)).toBeVisible();
+    if (recipient === 'Sam') await expectAccessible(page);
     await confirm(page, 'Mark given');
     await standing((await sam.open(path)).page, outcome);
   });
@@ -102,6 +104,7 @@ test('the network going while a note is typed disables sending and keeps the not
   await page.getByLabel('Message to Priya').fill('On the bus');
   await network.cut();
   await expect(page.getByRole('button', { name: 'Send request' })).toBeDisabled();
+  await expectAccessible(page);
   await network.restore();
   await confirm(page, 'Send request');
   await expect(chatLog(page)).toContainText('On the bus');

@@ -1,5 +1,5 @@
 import { expect, test } from '../support';
-import { chatLog, clocks, send, startChat } from '../support/chat';
+import { chatLog, clocks, composer, send, startChat } from '../support/chat';
 
 test('10. Offline queue', async ({ signUp }) => {
   const { priya, sam, path } = await startChat(signUp);
@@ -7,7 +7,10 @@ test('10. Offline queue', async ({ signUp }) => {
   const { page: b, network } = await sam.open(path);
   await expect(chatLog(b)).toContainText('You requested this item');
 
+  await composer(b).fill('See you');
   await network.cut();
+  await expect(b.getByText(/^Offline/)).toHaveCount(1);
+  await expect(composer(b)).toHaveValue('See you');
   await send(b, 'See you then');
   await expect(clocks(b)).toHaveCount(1);
   await expect(b.getByText('Offline – messages will send when you’re back')).toBeVisible();

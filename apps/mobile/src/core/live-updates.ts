@@ -27,6 +27,7 @@ function outdatedBy(event: LiveEvent): QueryKey[] {
     case 'stale':
       return [
         queryKeys.chats,
+        queryKeys.unreadCount,
         queryKeys.itemDetails,
         queryKeys.myItems,
         queryKeys.likedItems,

@@ -19,7 +19,6 @@ export const queryKeys = {
   allChats: ['chats', 'list', 'all'],
   openRequests: ['chats', 'list', 'my-requests'],
   needsAnswer: ['chats', 'list', 'needs-answer'],
-  unreadCount: ['chats', 'unread'],
   conversation: (id: string) => ['chats', 'detail', id] as const,
   itemRequests: (itemId: string) => ['chats', 'requests', itemId] as const,
   handOvers: ['chats', 'hand-over'],
@@ -40,5 +39,6 @@ export const queryKeys = {
   parents: ['parents'],
   parent: (id: string) => ['parents', 'card', id] as const,
   blocks: ['blocks'],
+  unreadCount: ['unread'],
   notices: ['notices'],
 } as const;

@@ -1,12 +1,15 @@
 import { describeMessage, isSystemKind, type Conversation } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { avatarUrl, mediaUrl, useProfile } from '@/core';
 import { describeRequest } from '@/features/requests';
 import { Avatar, CountBadge, makeStyles, radius, space, Text, Thumbnail, Touchable } from '@/ui';
 import { useChatState } from './chat-session';
 import { timeOrDay } from './dates';
+
+/** Any narrower, and the item and its state would each be cut to a few letters. */
+const NARROWEST_SIDE_BY_SIDE = 300;
 
 /** The chat's last line. A message that has yet to leave this device comes after all the rest. */
 function usePreview({ id, other, last_message }: Conversation): string {
@@ -25,6 +28,8 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const state = describeRequest(conversation);
   const when = timeOrDay(last_message.created_at);
   const unread = unread_count > 0;
+  const { width, fontScale } = useWindowDimensions();
+  const sideBySide = width / fontScale >= NARROWEST_SIDE_BY_SIDE;
 
   return (
     <Touchable onPress={() => router.push(`/chat/${id}`)} style={styles.row}>
@@ -43,7 +48,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
             {when}
           </Text>
         </View>
-        <View style={styles.about}>
+        <View style={sideBySide && styles.about}>
           {item.title !== '' && (
             <Text variant="small" colour="muted" numberOfLines={1} style={styles.title}>
               {item.title}
@@ -53,9 +58,9 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
             variant="label"
             colour={state.successful ? 'primary' : 'muted'}
             numberOfLines={1}
-            style={styles.state}
+            style={sideBySide && styles.state}
           >
-            {item.title !== '' && '· '}
+            {sideBySide && item.title !== '' && '· '}
             {state.label}
           </Text>
         </View>

@@ -22,7 +22,7 @@ interface Props extends BubbleOptions {
 }
 
 export function MessageList({ arrangement, ...options }: Props): ReactElement {
-  const { rows, hasOlder, loadOlder } = useThread(arrangement.conversation);
+  const { rows, hasOlder, loadingOlder, loadOlder } = useThread(arrangement.conversation);
   const list = useRef<LegendListRef>(null);
 
   // Sending jumps to the end. Receiving leaves a parent who has scrolled up where they are.
@@ -56,8 +56,16 @@ export function MessageList({ arrangement, ...options }: Props): ReactElement {
       maintainVisibleContentPosition
       onStartReached={loadOlder}
       ListHeaderComponent={
-        hasOlder ? <Button label="Earlier messages" variant="plain" onPress={loadOlder} /> : null
+        hasOlder ? (
+          <Button
+            label="Earlier messages"
+            variant="plain"
+            busy={loadingOlder}
+            onPress={loadOlder}
+          />
+        ) : null
       }
+      ListHeaderComponentStyle={styles.header}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       style={styles.list}
@@ -70,6 +78,7 @@ const styles = StyleSheet.create({
   list: { flex: 1 },
   // On the web, the list ignores `paddingHorizontal`.
   content: { paddingLeft: space.lg, paddingRight: space.lg, paddingBottom: space.sm },
+  header: { display: 'flex', flexDirection: 'column' },
   card: { paddingVertical: space.xs },
   day: { paddingTop: space.lg, paddingBottom: space.xs, fontSize: 13 },
   event: { paddingVertical: space.sm, fontSize: 13 },

@@ -104,13 +104,10 @@ export function openChats(options: ChatsOptions): Chats {
     },
     handle(event) {
       if (event.type === 'message') receive(event.message);
-      if (event.type === 'conversation') {
-        const id = event.conversation_id;
-        if (event.change === 'state' && watched.includes(id)) threads.catchUpQuietly(id);
-        if (event.change === 'read') {
-          const isEcho = event.reader_id === myId && event.seq === reported.get(id);
-          if (!isEcho) noteRead(id, event.reader_id, event.seq);
-        }
+      if (event.type === 'conversation' && event.change === 'read') {
+        const { conversation_id: id, reader_id, seq } = event;
+        const isEcho = reader_id === myId && seq === reported.get(id);
+        if (!isEcho) noteRead(id, reader_id, seq);
       }
       if (event.type === 'stale') {
         outbox.flush();

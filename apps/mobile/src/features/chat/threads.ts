@@ -135,6 +135,9 @@ export class Threads {
 
   async loadOlder(conversationId: string): Promise<void> {
     const oldest = this.messages(conversationId)[0];
+    // A chat opens with only its last message, while its latest page is already on its way.
+    await this.running.get(conversationId);
+    if (oldest?.seq !== this.messages(conversationId)[0]?.seq) return;
     if (oldest && oldest.seq > 1) await this.fetchPage(conversationId, { before_seq: oldest.seq });
   }
 

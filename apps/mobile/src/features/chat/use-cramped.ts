@@ -14,9 +14,9 @@ function subscribe(listener: () => void): () => void {
 
 const keyboardHeight = (): number => (Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0);
 
-/** True while a small phone's keyboard leaves little room for the messages. */
+/** True while the keyboard, on a small phone or with large text, leaves little room for the messages. */
 export function useCramped(): boolean {
   const keyboard = useSyncExternalStore(subscribe, keyboardHeight);
-  const { height } = useWindowDimensions();
-  return keyboard > 0 && height - keyboard < ROOMY_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return keyboard > 0 && (height - keyboard) / fontScale < ROOMY_HEIGHT;
 }

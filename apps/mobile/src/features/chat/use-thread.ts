@@ -1,4 +1,5 @@
 import type { Conversation, Message } from '@hand-me-down/contract';
+import { useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { useInForeground, useIsOnline, useProfile } from '@/core';
@@ -31,6 +32,7 @@ function useMarkRead(id: string, messages: Message[], myId: string): void {
 interface Thread {
   rows: ChatRow[];
   hasOlder: boolean;
+  loadingOlder: boolean;
   loadOlder: () => void;
 }
 
@@ -41,7 +43,8 @@ export function useThread({ id, other, last_message }: Conversation): Thread {
   const messages = useChatState((state) => state.messages[id] ?? NO_MESSAGES);
   const pending = useChatState((state) => state.pending);
 
-  useEffect(() => watch(id), [id, watch]);
+  // A parent who deletes their account takes their photos along, so the chat is fetched afresh.
+  useEffect(() => watch(id), [id, other.id, watch]);
   useEffect(() => threads.receive(last_message), [last_message, threads]);
   useMarkRead(id, messages, myId);
 
@@ -50,10 +53,12 @@ export function useThread({ id, other, last_message }: Conversation): Thread {
     return chatRows(messages, waiting, { id: myId, otherName: other.display_name });
   }, [id, messages, myId, other.display_name, pending]);
 
+  const older = useMutation({ mutationFn: () => threads.loadOlder(id) });
   return {
     rows,
     hasOlder: (messages[0]?.seq ?? 1) > 1,
-    // A failure shows as the Offline banner, and the button stays for another try.
-    loadOlder: () => void threads.loadOlder(id).catch(() => undefined),
+    loadingOlder: older.isPending,
+    // A failure shows as the Offline banner, and the button returns for another try.
+    loadOlder: () => older.mutate(),
   };
 }

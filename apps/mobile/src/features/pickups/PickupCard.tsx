@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Icon, space, Text, type IconName } from '@/ui';
 
 interface Props {
@@ -13,11 +13,14 @@ interface Props {
   children: ReactNode;
 }
 
+const WIDTH = 320;
+
 /** A pickup as it stands among the messages. */
 export function PickupCard(props: Props): ReactElement {
   const { label, icon = 'calendar-outline', title, subtitle, note, children } = props;
+  const maxWidth = WIDTH * useWindowDimensions().fontScale;
   return (
-    <View role="group" aria-label={label} style={styles.frame}>
+    <View role="group" aria-label={label} style={[styles.frame, { maxWidth }]}>
       <Card style={styles.card}>
         <View style={styles.heading}>
           <Icon name={icon} size={26} colour="primary" />
@@ -36,7 +39,7 @@ export function PickupCard(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: 320 },
+  frame: { width: '100%' },
   card: { gap: space.sm, borderRadius: 18 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
@@ -44,4 +47,4 @@ const styles = StyleSheet.create({
 });
 
 /** Buttons share the card's width. */
-export const cardButton = { flexGrow: 1, paddingHorizontal: space.md };
+export const cardButton = { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md };

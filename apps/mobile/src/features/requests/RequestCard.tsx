@@ -10,7 +10,7 @@ interface Props {
   onPress?: () => void;
   /** A button, which drops to its own line where there is no room beside the title. */
   children?: ReactNode;
-  /** Any `RequestCardRow`s. */
+  /** Any `RequestCardRow`s, for a chat's header. The title then keeps to one line. */
   rows?: ReactNode;
 }
 
@@ -23,7 +23,7 @@ export function RequestCard({ conversation, onPress, children, rows }: Props): R
       <Thumbnail uri={mediaUrl(item.thumbnail_path)} size={48} />
       <View style={styles.words}>
         {item.title !== '' && (
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={rows ? 1 : 2}>
             {item.title}
           </Text>
         )}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, makeStyles, space, Text, Touchable, type IconName } from '@/ui';
+
+const LARGE_TEXT = 1.4;
 
 interface Props {
   icon: IconName;
@@ -12,6 +14,8 @@ interface Props {
 /** A slim line at the foot of a `RequestCard`. */
 export function RequestCardRow({ icon, title, detail, onPress }: Props): ReactElement {
   const styles = useStyles();
+  // The card is pinned, so with large text its details would leave the messages no room.
+  const isBrief = useWindowDimensions().fontScale > LARGE_TEXT;
   return (
     <Touchable
       aria-label={detail ? `${title} ${detail}` : title}
@@ -25,7 +29,7 @@ export function RequestCardRow({ icon, title, detail, onPress }: Props): ReactEl
         <Text variant="label" colour={detail ? 'text' : 'primary'}>
           {title}
         </Text>
-        {detail && (
+        {detail && !isBrief && (
           <Text variant="small" colour="muted" numberOfLines={1} style={styles.detail}>
             {detail}
           </Text>

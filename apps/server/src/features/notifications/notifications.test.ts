@@ -50,6 +50,17 @@ test('each step of a hand-over notifies the other parent once, naming the item',
   expect(await chloes()).toEqual(['Red scooter: This has gone to another parent']);
 });
 
+test('a parent who asks for three things causes three notifications, each naming its own', async () => {
+  const [priya, sam] = [await world.parent('Priya'), await world.parent('Sam')];
+  const heard = await listening(priya);
+  const titles = ['Pram', 'Cot', 'Toy drum'];
+  for (const title of titles) {
+    await sam.request(await priya.list(title));
+    await world.settle();
+  }
+  expect(await heard()).toEqual(titles.map((title) => `${title}: Sam requested this`));
+});
+
 test('a kind that is turned off stays quiet, but still counts as unread', async () => {
   const [priya, sam] = [await world.parent('Priya'), await world.parent('Sam')];
   await sam.api.updateMe({ body: { notifications: { messages: false } } });
