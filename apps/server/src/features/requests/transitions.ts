@@ -132,6 +132,18 @@ export async function chooseNextRequester(tx: Tx, item: ItemRow): Promise<void> 
   }
 }
 
+/** A parent's live requests for any of these items. */
+async function unsettledAmong(
+  tx: Tx,
+  items: ItemRow[],
+  requester_id: string,
+): Promise<ItemRequest[]> {
+  const ids = new Set(items.filter(({ given_at }) => !given_at).map(({ id }) => id));
+  return (await findLiveRequests(tx.db, { requester_id })).filter(({ item_id }) =>
+    ids.has(item_id),
+  );
+}
+
 /** For a block. Each request ends as the blocker could have ended it, so nothing shows why. */
 export async function endRequestsBetween(
   tx: Tx,
@@ -139,14 +151,13 @@ export async function endRequestsBetween(
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
-  for (const item of items.filter(
-    ({ owner_id }) => owner_id === blockerId || owner_id === blockedId,
-  )) {
-    const [to, requesterId] =
-      item.owner_id === blockerId
-        ? (['declined', blockedId] as const)
-        : (['withdrawn', blockerId] as const);
-    for (const request of await unsettledRequests(tx, item, requesterId)) {
+  const endings = [
+    { ownerId: blockerId, requesterId: blockedId, to: 'declined' },
+    { ownerId: blockedId, requesterId: blockerId, to: 'withdrawn' },
+  ] as const;
+  for (const { ownerId, requesterId, to } of endings) {
+    const owned = items.filter(({ owner_id }) => owner_id === ownerId);
+    for (const request of await unsettledAmong(tx, owned, requesterId)) {
       await moveRequest(tx, request, { to, says: to, by: blockerId, notify: false });
     }
   }
@@ -158,10 +169,9 @@ export const requestContent = {
   }),
 
   async erase(tx, userId) {
-    for (const item of await lockItemsInvolving(tx, userId)) {
-      for (const request of await unsettledRequests(tx, item, userId)) {
-        await moveRequest(tx, request, { to: 'withdrawn', says: 'withdrawn', by: userId });
-      }
+    const items = await lockItemsInvolving(tx, userId);
+    for (const request of await unsettledAmong(tx, items, userId)) {
+      await moveRequest(tx, request, { to: 'withdrawn', says: 'withdrawn', by: userId });
     }
   },
 } satisfies UserContent;

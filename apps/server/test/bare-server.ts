@@ -1,7 +1,7 @@
 import Fastify from 'fastify';
 import pg from 'pg';
 
-// The least that `GET /me` could be: a route that runs one prepared query. It checks nothing.
+// The benchmarks' baseline for `GET /me`: a route that runs one prepared query. It checks nothing.
 
 const pool = new pg.Pool({ connectionString: process.env.DATABASE_URL });
 const text =
