@@ -85,7 +85,7 @@ export function ChipGroup({ label, role = 'group', chips, scroll }: GroupProps):
 
 interface RowProps<T> extends Pick<GroupProps, 'label' | 'scroll'> {
   options: readonly { value: T; label: string }[];
-  value: T;
+  value: T | undefined;
   onChange: (value: T) => void;
 }
 

@@ -21,16 +21,16 @@ export function settle({ title, chosen, kept }: Guesses): Settled {
   function first<Name extends keyof Guessable>(
     name: Name,
     suggested: Guessable[Name] | null,
+    last: Guessable[Name] = defaults[name],
   ): { value: Guessable[Name]; source: Source } {
     const choice = chosen[name];
     if (choice !== undefined) return { value: choice, source: 'choice' };
     if (suggested !== null) return { value: suggested, source: 'title' };
-    const last = kept[name] ?? defaults[name];
     return { value: last, source: last === defaults[name] ? 'default' : 'last item' };
   }
-  return {
-    category_id: first('category_id', suggestCategory(title)),
-    age: first('age', readAge(title)),
-    shoe_size: first('shoe_size', suggestShoeSize(title)),
-  };
+  const category_id = first('category_id', suggestCategory(title), kept.category_id);
+  const shoe_size = first('shoe_size', suggestShoeSize(title));
+  // A bag of clothes shares an age. The buggy and the wellies beside it do not.
+  const samePile = category_id.value === kept.category_id && shoe_size.value === null;
+  return { category_id, shoe_size, age: first('age', readAge(title), samePile ? kept.age : null) };
 }

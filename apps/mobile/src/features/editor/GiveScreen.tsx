@@ -6,13 +6,15 @@ import { cachedItem } from '@/features/items';
 import { offerNotifications } from '@/features/notifications';
 import { cachedPost } from '@/features/wanted';
 import { newId } from '@/platform/ids';
-import { toast } from '@/ui';
+import { dismissToast, toast } from '@/ui';
 import { answering } from './answering';
 import { EditorScreen } from './EditorScreen';
 
+const PUBLISHED = 'published';
+
 function showPublished(item: Item): void {
   router.replace(`/item/${item.id}?published=1`);
-  toast('Published for parents nearby');
+  toast('Published for parents nearby', { id: PUBLISHED });
   offerNotifications();
 }
 
@@ -26,6 +28,9 @@ export function GiveScreen(): ReactElement {
     answering(cachedPost(postId), blankDraft(storedId(linked) ?? newId(), cachedItem(after))),
   );
   const stored = useDrafts(({ drafts }) => drafts.some(({ id }) => id === start.id));
+
+  // After "Add another", it would lie over the photo buttons.
+  useEffect(() => dismissToast(PUBLISHED), []);
 
   // With the draft in the address, a browser that reloads comes back to it.
   useEffect(() => {

@@ -23,6 +23,7 @@ export function ListingDetails({ editor: { draft, change } }: { editor: Editor }
   const [askedForSizes, setAskedForSizes] = useState(false);
   const showSizes = askedForSizes || shoeSize.value !== null || isFootwear(draft.title);
 
+  const settled = category.source !== 'default';
   const states = conditions.map((condition) => ({
     role: 'checkbox' as const,
     label: conditionLabels[condition],
@@ -31,12 +32,16 @@ export function ListingDetails({ editor: { draft, change } }: { editor: Editor }
   }));
   return (
     <>
-      <Labelled label="Category" note={notes[category.source]}>
+      <Labelled
+        label="Category"
+        note={settled ? notes[category.source] : 'Other, unless you choose'}
+      >
         <ChipRow
           scroll
           label="Category"
           options={categoryOptions}
-          value={category.value}
+          // Lighting Other would scroll the row past the likelier choices.
+          value={settled ? category.value : undefined}
           onChange={(category_id) => choose({ category_id })}
         />
       </Labelled>

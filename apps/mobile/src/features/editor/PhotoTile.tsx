@@ -25,7 +25,7 @@ export function PhotoTile(props: Props): ReactElement {
       </Touchable>
       <View pointerEvents="none" style={styles.marks}>
         {isCover && (
-          <Text variant="caption" style={styles.mark}>
+          <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.mark}>
             Cover
           </Text>
         )}
