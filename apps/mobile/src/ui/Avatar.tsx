@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Photo } from './Photo';
 import { Text } from './Text';
 import { useColours } from './theme';
 import { radius } from './tokens';
@@ -27,7 +27,7 @@ export function Avatar({ name, uri, size = 44 }: Props): ReactElement {
       >
         {initial.toUpperCase()}
       </Text>
-      {uri && <Image source={{ uri }} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
+      {uri && <Photo uri={uri} />}
     </View>
   );
 }

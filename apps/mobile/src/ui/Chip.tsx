@@ -46,13 +46,14 @@ export function Chip(props: ChipProps): ReactElement {
 }
 
 const useStyles = makeStyles((colours) => ({
-  target: { justifyContent: 'center', borderRadius: radius.round },
+  target: { justifyContent: 'center', paddingVertical: 2, borderRadius: radius.round },
   pill: {
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: 15,
+    paddingVertical: space.xs,
     borderRadius: radius.round,
     borderWidth: 1,
     borderColor: colours.line,
@@ -61,6 +62,7 @@ const useStyles = makeStyles((colours) => ({
   // The thicker border marks the choice for someone who cannot tell the colours apart.
   selected: {
     paddingHorizontal: 14,
+    paddingVertical: space.xs - 1,
     borderWidth: 2,
     borderColor: colours.primary,
     backgroundColor: colours.soft,

@@ -43,8 +43,8 @@ export function ErrorState({ message, onRetry }: ErrorProps): ReactElement {
   return (
     <EmptyState
       illustration="cloud"
-      title="That didn’t load"
-      message={message ?? 'It will appear when you’re back online.'}
+      title={message === null ? 'You’re offline' : 'That didn’t load'}
+      message={message ?? 'This will appear when you’re back online.'}
       action={{ label: 'Try again', onPress: onRetry }}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { goBack } from './navigation';
+import { usePageTitle } from './page';
 import { Text } from './Text';
 import { space } from './tokens';
 import { Touchable } from './Touchable';
@@ -20,6 +21,7 @@ interface Props {
 
 export function Header(props: Props): ReactElement {
   const { title, leading = 'back', onLeave = goBack, picture, onPressTitle, trailing } = props;
+  usePageTitle(title);
   const large = leading === 'none';
   const name = (
     <>

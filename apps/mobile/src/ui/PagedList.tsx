@@ -60,7 +60,8 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>): ReactE
       return <ErrorState message={list.status === 'error' ? list.error : null} onRetry={refresh} />;
     }
     return (
-      <View role="progressbar" aria-label="Loading" style={{ gap }}>
+      // With nothing else to land on, a keyboard could not reach the list.
+      <View focusable role="progressbar" aria-label="Loading" style={{ gap }}>
         {Array.from({ length: SKELETON_ROWS }, (_, row) => (
           <View key={row} style={[styles.skeletonRow, { gap }]}>
             {Array.from({ length: columns }, (_, column) => (

@@ -61,7 +61,13 @@ function OpenSheet({ title, onClose, footer, children }: Props): ReactElement {
           ]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.5}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="close" label="Close" colour="muted" onPress={onClose} />
@@ -99,6 +105,7 @@ const useStyles = makeStyles((colours) => ({
     paddingLeft: space.lg,
     paddingRight: space.sm,
     paddingTop: space.md,
+    paddingBottom: space.xs,
   },
   title: { flex: 1 },
   body: { flexGrow: 0 },

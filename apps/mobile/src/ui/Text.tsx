@@ -9,6 +9,9 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
+/** As in the systems' own styles, a title grows less than reading text does. */
+const TITLE_GROWTH = 1.5;
+
 export function Text({
   variant = 'body',
   colour = 'text',
@@ -19,7 +22,14 @@ export function Text({
   const color = useColours()[colour];
   return (
     <NativeText
-      style={[typeScale[variant], { color }, centred && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={variant === 'title' ? TITLE_GROWTH : undefined}
+      // Without a least width, a browser lets one long word push its row's buttons out of sight.
+      style={[
+        typeScale[variant],
+        { color, minWidth: 0 },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
       {...props}
     />
   );

@@ -104,8 +104,18 @@ const useStyles = makeStyles((colours) => ({
     borderColor: colours.fieldBorder,
     backgroundColor: colours.surface,
   },
-  focused: { borderColor: colours.primary, boxShadow: `0 0 0 1px ${colours.primary}` },
-  invalid: { borderColor: colours.accent, boxShadow: `0 0 0 1px ${colours.accent}` },
+  focused: {
+    borderColor: colours.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineColor: colours.primary,
+  },
+  // Drawn inwards, so that the focus still shows around it.
+  invalid: {
+    borderColor: colours.accent,
+    outlineOffset: 1,
+    boxShadow: `inset 0 0 0 1px ${colours.accent}`,
+  },
   icon: { paddingLeft: 14 },
   input: {
     flex: 1,
@@ -121,7 +131,8 @@ const useStyles = makeStyles((colours) => ({
     outlineWidth: 0,
   },
   afterIcon: { paddingLeft: space.sm, paddingRight: space.xs },
-  tall: { minHeight: 104, textAlignVertical: 'top' },
+  // A phone's field grows with its text. `fieldSizing` asks the same of a browser's.
+  tall: { minHeight: 104, textAlignVertical: 'top', ...{ fieldSizing: 'content' } },
   error: { flexDirection: 'row', gap: 6 },
   errorText: { flex: 1 },
 }));

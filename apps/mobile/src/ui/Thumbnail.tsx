@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
+import { Photo } from './Photo';
 import { makeStyles } from './theme';
 import { radius } from './tokens';
 
@@ -24,12 +24,7 @@ export function Thumbnail({ uri, size, faded }: Props): ReactElement {
       <Icon name="image-outline" size={size ? size * 0.4 : 36} colour="fieldBorder" />
       {uri && (
         <View style={styles.cover}>
-          <Image
-            source={{ uri }}
-            recyclingKey={uri}
-            accessibilityLabel=""
-            style={StyleSheet.absoluteFill}
-          />
+          <Photo uri={uri} />
         </View>
       )}
       {faded && <View style={[styles.cover, styles.veil]} />}

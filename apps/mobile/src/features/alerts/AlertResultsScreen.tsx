@@ -1,10 +1,11 @@
 import type { Alert } from '@hand-me-down/contract';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { api, queryKeys, usePagedList } from '@/core';
 import { ItemGrid } from '@/features/items';
 import { EmptyState, Header, Screen, space, Text } from '@/ui';
+import { AlertsScreen } from './AlertsScreen';
 import { nameOf, termsOf } from './labels';
 import { ALERTS_PATH, useAlerts } from './queries';
 
@@ -26,6 +27,7 @@ function Results({ alert: { id, search } }: { alert: Alert }): ReactElement {
             illustration="search"
             title="Nothing just now"
             message="We’ll tell you as soon as one is listed."
+            action={{ label: 'See what’s nearby', onPress: () => router.dismissTo('/') }}
           />
         }
       />
@@ -36,8 +38,11 @@ function Results({ alert: { id, search } }: { alert: Alert }): ReactElement {
 /** What an alert's search finds today. */
 export function AlertResultsScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const alert = useAlerts().items.find((saved) => saved.id === id);
-  return alert ? <Results alert={alert} /> : <Redirect href={ALERTS_PATH} />;
+  const alerts = useAlerts();
+  const alert = alerts.items.find((saved) => saved.id === id);
+  if (alert) return <Results alert={alert} />;
+  // Until the alerts have come, their own screen says why not.
+  return alerts.status === 'ready' ? <Redirect href={ALERTS_PATH} /> : <AlertsScreen />;
 }
 
 const styles = StyleSheet.create({ terms: { paddingBottom: space.md } });

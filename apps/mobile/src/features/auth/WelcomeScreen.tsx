@@ -2,16 +2,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSession } from '@/core';
-import { Button, Illustration, Notice, Screen, space, Text } from '@/ui';
+import { Button, Illustration, Notice, Screen, space, Text, useLargeText } from '@/ui';
 import { FacebookButton } from './FacebookButton';
 import { LegalLinks } from './LegalLinks';
 
 export function WelcomeScreen(): ReactElement {
   const expired = useSession((state) => state.expired);
+  const largeText = useLargeText();
   return (
     <Screen scroll>
       <View style={styles.story}>
-        <Outgrown />
+        {!largeText && <Outgrown />}
         <View style={styles.words}>
           <Text variant="heading" colour="primary" centred>
             Hand-Me-Down

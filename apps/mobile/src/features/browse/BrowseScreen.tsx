@@ -1,14 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useProfile } from '@/core';
-import { useLargeText } from '@/features/items';
 import { MeetupList } from '@/features/meetups';
-import { Chip, Header, Pane, Screen, space } from '@/ui';
+import { Chip, Header, Pane, Screen, space, useLargeText } from '@/ui';
 import { chooseFilters, useFilters, widerRadius } from './filters';
 import { FiltersSheet } from './FiltersSheet';
 import { ItemsSegment } from './ItemsSegment';
 import { Segments, type Segment } from './Segments';
 import { WantedSegment } from './WantedSegment';
+
+/** On a smaller phone it would take two fifths of the screen. Heights change with the keyboard. */
+const ROOM_FOR_A_FIXED_HEADER = 340;
 
 export function BrowseScreen(): ReactElement | null {
   const district = useProfile().district_code;
@@ -17,6 +19,8 @@ export function BrowseScreen(): ReactElement | null {
 
 function Browse({ district }: { district: string }): ReactElement {
   const largeText = useLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const scrollsAway = width / fontScale < ROOM_FOR_A_FIXED_HEADER;
   const [segment, setSegment] = useState<Segment>('Items');
   // Each loads when first opened, and then stays, with its words and its scroll position.
   const [opened, setOpened] = useState([segment]);
@@ -41,14 +45,14 @@ function Browse({ district }: { district: string }): ReactElement {
     />
   );
   const top = (
-    <View style={largeText && styles.inList}>
+    <View style={scrollsAway && styles.inList}>
       <Header title="Near you" leading="none" trailing={!largeText && place} />
       {largeText && <View style={styles.place}>{place}</View>}
       <Segments value={segment} onChange={open} />
     </View>
   );
 
-  const header = largeText ? top : undefined;
+  const header = scrollsAway ? top : undefined;
   const onWiden =
     radius === null ? undefined : () => chooseFilters({ radius: widerRadius(radius) });
   const bodies: Record<Segment, ReactElement> = {
@@ -57,7 +61,7 @@ function Browse({ district }: { district: string }): ReactElement {
     'Meet-ups': <MeetupList {...{ district, radius, header, onWiden }} />,
   };
   return (
-    <Screen wide header={!largeText && top}>
+    <Screen wide header={!scrollsAway && top}>
       {opened.map((name) => (
         <Pane key={name} hidden={name !== segment}>
           {bodies[name]}
@@ -76,5 +80,5 @@ function Browse({ district }: { district: string }): ReactElement {
 
 const styles = StyleSheet.create({
   inList: { marginHorizontal: -space.lg },
-  place: { paddingHorizontal: space.lg },
+  place: { alignItems: 'flex-start', paddingHorizontal: space.lg },
 });

@@ -9,7 +9,7 @@ import { ActiveFilters, FiltersButton } from './FilterControls';
 import { chooseFilters, isNarrowed, type Filters } from './filters';
 import { NoMatches } from './NoMatches';
 import { SearchBar } from './SearchBar';
-import { queryOf, useSearch } from './use-search';
+import { searchShown, useSearch } from './use-search';
 import { AlertOffer } from './WaysToWait';
 
 const categories = [{ value: null, label: 'All' }, ...categoryOptions];
@@ -17,7 +17,7 @@ const categories = [{ value: null, label: 'All' }, ...categoryOptions];
 interface Props {
   district: string;
   filters: Filters;
-  /** Given with very large text, when it and the controls scroll away with the list. */
+  /** Given where room is short, when it and the controls scroll away with the list. */
   header?: ReactElement;
   onFilter: () => void;
 }
@@ -51,7 +51,7 @@ export function ItemsSegment({ district, filters, header, onFilter }: Props): Re
         value={filters.category}
         onChange={(category) => chooseFilters({ category })}
       />
-      {!online && (
+      {!online && answer && (
         <OfflineNotice
           detail={
             substituted
@@ -77,7 +77,7 @@ export function ItemsSegment({ district, filters, header, onFilter }: Props): Re
           onInsist={() => setInsistedOn(answer.question.words)}
         />
       ) : null}
-      {narrowed && list.items.length > 0 && <AlertOffer search={queryOf(answer.question)} />}
+      {narrowed && list.items.length > 0 && <AlertOffer search={searchShown(answer)} />}
     </>
   );
 
@@ -92,7 +92,7 @@ export function ItemsSegment({ district, filters, header, onFilter }: Props): Re
           answer ? (
             <NoMatches
               {...answer.question}
-              search={queryOf(answer.question)}
+              search={searchShown(answer)}
               nearest={answer.nearest_match}
             />
           ) : null

@@ -22,7 +22,11 @@ export function Segments({ value, onChange }: Props): ReactElement {
           onPress={() => onChange(segment)}
           style={[styles.segment, segment === value && styles.selected]}
         >
-          <Text variant="strong" colour={segment === value ? 'primary' : 'muted'}>
+          <Text
+            variant="strong"
+            maxFontSizeMultiplier={1.5}
+            colour={segment === value ? 'primary' : 'muted'}
+          >
             {segment}
           </Text>
         </Touchable>

@@ -9,7 +9,7 @@ interface Props {
   district: string;
   /** Miles. Null is the whole UK. */
   radius: number | null;
-  /** Given with very large text, when it and the search field scroll away with the list. */
+  /** Given where room is short, when it and the search field scroll away with the list. */
   header?: ReactElement;
   onWiden?: () => void;
 }

@@ -23,13 +23,18 @@ interface Search {
   limited: boolean;
 }
 
-export function queryOf({ words, exact, district, filters }: Question): SearchFilters {
+function queryOf({ words, exact, district, filters }: Question): SearchFilters {
   return {
     query: words || undefined,
     exact: exact || undefined,
     from_district: district,
     ...searchFiltersOf(filters),
   };
+}
+
+/** What the results are really for, so that an alert is not named after a slip of the thumb. */
+export function searchShown({ question, corrected_query }: Answer): SearchFilters {
+  return queryOf({ ...question, words: corrected_query ?? question.words });
 }
 
 function lastAnswered(): Question | undefined {

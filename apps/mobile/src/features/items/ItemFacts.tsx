@@ -15,6 +15,13 @@ import { Avatar, Card, Chip, ListRow, space, Text } from '@/ui';
 import { askedLabel, conditionLabel, dotted, fitLabels, joinedLabel, milesLabel } from './labels';
 import { StatusNotice } from './StatusNotice';
 
+function nextStep({ status, request_count }: Item): string {
+  if (status === 'reserved') return 'See who it’s reserved for';
+  return request_count
+    ? 'See who, and choose when you’re ready'
+    : 'You’ll get a message when someone does';
+}
+
 function Details({ item, place }: { item: Item; place: string | null }): ReactElement {
   const { owner, request_count: asked } = item;
   return (
@@ -25,11 +32,7 @@ function Details({ item, place }: { item: Item; place: string | null }): ReactEl
           <ListRow
             icon="people-outline"
             title={askedLabel(asked)}
-            subtitle={
-              asked > 0
-                ? 'See who, and choose when you’re ready'
-                : 'You’ll get a message when someone does'
-            }
+            subtitle={nextStep(item)}
             onPress={() => router.push(`/item/${item.id}/requests`)}
           />
         )}

@@ -1,19 +1,13 @@
 import type { ItemCard } from '@hand-me-down/contract';
 import type { ComponentProps, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { PagedList, size, space } from '@/ui';
+import { PagedList, size, space, useLargeText } from '@/ui';
 import { ItemTile, ItemTileSkeleton } from './ItemTile';
 
 type Props = Pick<ComponentProps<typeof PagedList<ItemCard>>, 'list' | 'empty' | 'header' | 'ref'>;
 
 const TILE_WIDTH = 200;
 const CAPTION_HEIGHT = 64;
-
-/** Text this large, or a window this narrow from zooming, needs the whole width for one tile. */
-export function useLargeText(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < 260;
-}
 
 const renderTile = (item: ItemCard): ReactElement => <ItemTile item={item} />;
 

@@ -22,11 +22,7 @@ export function ItemTile({ item }: { item: ItemCard }): ReactElement {
   return (
     <View>
       <Link href={`/item/${item.id}`} asChild push>
-        <Touchable
-          role="link"
-          aria-label={[title, facts, extras, ...labels].filter(Boolean).join(', ')}
-          style={styles.tile}
-        >
+        <Touchable role="link" style={styles.tile}>
           <View style={styles.photo}>
             <Thumbnail uri={mediaUrl(item.thumbnail_path)} faded={gone} />
           </View>

@@ -18,7 +18,9 @@ export function LikedScreen(): ReactElement {
         list={list}
         header={
           <View style={styles.header}>
-            {!online && <OfflineNotice detail="some of these may have gone" />}
+            {!online && list.items.length > 0 && (
+              <OfflineNotice detail="some of these may have gone" />
+            )}
           </View>
         }
         empty={

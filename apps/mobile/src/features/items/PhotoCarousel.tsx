@@ -4,11 +4,10 @@ import {
   type Item,
   type ItemCard,
 } from '@hand-me-down/contract';
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { mediaUrl } from '@/core';
-import { makeStyles, size, Touchable } from '@/ui';
+import { makeStyles, Photo, size, Touchable } from '@/ui';
 import { PhotoPager } from './PhotoPager';
 import { PhotoViewer } from './PhotoViewer';
 
@@ -17,17 +16,21 @@ export function photoPathsOf(item: Item | ItemCard): string[] {
   return item.thumbnail_path ? [photoPathOfThumbnail(item.thumbnail_path)] : [];
 }
 
-export function PhotoCarousel({ title, paths }: { title: string; paths: string[] }): ReactElement {
-  const styles = useStyles();
+export function useCarouselSize(): { width: number; height: number } {
   const window = useWindowDimensions();
   const width = Math.min(window.width, size.column);
+  return { width, height: Math.min(width, window.height * 0.52) };
+}
+
+export function PhotoCarousel({ title, paths }: { title: string; paths: string[] }): ReactElement {
+  const styles = useStyles();
+  const frame = useCarouselSize();
   const [viewing, setViewing] = useState<number | null>(null);
   return (
     <>
       <PhotoPager
         paths={paths}
-        width={width}
-        height={Math.min(width, window.height * 0.52)}
+        {...frame}
         renderPhoto={(path, index) => (
           <Touchable
             aria-label={`View photo ${index + 1} full screen`}
@@ -35,14 +38,8 @@ export function PhotoCarousel({ title, paths }: { title: string; paths: string[]
             style={styles.photo}
           >
             {/* The thumbnail is usually cached already, so it shows while the photo loads. */}
-            {[thumbnailPath(path), path].map((layer) => (
-              <Image
-                key={layer}
-                source={{ uri: mediaUrl(layer) }}
-                accessibilityLabel=""
-                style={StyleSheet.absoluteFill}
-              />
-            ))}
+            <Photo uri={mediaUrl(thumbnailPath(path))} />
+            <Photo uri={mediaUrl(path)} />
           </Touchable>
         )}
       />

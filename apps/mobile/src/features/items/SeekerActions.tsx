@@ -25,12 +25,20 @@ function chatLabel({ status }: ItemRequest, available: boolean): string {
   return available && requestTransitions.reopen.from.includes(status) ? 'Ask again' : 'Open chat';
 }
 
-export function SeekerActions({ item }: { item: Item | ItemCard }): ReactElement {
+interface Props {
+  item: Item | ItemCard;
+  /** The rest of the item is on its way. Request can be pressed, and opens when that has come. */
+  loading: boolean;
+}
+
+export function SeekerActions({ item, loading }: Props): ReactElement {
   const online = useIsOnline();
-  const [asking, setAsking] = useState(false);
+  const [asking, setAsking] = useState<'early' | 'loaded'>();
   const loaded = 'my_request' in item ? item : null;
   const request = loaded?.my_request;
   const available = item.status === 'available';
+  // What came after an early press may show that there is nothing to ask for.
+  const open = asking === 'early' ? available && !request : !!asking;
   return (
     <>
       {!online && (
@@ -49,13 +57,14 @@ export function SeekerActions({ item }: { item: Item | ItemCard }): ReactElement
         ) : (
           <Button
             label={available ? 'Request' : (closedLabels[item.status] ?? GONE)}
-            disabled={!available || !online || !loaded}
-            onPress={() => setAsking(true)}
+            busy={!!asking && loading}
+            disabled={!available || !online || !(loaded ?? loading)}
+            onPress={() => setAsking(loaded ? 'loaded' : 'early')}
             style={styles.whole}
           />
         )}
       </View>
-      {loaded && <RequestSheet item={loaded} visible={asking} onClose={() => setAsking(false)} />}
+      {loaded && <RequestSheet item={loaded} visible={open} onClose={() => setAsking(undefined)} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 export { AgeField, ShoeSizeField } from './DetailFields';
 export { cachedItem, rememberItem, useItem, useRefreshOnFocus } from './item-queries';
-export { ItemGrid, useLargeText } from './ItemGrid';
+export { ItemGrid } from './ItemGrid';
 export { ItemScreen } from './ItemScreen';
 export { ItemUnloaded } from './ItemUnloaded';
 export { categoryOptions, dotted, milesLabel } from './labels';

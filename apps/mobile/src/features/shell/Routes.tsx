@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useSession } from '@/core';
 import { useNotifications } from '@/features/notifications';
-import { useColours } from '@/ui';
+import { useColours, useReturningFocus } from '@/ui';
 import { useBackButton } from './use-back-button';
 import { useOpenLink } from './use-open-link';
 
@@ -16,6 +16,11 @@ function useStage(): Stage {
   });
 }
 
+function Page({ children }: { children: ReactNode }): ReactNode {
+  useReturningFocus();
+  return children;
+}
+
 export function Routes(): ReactElement {
   const stage = useStage();
   const backgroundColor = useColours().background;
@@ -23,7 +28,10 @@ export function Routes(): ReactElement {
   useBackButton(stage);
 
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+      screenLayout={({ children }) => <Page>{children}</Page>}
+    >
       <Stack.Protected guard={stage === '(tabs)'} redirectTo={stage}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="give" options={{ animation: 'slide_from_bottom' }} />

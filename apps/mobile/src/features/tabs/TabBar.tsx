@@ -62,6 +62,8 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
 
 const useStyles = makeStyles((colours) => ({
   bar: {
+    // For the web, where it precedes the screen.
+    ...{ order: 1 },
     alignItems: 'center',
     borderTopWidth: 1,
     borderTopColor: colours.line,

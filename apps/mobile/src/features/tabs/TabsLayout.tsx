@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useSession } from '@/core';
 import { useInterruptedPick } from '@/features/editor';
 import { Pane } from '@/ui';
@@ -17,11 +18,14 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** The Tab key would never get past an endless list, so there the bar comes first and is drawn last. */
+const tabBarPosition = Platform.OS === 'web' ? 'top' : 'bottom';
+
 export function TabsLayout(): ReactElement {
   useInterruptedPick();
   return (
     <Tabs
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, tabBarPosition }}
       screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={(props) => <TabBar {...props} />}
     >

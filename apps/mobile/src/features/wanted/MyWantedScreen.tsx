@@ -13,7 +13,7 @@ export function MyWantedScreen(): ReactElement {
   );
   const footer = (
     <>
-      {!online && <OfflineNotice detail="these may have changed" />}
+      {!online && list.status === 'ready' && <OfflineNotice detail="these may have changed" />}
       <Button label="Ask for something" icon="add" onPress={() => startAsking()} />
     </>
   );
