@@ -4,7 +4,10 @@ import { picture } from './picture';
 
 export type Account = Awaited<ReturnType<typeof createAccount>>;
 
-type Listing = Partial<Omit<Body<'publishItem'>, 'id' | 'photo_paths'>> & { photos?: number };
+type Listing = Partial<Omit<Body<'publishItem'>, 'id' | 'photo_paths'>> & {
+  photos?: number;
+  photo?: Awaited<ReturnType<typeof picture>>;
+};
 
 /** Signs up through the real client. A null district leaves Location setup to be done. */
 export async function createAccount(baseUrl: string, name: string, district: string | null) {
@@ -19,11 +22,11 @@ export async function createAccount(baseUrl: string, name: string, district: str
     ? await api.updateMe({ body: { district_code: district } })
     : signedUp.profile;
 
-  async function listItem({ photos = 1, title = 'Red scooter', ...details }: Listing = {}) {
+  async function listItem({ photos = 1, photo, title = 'Red scooter', ...details }: Listing = {}) {
     const id = randomUUID();
     const photo_paths = [];
     for (let n = 1; n <= photos; n++) {
-      const { buffer: bytes, mimeType: type } = await picture();
+      const { buffer: bytes, mimeType: type } = photo ?? (await picture());
       const { path } = await api.uploadItemPhoto({ params: { id, n }, picture: { bytes, type } });
       photo_paths.push(path);
     }
