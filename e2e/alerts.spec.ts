@@ -28,6 +28,7 @@ test('an empty search becomes an alert, which tells of a match and can be delete
   await expectAccessible(page);
   await page.getByRole('button', { name: /^“buggy”/ }).click();
   await expect(tile(page, 'Green pushchair')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Back').click();
   await button(page, 'Delete alert: “buggy”').click();
   await button(page, 'Delete alert').click();

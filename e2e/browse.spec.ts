@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { expect, expectAccessible, test } from './support';
 import { applyFilter, button, tile } from './support/listing';
 
@@ -59,9 +60,9 @@ test('going back from result 45 returns to the same place', async ({ signUp }) =
   for (let n = 48; n >= 1; n--) await priya.listItem({ title: `Jigsaw no. ${n}` });
   const { page } = await (await signUp('Sam')).open();
   await page.getByRole('searchbox').fill('jigsaw');
-  await tile(page, 'Jigsaw no. 1,').hover();
+  await tile(page, 'Jigsaw no. 1 <').hover();
 
-  const wanted = tile(page, 'Jigsaw no. 45,');
+  const wanted = tile(page, 'Jigsaw no. 45 <');
   await expect(async () => {
     await page.mouse.wheel(0, 900);
     await expect(wanted).toBeInViewport({ ratio: 1, timeout: 200 });
@@ -96,6 +97,7 @@ test('a cold start without the server shows the last results', async ({ signUp }
   await tile(page, 'Red scooter').click();
   await expect(page.getByText('Offline – you can request this when you’re back')).toBeVisible();
   await expect(button(page, 'Request')).toBeDisabled();
+  await expectAccessible(page);
 
   await page.unrouteAll();
   await network.restore();
@@ -128,6 +130,33 @@ test('the keyboard alone can choose a category and open an item', async ({ signU
   await page.getByRole('radio', { name: 'Toys' }).press('Enter');
   await tile(page, 'Red scooter').press('Enter');
   await expect(button(page, 'Request')).toBeEnabled();
+  await expect(page).toHaveTitle('Red scooter – Hand-Me-Down');
+
+  await button(page, 'Back').press('Enter');
+  await expect(tile(page, 'Red scooter')).toBeFocused();
+  // The tabs come before the results, which have no end.
+  await button(page, 'Add item').press('Tab');
+  await expect(button(page, 'LS6 · 10 mi, change distance')).toBeFocused();
+});
+
+test('Browse is accessible while it loads and when it fails, and a lost photo comes back', async ({
+  signUp,
+}) => {
+  await (await signUp('Priya')).listItem({ title: 'Red scooter' });
+  const { page } = await (await signUp('Sam')).open('about:blank');
+  const search = new Promise<Route>((held) => void page.route('**/search?*', held, { times: 1 }));
+  await page.route('**/media/**', (route) => route.abort(), { times: 1 });
+  await page.goto('/');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expectAccessible(page);
+
+  const error = { code: 'internal', message: 'Something went wrong on our side.' };
+  await (await search).fulfill({ status: 500, json: { error } });
+  await expect(page.getByText(error.message)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Try again').click();
+  await expect(tile(page, 'Red scooter').locator('img')).toHaveJSProperty('naturalWidth', 400);
 });
 
 test('at 200% zoom the grid is one column, and the header scrolls away', async ({ signUp }) => {

@@ -172,6 +172,7 @@ test('editing changes the words and the photos, skipping a used number', async (
   await button(page, 'Remove photo 1').click();
   await addPhotos(page, await blue());
   await button(page, 'Photo 2: move or remove').click();
+  await expectAccessible(page);
   await button(page, 'Make this the cover').click();
   await button(page, 'Save changes').click();
 
@@ -195,6 +196,7 @@ test('a draft saved offline keeps its photo across a restart', async ({ signUp }
   await network.restore();
   await page.reload();
   await openTab(page, 'Profile');
+  await expectAccessible(page);
   await page.getByRole('button', { name: /^Moses basket/ }).click();
   await button(page, 'Publish').click();
   await expect(page.getByRole('heading', { name: 'Moses basket' })).toBeVisible();

@@ -111,6 +111,10 @@ test('a corrected search says so, and offers the original', async ({ signUp }) =
   await expect(tile(page, 'Red scooter')).toBeVisible();
   await expectAccessible(page);
 
+  await button(page, 'Alert me').click();
+  await expect(page.getByRole('dialog').getByText('“scooter”')).toBeVisible();
+  await button(page, 'Close').click();
+
   await button(page, 'Search for “scoter” instead').click();
   await expect(page.getByText('No items match – try a wider distance.')).toBeVisible();
   await page.getByRole('searchbox').fill('scootre');

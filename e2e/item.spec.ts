@@ -37,6 +37,17 @@ test('an item shows its facts, and its photos open full screen', async ({ signUp
   await expect(viewer).toBeHidden();
 });
 
+test('Request can be pressed before the rest of the item has come', async ({ signUp }) => {
+  const { id } = await (await signUp('Priya')).listItem();
+  const { page } = await (await signUp('Sam')).open();
+  const held = Promise.withResolvers<void>();
+  await page.route(`**/items/${id}`, (route) => held.promise.then(() => route.continue()));
+  await tile(page, 'Red scooter').click();
+  await button(page, 'Request').click();
+  held.resolve();
+  await expect(page.getByLabel('Message to Priya')).toBeVisible();
+});
+
 test('a like shows before the server answers, and is taken back if refused', async ({
   signUp,
   server,
@@ -91,6 +102,7 @@ test('deleting asks first, and a link to the item then says that it has gone', a
   const { page } = await priya.open();
   await tile(page, 'Red scooter').click();
   await button(page, 'Delete').click();
+  await expectAccessible(page);
   await button(page, 'Cancel').click();
   expect((await priya.api.getItem({ params: { id } })).status).toBe('available');
 
@@ -102,6 +114,7 @@ test('deleting asks first, and a link to the item then says that it has gone', a
     await page.goto(`/item/${link}`);
     await expect(page.getByText('No longer available')).toBeVisible();
   }
+  await expectAccessible(page);
 });
 
 test('the giver’s row gives their district, count and joining, and opens their card', async ({

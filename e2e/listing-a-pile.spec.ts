@@ -45,7 +45,7 @@ test('the title suggests details, and never overrides a choice', async ({ signUp
   await box(page, '4–5 years').click();
   await box(page, '6–7 years').click();
   await box(page, 'Well loved').click();
-  await page.getByRole('switch', { name: 'Can drop off' }).click();
+  await page.getByRole('switch', { name: 'Can drop off' }).press('Space');
   await page.getByLabel('Title').fill('Trainers size 10, 2-3y');
   await publish(page);
   const details = { category_id: 'other', shoe_size: 10, condition: 'worn', can_drop_off: true };
@@ -71,6 +71,7 @@ test('Add another keeps category, age and district, unless the title says otherw
   await box(page, 'Like new').click();
   await button(page, 'Change location').click();
   await page.getByLabel('Postcode district').fill('LS15');
+  await expectAccessible(page);
   await page.getByRole('dialog').getByText(/^LS15/).first().click();
   await publish(page);
   await expectAccessible(page);
@@ -80,6 +81,10 @@ test('Add another keeps category, age and district, unless the title says otherw
   await page.getByLabel('Title').fill('Mixed bag');
   await publish(page);
   await button(page, 'Add another').click();
+  await page.getByLabel('Title').fill('Wellies size 7');
+  await expect(box(page, 'Any age')).toBeChecked();
+  await page.getByLabel('Title').fill('Double buggy');
+  await expect(box(page, 'Any age')).toBeChecked();
   await page.getByLabel('Title').fill('Jigsaw 4-5y');
   await publish(page);
 

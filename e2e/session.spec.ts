@@ -143,6 +143,8 @@ test('a wrong address, or another parent’s chat, offers a way on', async ({ si
   await press(page, 'Go to Messages');
   await expect(page.getByText('Request an item to start chatting.')).toBeVisible();
   await page.goto('/no-such-page');
+  await expect(page.getByText('There’s nothing here')).toBeVisible();
+  await expectAccessible(page);
   await press(page, 'Browse items');
   await expect(page.getByRole('tab', { name: 'Browse' })).toBeVisible();
 });

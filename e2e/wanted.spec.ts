@@ -91,6 +91,7 @@ test('a giver is told who wants what they type, and can offer something already 
   await expectAccessible(page);
   await button(page, 'Offer to Sam').click();
   await expect(heading(page, 'You offered')).toBeVisible();
+  await expectAccessible(page);
   expect((await sam.api.listNotices()).items).toMatchObject([{ kind: 'wanted_offer' }]);
 
   await page.goto('/give');
@@ -118,6 +119,7 @@ test('a shared link leads a newcomer to the post, who can report it and block', 
   await button(page, 'Email sign-up / sign-in').click();
   await page.getByRole('button', { name: /sign in$/i }).click();
   await expect(heading(page, 'Welcome back')).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('textbox', { name: 'Email' }).fill(priya.email);
   await page.getByRole('textbox', { name: 'Password' }).fill(priya.password);
   await button(page, 'Sign in').click();
