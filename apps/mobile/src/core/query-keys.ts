@@ -21,7 +21,6 @@ export const queryKeys = {
   needsAnswer: ['chats', 'list', 'needs-answer'],
   conversation: (id: string) => ['chats', 'detail', id] as const,
   itemRequests: (itemId: string) => ['chats', 'requests', itemId] as const,
-  handOvers: ['chats', 'hand-over'],
   handOver: (conversationId: string) => ['chats', 'hand-over', conversationId] as const,
 
   chatPhoto: (messageId: string, size: string) => ['chat-photo', messageId, size] as const,
