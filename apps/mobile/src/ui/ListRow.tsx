@@ -64,7 +64,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
   const colours = useColours();
   const thumb = palettes.light.surface;
   const picture = (
-    <View aria-hidden {...{ inert: true }} pointerEvents="none">
+    <View aria-hidden {...{ inert: true }} pointerEvents="none" style={disabled && styles.faded}>
       <Switch
         value={value}
         trackColor={{ true: colours.primary, false: colours.fieldBorder }}
@@ -82,7 +82,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={[styles.row, styles.legible]}
     >
       <Content {...row} trailing={picture} />
     </Touchable>
@@ -99,4 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   words: { flex: 1 },
+  // Only the switch fades, since the words say why it is off.
+  legible: { opacity: 1 },
+  faded: { opacity: 0.45 },
 });

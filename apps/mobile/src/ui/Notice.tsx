@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { useColours } from './theme';
 import { radius, space, type Colour } from './tokens';
 import { Touchable } from './Touchable';
+import { useLargeText } from './useLargeText';
 
 export const tones = {
   notice: { ground: 'notice', ink: 'onNotice' },
@@ -25,12 +26,13 @@ interface Props {
 /** A banner that stays for as long as it is true. */
 export function Notice({ message, tone = 'notice', icon, action }: Props): ReactElement {
   const { ground, ink } = tones[tone];
+  const stacked = useLargeText() && action !== undefined;
   const failed = tone === 'error';
   return (
     <View
       role={failed ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: useColours()[ground] }]}
+      style={[styles.notice, stacked && styles.wrapped, { backgroundColor: useColours()[ground] }]}
     >
       <Icon
         name={icon ?? (failed ? 'alert-circle' : 'information-circle-outline')}
@@ -41,7 +43,10 @@ export function Notice({ message, tone = 'notice', icon, action }: Props): React
         {message}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          onPress={() => action.onPress()}
+          style={stacked ? styles.actionBelow : styles.action}
+        >
           <Text variant="label" colour={ink} style={styles.link}>
             {action.label}
           </Text>
@@ -66,5 +71,7 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingVertical: 10 },
   action: { maxWidth: '40%', justifyContent: 'center' },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
+  actionBelow: { width: '100%', alignItems: 'flex-end', paddingBottom: space.sm },
   link: { textDecorationLine: 'underline' },
 });

@@ -26,9 +26,9 @@ export function Touchable({ role = 'button', style, disabled, ...props }: Props)
       }}
       style={({ pressed }) => [
         target,
+        disabled && !props['aria-busy'] && { opacity: 0.45 },
         style,
         pressed && { opacity: 0.65 },
-        disabled && !props['aria-busy'] && { opacity: 0.45 },
       ]}
       {...props}
     />
