@@ -22,7 +22,8 @@ test('a new parent signs up, finds a scooter, asks for it and is given it', asyn
   await press('Continue');
 
   await type(/^Search/, word);
-  await press(new RegExp(`^${item.title}, <1 mi`), 'link');
+  await see(/^<1 mi/);
+  await press(new RegExp(item.title), 'link');
   await press('Request');
   await type(/^Message to Priya/, 'My son would love this');
   expect(device.permissionPrompts).toBe(0);

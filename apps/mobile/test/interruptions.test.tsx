@@ -111,7 +111,7 @@ test('a deleted item leaves its giver’s own card', async () => {
   const priya = await signUp('Priya');
   await priya.listItem();
   await openApp({ as: priya, path: `/parent/${priya.id}` });
-  await press(/^Red scooter/, 'link');
+  await press(/Red scooter/, 'link');
   await press('Delete');
   await see('Delete this item?');
   await press('Delete');
