@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import android from 'jest-expo/android/jest-preset.js';
 import ios from 'jest-expo/ios/jest-preset.js';
 
@@ -18,5 +19,7 @@ export default {
   projects: [project('ios', ['**/*.test.ts?(x)']), project('android', ['**/*.test.tsx'])],
   globalSetup: './test/start-server.mjs',
   globalTeardown: './test/stop-server.mjs',
+  // Tests spend much of their time waiting, so no core is kept back.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
 };
