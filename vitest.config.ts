@@ -14,6 +14,8 @@ export default defineConfig({
           name: 'server',
           include: ['apps/server/src/**/*.test.ts'],
           globalSetup: 'apps/server/test/global-setup.ts',
+          // Each file has its own server and database, and loading the code again would take longer.
+          isolate: false,
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },

@@ -75,6 +75,9 @@ ALTER TABLE items ADD words tsvector NOT NULL GENERATED ALWAYS AS (
   listing_words(title, description, category_id, age_from, age_to, shoe_size)
 ) STORED;
 
+CREATE FUNCTION postcode_area(district text) RETURNS text LANGUAGE sql IMMUTABLE
+RETURN rtrim(left(district, 2), '0123456789');
+
 -- "pram/t/LS/LS6" is a word, its field (title or description), its postcode area and its district,
 -- so a prefix of a key asks for one word in a whole area, or everywhere. A prefix is slow to read, so
 -- title words also have a key for the area ("pram@LS") and one for everywhere ("pram"). So has the
@@ -82,7 +85,7 @@ ALTER TABLE items ADD words tsvector NOT NULL GENERATED ALWAYS AS (
 CREATE FUNCTION search_keys(words tsvector, district text, listed timestamptz) RETURNS tsvector
 LANGUAGE plpgsql IMMUTABLE STRICT AS $$
 DECLARE
-  area text := rtrim(left(district, 2), '0123456789');
+  area text := postcode_area(district);
   place text := area || '/' || district || ' ';
   titled text[] := tsvector_to_array(ts_filter(words, '{A}'));
   described text[] := tsvector_to_array(ts_delete(words, titled));

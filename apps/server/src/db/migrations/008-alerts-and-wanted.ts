@@ -23,7 +23,8 @@ CREATE TABLE wanted_posts (
 );
 CREATE INDEX wanted_by_author ON wanted_posts (author_id, created_at DESC, id DESC);
 CREATE INDEX wanted_by_place ON wanted_posts (lat, lng) WHERE status = 'open';
-CREATE INDEX wanted_by_words ON wanted_posts USING gin (words) WITH (fastupdate = off) WHERE status = 'open';
+CREATE INDEX wanted_by_words ON wanted_posts USING gin (words, (ARRAY[postcode_area(district_code)]))
+  WITH (fastupdate = off) WHERE status = 'open';
 CREATE INDEX wanted_by_expiry ON wanted_posts (expires_at) WHERE status = 'open';
 
 CREATE TRIGGER wanted_at_centroid BEFORE INSERT OR UPDATE OF district_code, lat, lng ON wanted_posts
@@ -51,9 +52,9 @@ CREATE TABLE alerts (
   -- The question as it was asked. Its words are read afresh for each listing.
   filters jsonb NOT NULL,
   grows boolean NOT NULL DEFAULT false,
-  -- The parsed search, less its words and age: the part whose meaning never changes.
+  -- What every reading of the search asks for, at any age.
   bounds jsonb NOT NULL,
-  -- The vocabulary that its keys were made with.
+  -- The vocabulary that its keys and bounds were made with.
   vocabulary text NOT NULL,
   created_at timestamptz(3) NOT NULL
 );

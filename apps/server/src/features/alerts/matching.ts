@@ -32,7 +32,6 @@ const keyedAlerts = statement(
     cues: 'text[]',
     cells: 'int[]',
     shelves: 'jsonb',
-
     now: 'timestamptz',
   },
   (_, { listing, cues, cells, shelves, now }) => sql<MatchedAlert>`
@@ -46,7 +45,7 @@ const keyedAlerts = statement(
   `,
 );
 
-/** Other parents' alerts that the keys point to, and that fit in all but words and age. */
+/** Other parents' alerts that the keys point to, and whose bounds the listing is within. */
 function candidatesFor(
   db: Db,
   listing: Listing,

@@ -9,7 +9,13 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { transact } from '../../db/command';
 import type { Db, Row } from '../../db/tables';
-import { parseSearch, vocabularyVersion, type PlacedFilters } from '../search';
+import {
+  parseSearch,
+  vocabularyVersion,
+  wordsOfAnyReading,
+  type ParsedSearch,
+  type PlacedFilters,
+} from '../search';
 import { keysOf } from './keys';
 
 export type NewAlert = Omit<Row<'alerts'>, 'bounds' | 'vocabulary'>;
@@ -29,6 +35,13 @@ const wordlessAndAgeless: SearchFilters = {
   age_to: undefined,
 };
 
+function boundsOf(filters: PlacedFilters): ParsedSearch {
+  return {
+    ...parseSearch({ ...filters, ...wordlessAndAgeless }),
+    words: wordsOfAnyReading(filters),
+  };
+}
+
 async function insertKeys(db: Db, alerts: NewAlert[]): Promise<void> {
   await sql`
     INSERT INTO alert_keys
@@ -40,7 +53,7 @@ async function insertKeys(db: Db, alerts: NewAlert[]): Promise<void> {
 export async function insertAlerts(db: Db, alerts: NewAlert[]): Promise<void> {
   const rows = alerts.map((alert) => ({
     ...alert,
-    bounds: parseSearch({ ...alert.filters, ...wordlessAndAgeless }),
+    bounds: boundsOf(alert.filters),
     vocabulary: vocabularyVersion,
   }));
   await db.insertInto('alerts').values(rows).execute();
@@ -65,14 +78,15 @@ export function refileAlerts(ctx: Context): Promise<void> {
       .execute();
     if (stale.length === 0) return;
 
-    const ids = stale.map(({ id }) => id);
-    await tx.db.deleteFrom('alert_keys').where('alert_id', 'in', ids).execute();
-    await insertKeys(tx.db, stale);
     await tx.db
-      .updateTable('alerts')
-      .set({ vocabulary: vocabularyVersion })
-      .where('id', 'in', ids)
+      .deleteFrom('alerts')
+      .where(
+        'id',
+        'in',
+        stale.map(({ id }) => id),
+      )
       .execute();
+    await insertAlerts(tx.db, stale);
     await tx.enqueue('refile-alerts', {});
   });
 }

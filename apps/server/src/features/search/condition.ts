@@ -17,6 +17,7 @@ function overlaps(read: Read, part: 'age' | 'typed_age'): RawBuilder<unknown> {
   )::int`;
 }
 
+/** The cheapest to test come first. */
 const rules: Record<Part, (read: Read, now: () => RawBuilder<unknown>) => RawBuilder<unknown>> = {
   category_id: (read) => sql`items.category_id = ${read('text', 'category_id')}`,
   shoe_size: (read) => sql`items.shoe_size = ${read('real', 'shoe_size')}`,
@@ -26,14 +27,14 @@ const rules: Record<Part, (read: Read, now: () => RawBuilder<unknown>) => RawBui
     sql`items.created_at >= ${now()}::timestamptz - make_interval(hours => ${read('int', 'within_hours')})`,
   under: (read) => sql`coalesce(items.age_from, 0) < ${read('int', 'under')}`,
   age: (read) => sql`items.age_from IS NOT NULL AND ${overlaps(read, 'age')}`,
+  area: (read) => sql`
+    ${centimetresFrom(read('float8', 'area', 'lat'), read('float8', 'area', 'lng'))}
+    <= ${read('float8', 'area', 'miles')} * ${sql.lit(CENTIMETRES_PER_MILE)}`,
   typed_age: (read) => sql`CASE WHEN items.age_from IS NULL
     THEN items.words @@ ${read('tsquery', 'typed_age', 'words')}
     ELSE ${overlaps(read, 'typed_age')} END`,
   words: (read) => sql`items.words @@ ${read('tsquery', 'words')}`,
   unwanted: (read) => sql`NOT items.words @@ ${read('tsquery', 'unwanted')}`,
-  area: (read) => sql`
-    ${centimetresFrom(read('float8', 'area', 'lat'), read('float8', 'area', 'lng'))}
-    <= ${read('float8', 'area', 'miles')} * ${sql.lit(CENTIMETRES_PER_MILE)}`,
 };
 
 const parts = Object.keys(rules) as Part[];

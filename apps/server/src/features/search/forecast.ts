@@ -39,6 +39,13 @@ export function possibleReadings(filters: PlacedFilters): Reading[] {
     .slice(0, MOST_READINGS);
 }
 
+/** A tsquery that every reading implies. A typo has none: it may be corrected to any listed word. */
+export function wordsOfAnyReading(filters: PlacedFilters): string | undefined {
+  if (doubtsIn(filters).typos.length > 0) return undefined;
+  const each = possibleReadings(filters).map((reading) => parseSearch(filters, reading).words);
+  return each.includes(undefined) ? undefined : each.join('|');
+}
+
 const slipCues = (word: string): string[] => slipsOf(word).map((slip) => `~${slip}`);
 
 /** Whether a listing with these cues may be found by a reading that `possibleReadings` lacks. */

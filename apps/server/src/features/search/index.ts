@@ -11,6 +11,7 @@ export {
   isSettled,
   mayBeCorrectedTo,
   possibleReadings,
+  wordsOfAnyReading,
 } from './forecast';
 export {
   correctedQuery,
@@ -19,8 +20,10 @@ export {
   type PlacedFilters,
 } from './language/parse';
 export { vocabularyVersion } from './language/vocabulary';
+export { toTsquery } from './language/terms';
+export { filterTerms } from './planning/estimate';
 export { keepCommonWords } from './planning/common-words';
-export { boxAround, distanceFrom } from './planning/geography';
+export { areasWithin, boxAround, distanceFrom, growingRadiuses } from './planning/geography';
 export { placeFilters, understandSearch } from './search';
 export { refreshSearchWords, searchItems };
 

@@ -6,8 +6,9 @@ import {
   type SearchFilters,
   type SearchResults,
 } from '@hand-me-down/contract';
-import type { Caller, Context } from '../../context';
+import type { Context } from '../../context';
 import { pager } from '../../db/paging';
+import { districtOf, type Viewer } from '../access';
 import { toItemCard } from '../items';
 import { searchKey, type SearchKey } from './cursor';
 import {
@@ -25,7 +26,6 @@ import { findBeyond, findMatches } from './planning/sweep';
 import { prepare, readingsOf, type Seeker } from './readings';
 
 type SearchContext = Pick<Context, 'db' | 'clock' | 'log'>;
-type Viewer = Pick<Caller, 'id' | 'district_code'>;
 
 interface Outcome {
   matches: Match[];
@@ -40,11 +40,7 @@ interface Paging {
 }
 
 export function placeFilters(viewer: Viewer, asked: SearchFilters): PlacedFilters {
-  const from = asked.from_district ?? viewer.district_code;
-  if (!from) {
-    throw Refusal.ofField('invalid_input', 'from_district', 'Set your postcode district first');
-  }
-  return { ...asked, from_district: from };
+  return { ...asked, from_district: districtOf(viewer, asked.from_district, 'from_district') };
 }
 
 function begin(ctx: SearchContext, viewer: Viewer, asked: SearchFilters): [Seeker, PlacedFilters] {

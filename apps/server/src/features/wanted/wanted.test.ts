@@ -71,7 +71,14 @@ test('posts are searched like items, and paged', async () => {
     corrected_query: 'scooter',
     items: [{ title: 'Red scooter', distance_miles: 0, author: { display_name: 'Sam' } }],
   });
-  for (const query of [{ query: 'bugy' }, { sort: 'newest' as const }]) {
+  expect(await seenBy(priya)).toEqual([
+    'Double buggy',
+    'Red scooter',
+    'Rain cover',
+    'Stroller',
+    'Pushchair',
+  ]);
+  for (const query of [{}, { query: 'bugy' }, { sort: 'newest' as const }]) {
     const paged = await allPages((cursor) =>
       priya.api.searchWanted({ query: { ...query, cursor, limit: 1 } }),
     );

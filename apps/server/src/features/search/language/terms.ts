@@ -23,6 +23,19 @@ export function spellingsIn(terms: Term[]): string[] {
   return [...new Set(terms.flat().flatMap(({ words }) => words.flat()))];
 }
 
+/** Gathers the single words, and drops phrases that add nothing: "rain coat" beside "coat". */
+export function simplified(term: Term): Term {
+  const single = new Set(term.flatMap(({ words }) => (words.length === 1 ? words.flat() : [])));
+  const phrases = term.filter(
+    ({ words }) =>
+      words.length > 1 && words.every((word) => word.some((each) => !single.has(each))),
+  );
+  return single.size > 0 ? [anyOf([...single]), ...phrases] : phrases;
+}
+
+/** Nested to the right, so that Postgres gets to the first and likeliest without passing the rest. */
+const either = (choices: string[]): string => choices.join('|(') + ')'.repeat(choices.length - 1);
+
 type Weight = 'A' | '';
 
 function toLexeme(spelling: string, weight: Weight): string {
@@ -31,11 +44,11 @@ function toLexeme(spelling: string, weight: Weight): string {
 }
 
 function toPhrase({ words, adjacent }: Wording, weight: Weight): string {
-  const choices = words.map((word) => word.map((each) => toLexeme(each, weight)).join('|'));
+  const choices = words.map((word) => either(word.map((each) => toLexeme(each, weight))));
   return `(${choices.join(adjacent ? ')<->(' : ')&(')})`;
 }
 
 /** A tsquery for all of these terms. Weight A confines it to the title and facets. */
 export function toTsquery(terms: Term[], weight: Weight = ''): string {
-  return terms.map((term) => `(${term.map((each) => toPhrase(each, weight)).join('|')})`).join('&');
+  return terms.map((term) => `(${either(term.map((each) => toPhrase(each, weight)))})`).join('&');
 }

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { categoryIds } from '@hand-me-down/contract';
 import { StartupError } from '../../../startup-error';
-import { anyOf, type Term, type Wording } from './terms';
+import { anyOf, simplified, type Term, type Wording } from './terms';
 import { plurals, splitWords } from './words';
 
 /** A word that says whom a thing is for. It excludes only listings that say otherwise. */
@@ -108,7 +108,7 @@ export function buildVocabulary(goods: string, fillerText: string): Vocabulary {
   for (const [key, own] of linesByKey) {
     const found = [...new Set(reach(own))].flatMap((name) => wordings.get(name) ?? []);
     const alike = own.flatMap(({ names }) => names.flatMap((name) => wordings.get(name) ?? []));
-    vocabulary.terms.set(key, found);
+    vocabulary.terms.set(key, simplified(found));
     vocabulary.synonyms.set(
       key,
       alike.flatMap(({ words }) => (words.length === 1 ? words.flat() : [])),

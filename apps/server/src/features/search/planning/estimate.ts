@@ -1,7 +1,14 @@
 import { ageBands, type AgeRange } from '@hand-me-down/contract';
 import { least, sum } from 'd3-array';
 import { AGE_IN_WORDS, type ParsedSearch } from '../language/parse';
-import { anyOf, isPrefix, type Spellings, type Term, type Wording } from '../language/terms';
+import {
+  anyOf,
+  isPrefix,
+  simplified,
+  type Spellings,
+  type Term,
+  type Wording,
+} from '../language/terms';
 import type { KnownWords } from './known-words';
 
 export type Field = 'title' | 'anywhere';
@@ -88,19 +95,14 @@ function listedSpellings(word: Spellings, field: Field, known: KnownWords): Spel
   });
 }
 
-/** Leaves out wordings that no listing has, and those that add nothing: "rain coat" beside "coat". */
+/** Leaves out wordings that no listing has. */
 function prune(term: Term, field: Field, known: KnownWords): Term {
-  const single = new Set<string>();
-  const phrases: Wording[] = [];
-  for (const { words, adjacent } of term) {
-    const listed = words.map((word) => listedSpellings(word, field, known));
-    if (listed.length > 1) phrases.push({ words: listed, adjacent });
-    else listed[0]?.forEach((spelling) => single.add(spelling));
-  }
-  const needed = phrases.filter(({ words }) =>
-    words.every((word) => word.some((spelling) => !single.has(spelling))),
+  return simplified(
+    term.map(({ words, adjacent }) => ({
+      words: words.map((word) => listedSpellings(word, field, known)),
+      adjacent,
+    })),
   );
-  return single.size > 0 ? [anyOf([...single]), ...needed] : needed;
 }
 
 function shareOfWord(word: Spellings, field: Field, known: KnownWords): number {

@@ -148,3 +148,20 @@ export function growRing(
 }
 
 export const isEverywhere = (ring: Ring): boolean => ring.places.length === places.length;
+
+/** The postcode areas that have a district within so many miles. */
+export function areasWithin(originCode: string, miles = Infinity): string[] {
+  const ring = growRing({ ...wholeCountry(originCode), outer: miles * CENTIMETRES_PER_MILE });
+  return [...new Set(ring.places.map(({ area }) => area.code))];
+}
+
+const FIRST_SHARE = 0.003;
+const GROWTH = 8;
+
+/** Miles that reach ever more of the country beyond a sort key, for a table too small to plan for. */
+export function* growingRadiuses(originCode: string, inner = OWN_DISTRICT): Generator<number> {
+  for (let share = FIRST_SHARE; share < 1; share *= GROWTH) {
+    const { outer } = growRing({ ...wholeCountry(originCode), inner }, share);
+    yield (outer + 1) / CENTIMETRES_PER_MILE;
+  }
+}
