@@ -123,9 +123,11 @@ test('a message costs one call to send and one to read, among 500 chats', async 
   await page.getByRole('tab', { name: 'Messages' }).click();
 
   const rows = page.getByRole('button', { name: /^Priya / });
+  await rows.first().waitFor();
+  // Found and scrolled in one step, since any one row may be unmounted between two.
   const scrollTo = (top: number) =>
-    rows.first().evaluate((row, top) => {
-      let list = row;
+    page.evaluate((top) => {
+      let list = document.querySelector('[aria-label^="Priya "]')!;
       while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement!;
       list.scrollTop = top;
     }, top);

@@ -85,7 +85,8 @@ RETURN rtrim(left(district, 2), '0123456789');
 CREATE FUNCTION search_keys(words tsvector, district text, listed timestamptz) RETURNS tsvector
 LANGUAGE plpgsql IMMUTABLE STRICT AS $$
 DECLARE
-  area text := postcode_area(district);
+  -- With its schema, since pg_restore has no search path.
+  area text := public.postcode_area(district);
   place text := area || '/' || district || ' ';
   titled text[] := tsvector_to_array(ts_filter(words, '{A}'));
   described text[] := tsvector_to_array(ts_delete(words, titled));
