@@ -33,6 +33,16 @@ async function startListing(page: Page): Promise<void> {
   await page.getByLabel('Title').fill('Warm winter coat 2-3y');
 }
 
+/** Waits out the skeletons, the pictures and any banner from the demo's first jobs. */
+async function settle(page: Page): Promise<void> {
+  await page.locator('img').first().waitFor();
+  await page.waitForFunction(`
+    !document.querySelector('[role=progressbar]') && [...document.images].every((image) => image.complete)
+  `);
+  await page.waitForTimeout(1500);
+  await page.getByRole('status').getByRole('button').waitFor({ state: 'hidden' });
+}
+
 const screens: [route: string, prepare?: (page: Page) => Promise<void>][] = [
   ['/'],
   [`/item/${item.id}`],
@@ -56,7 +66,7 @@ const tiles = [];
 for (const [route, prepare] of screens) {
   await page.goto(baseUrl + route, { waitUntil: 'networkidle' });
   await prepare?.(page);
-  await page.waitForTimeout(1500);
+  await settle(page);
   const input = await sharp(await page.screenshot())
     .composite([{ input: corners, blend: 'dest-in' }])
     .toBuffer();
