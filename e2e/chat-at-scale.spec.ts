@@ -127,7 +127,8 @@ test('a message costs one call to send and one to read, among 500 chats', async 
   // Found and scrolled in one step, since any one row may be unmounted between two.
   const scrollTo = (top: number) =>
     page.evaluate((top) => {
-      let list = document.querySelector('[aria-label^="Priya "]')!;
+      const buttons = [...document.querySelectorAll('[role=button]')];
+      let list = buttons.find(({ textContent }) => /Priya.*(Toy|Red scooter)/.test(textContent))!;
       while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement!;
       list.scrollTop = top;
     }, top);

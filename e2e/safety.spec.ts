@@ -76,8 +76,18 @@ test('a possible recall links to GOV.UK', async ({ signUp, server }) => {
   const giver = (await priya.open(`/item/${item.id}`)).page;
   await expect(giver.getByText('before you pass it on')).toBeVisible();
 
-  const { page } = await (await signUp('Sam')).open(`/item/${item.id}`);
+  const sam = await signUp('Sam');
+  const { page } = await sam.open(`/item/${item.id}`);
   await expect(page.getByText('Possible recall')).toBeVisible();
+  await expectAccessible(page);
+
+  // Whoever took it can still reach the notice once the listing is deleted.
+  const params = { id: item.id };
+  const request = await sam.api.requestItem({ params, body: {} });
+  await priya.api.markGiven({ params, body: { request_id: request.id } });
+  await priya.api.deleteItem({ params });
+  await page.reload();
+  await expect(page.getByText('No longer available')).toBeVisible();
   await expectAccessible(page);
   // Answered in the browser, so that the test never reaches GOV.UK.
   await page.context().route(url, (route) => route.fulfill({ body: 'The notice' }));

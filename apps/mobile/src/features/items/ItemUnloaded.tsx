@@ -2,6 +2,7 @@ import type { Item } from '@hand-me-down/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { RecallCard } from '@/features/safety';
 import { Unloaded } from '@/features/unloaded';
 import { Skeleton } from '@/ui';
 
@@ -11,6 +12,7 @@ export function ItemUnloaded({ query }: { query: UseQueryResult<Item> }): ReactE
       query={query}
       title="Item"
       gone={query.data?.status === 'deleted'}
+      warning={query.data && <RecallCard item={query.data} />}
       whyGone="This item has been given away or taken down."
       onward={{ label: 'See what’s nearby', onPress: () => router.dismissTo('/') }}
       skeleton={

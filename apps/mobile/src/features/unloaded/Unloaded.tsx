@@ -14,6 +14,8 @@ interface Props {
   /** Where to go once it has gone. */
   onward?: { label: string; onPress: () => void };
   skeleton?: ReactElement;
+  /** What must be said even so. */
+  warning?: ReactElement;
 }
 
 function whyNot(props: Props): ReactElement {
@@ -42,6 +44,7 @@ function whyNot(props: Props): ReactElement {
 export function Unloaded(props: Props): ReactElement {
   return (
     <Screen scroll header={<Header title={props.title} />}>
+      {props.warning}
       {whyNot(props)}
     </Screen>
   );
