@@ -108,13 +108,22 @@ test('a new build shows on the next load, and then offline', async ({
   await page.reload();
   await expect(page.locator('#new-build')).toBeAttached();
 
-  await expect(async () => {
-    await network.restore();
-    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-    await network.cut();
-    await page.reload();
-    expect(await page.locator('#new-build').count()).toBe(1);
-  }).toPass();
+  // Losing the network while the new worker installs would leave the old one in charge.
+  await expect
+    .poll(
+      () =>
+        page.evaluate(async () => {
+          const { installing, waiting, active } = await (
+            await navigator.serviceWorker.ready
+          ).update();
+          return !installing && !waiting && active?.state;
+        }),
+      { timeout: 40_000 },
+    )
+    .toBe('activated');
+  await network.cut();
+  await page.reload();
+  await expect(page.locator('#new-build')).toBeAttached();
 });
 
 test('the app can be added to a home screen', async ({ page, request }) => {
