@@ -156,7 +156,8 @@ export async function* readingsOf(
   }
 
   // If this finds anything, it has also shown that the words are real and finished.
-  if (doubted.every((word) => seemsMeant(first, word, typos))) yield* attempt(asTyped);
+  const seemsRight = doubted.every((word) => seemsMeant(first, word, typos));
+  if (seemsRight) yield* attempt(asTyped);
 
   const unfinished = last !== undefined && (await isUnfinished(first, last));
   // A half-typed word is completed before it is ever corrected.
@@ -164,7 +165,7 @@ export async function* readingsOf(
     typos.filter((word) => !unfinished || word !== last),
     unfinished,
   );
-  yield* attempt({ corrections: [], unfinished });
+  if (unfinished || !seemsRight) yield* attempt({ corrections: [], unfinished });
   if (unfinished && typos.includes(last)) yield* attempts(typos, false);
 }
 

@@ -1,4 +1,4 @@
-import { ageBands, type AgeRange } from '@hand-me-down/contract';
+import { ageBands, agesOverlap, type AgeRange } from '@hand-me-down/contract';
 import { least, sum } from 'd3-array';
 import { AGE_IN_WORDS, type ParsedSearch } from '../language/parse';
 import {
@@ -46,9 +46,12 @@ const SHORT_PREFIX_SHARE = 0.1;
 /** Words that are searched for together tend to be listed together, so each counts for less. */
 const BACK_OFF = 0.9;
 
-/** A size has no facet for the band that it only touches, so this takes in the band below. */
-function ageFacets({ from, to }: AgeRange): Wording {
-  const bands = ageBands.filter((band) => band.from <= to && band.to >= from);
+/** A listed size has no facet for the band that it only touches, so this takes in the band below. */
+function ageFacets(age: AgeRange): Wording {
+  // Unless it is a size too, when touching is not enough.
+  const bands = ageBands.filter((band) =>
+    band.from > age.from ? band.from <= age.to : agesOverlap(band, age),
+  );
   return anyOf(bands.map((band) => `#age${band.from}`));
 }
 

@@ -88,7 +88,14 @@ function daysFrom(since: number, until: number): number[] {
   return count <= MOST_DAYS ? Array.from({ length: count }, (_, n) => first + n) : [];
 }
 
-/** The rarest clue, the rarest two and so on; with and without the days; everywhere and by area. */
+/** The rarest clue, the rarest two and so on. Also those that need no prefix, which reads slowly. */
+function choicesOf(clues: Clue[]): Clue[][] {
+  const rarest = clues.map((_, last) => clues.slice(0, last + 1));
+  const exact = clues.filter(({ stems }) => stems.every(({ field }) => field === 't'));
+  return exact.length > 1 && exact.length < clues.length ? [...rarest, exact] : rarest;
+}
+
+/** Each choice of clues; with and without the days; everywhere and by area. */
 export function probesFor(
   allClues: Clue[],
   { ring, since, until }: { ring: Ring; since: number; until: number },
@@ -98,8 +105,7 @@ export function probesFor(
   const recent = daysFrom(since, Math.min(until, census.newest + CLOCKS_DIFFER_BY));
   const local = isEverywhere(ring) ? [] : localScans(ring);
   const probes: Probe[] = [];
-  for (let count = 1; count <= allClues.length; count++) {
-    const clues = allClues.slice(0, count);
+  for (const clues of choicesOf(allClues)) {
     for (const days of recent.length > 0 ? [[], recent] : [[]]) {
       const price = pricing(clues, days, census);
       const scans = local.map(([whole, part]) => (price(whole) <= price(part) ? whole : part));
