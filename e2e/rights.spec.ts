@@ -57,6 +57,7 @@ test('a signed-out parent deletes their account from the web page', async ({ pag
 
   await press(page, 'Email sign-up / sign-in');
   await press(page, /Sign in$/);
+  await expect(page.getByRole('heading', { name: 'Welcome back' })).toBeVisible();
   await field(page, 'Email').fill(priya.email);
   await field(page, 'Password').fill(priya.password);
   await press(page, 'Sign in');

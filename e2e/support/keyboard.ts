@@ -1,4 +1,4 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const MOST_TABS = 60;
 
@@ -22,6 +22,9 @@ function focusFault() {
   return hasRing || focused.matches('input, textarea') ? null : `No focus ring: ${name}`;
 }
 
+/** A sheet may still be sliding in. */
+const expectFocusInSight = (page: Page) => expect.poll(() => page.evaluate(focusFault)).toBeNull();
+
 /** Presses Tab until `target` has the focus, which must be plain to see at every stop. */
 export async function tabTo(target: Locator) {
   const page = target.page();
@@ -30,7 +33,7 @@ export async function tabTo(target: Locator) {
   for (let tabs = 0; tabs < MOST_TABS; tabs++) {
     if (await wanted.evaluate((element) => element === document.activeElement)) return;
     await page.keyboard.press('Tab');
-    expect(await page.evaluate(focusFault)).toBeNull();
+    await expectFocusInSight(page);
   }
   throw new Error(`Tab never reached ${target}`);
 }
@@ -52,7 +55,7 @@ export async function expectTrappedThenReturned(opener: Locator) {
   const close = page.getByRole('dialog').getByRole('button', { name: 'Close' });
   await tabTo(close);
   await page.keyboard.press('Shift+Tab');
-  expect(await page.evaluate(focusFault)).toBeNull();
+  await expectFocusInSight(page);
   await tabTo(close);
   await page.keyboard.press('Escape');
   await expect(opener).toBeFocused();
