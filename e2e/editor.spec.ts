@@ -192,6 +192,8 @@ test('a draft saved offline keeps its photo across a restart', async ({ signUp }
   await expect(button(page, 'Publish')).toBeDisabled();
   await button(page, 'Save draft').click();
   await expect(page.getByText('Draft saved in My items')).toBeVisible();
+  // The address changes a moment after the screen does.
+  await expect(page).not.toHaveURL(/\/give/);
 
   await network.restore();
   await page.reload();
