@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Locator } from '@playwright/test';
-import { expect, expectAccessible, test } from './support';
+import { checkState, expect, expectAccessible, test } from './support';
 import { button, openTab, tile } from './support/listing';
 
 test('each of Browse’s segments keeps its own scroll position', async ({ signUp, server }) => {
@@ -43,7 +43,7 @@ test('an empty town offers ways to get started', async ({ signUp }) => {
   const { page } = await (await signUp('Morag', { district: 'IV2' })).open();
   await expect(page.getByText('No items match – try a wider distance.')).toBeVisible();
   await expect(button(page, 'Tell me when something appears')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'browse-empty');
 
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await button(page, 'Invite other parents').click();

@@ -12,7 +12,7 @@ async function faultsFoundBy(axe: AxeBuilder) {
 }
 
 /** The page's own CSS changes at once, and the app follows it. The server's pages need no wait. */
-async function showTheme(page: Page, colorScheme: 'light' | 'dark') {
+export async function showTheme(page: Page, colorScheme: 'light' | 'dark') {
   await page.emulateMedia({ colorScheme });
   await page.waitForFunction(() => {
     const ground = getComputedStyle(document.body).backgroundColor;

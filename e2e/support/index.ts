@@ -7,6 +7,7 @@ import { signedInStorage } from './session';
 export { expect };
 export { expectAccessible } from './accessibility';
 export { picture } from './picture';
+export { checkState } from './states';
 
 export interface Parent extends Account {
   /** Opens the app, signed in, in a new browser context: a phone of their own. */
