@@ -1,5 +1,3 @@
-// The tests load the server and the contract as the commands do, JSON imports included.
-import 'tsx';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/support/chromium';
 

@@ -1,5 +1,5 @@
-import excluded from '../data/districts-excluded.json';
-import table from '../data/districts.json';
+import excluded from '../data/districts-excluded.json' with { type: 'json' };
+import table from '../data/districts.json' with { type: 'json' };
 import { foldText } from './text';
 
 export interface District {
