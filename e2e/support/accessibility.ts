@@ -3,7 +3,11 @@ import { expect, type Page } from '@playwright/test';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-async function faultsFoundBy(axe: AxeBuilder) {
+async function faultsFoundBy(page: Page, runOnly: { type: 'tag' | 'rule'; values: string[] }) {
+  // Left to itself, the builder sends and compiles the whole of axe twice for every run.
+  const loaded = await page.evaluate(() => 'axe' in window);
+  const axe = new AxeBuilder({ page, axeSource: loaded ? ';' : undefined });
+  axe.options({ runOnly, resultTypes: ['violations'] });
   // The default mode opens a second page for every run, to join frames that the app does not have.
   const { violations } = await axe.setLegacyMode().analyze();
   return violations.flatMap(({ id, nodes }) =>
@@ -22,11 +26,11 @@ export async function showTheme(page: Page, colorScheme: 'light' | 'dark') {
 
 /** Checks what the page shows now against WCAG 2.2 AA, as far as axe can tell, in both themes. */
 export async function expectAccessible(page: Page) {
-  const light = await faultsFoundBy(new AxeBuilder({ page }).withTags(WCAG_22_AA));
+  const light = await faultsFoundBy(page, { type: 'tag', values: WCAG_22_AA });
   await showTheme(page, 'dark');
   // A theme changes nothing but colours.
   const colourRules = ['color-contrast', 'link-in-text-block'];
-  const dark = await faultsFoundBy(new AxeBuilder({ page }).withRules(colourRules));
+  const dark = await faultsFoundBy(page, { type: 'rule', values: colourRules });
   await showTheme(page, 'light');
   expect({ light, dark }, 'accessibility faults').toEqual({ light: [], dark: [] });
 }

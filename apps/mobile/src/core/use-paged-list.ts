@@ -1,10 +1,15 @@
 import type { Page } from '@hand-me-down/contract';
-import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { failureMessage } from './api';
-import { isOnline, probeServer } from './connectivity';
-import { isOutdated } from './query-client';
+import { isOnline, probeServer, useIsOnline } from './connectivity';
+import { editCached, isOutdated } from './query-client';
 
 export interface PagedList<P extends Page<{ id: string }>> {
   items: P['items'];
@@ -19,6 +24,11 @@ export interface PagedList<P extends Page<{ id: string }>> {
   refresh: () => Promise<void>;
 }
 
+/** A refresh starts from the top, so later pages can wait until they are scrolled to again. */
+function firstPageOf({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
+
 /**
  * A list that the server gives a page at a time.
  * `keepPrevious` leaves the last key's rows up while a new key's load.
@@ -29,6 +39,7 @@ export function usePagedList<P extends Page<{ id: string }>>(
   { keepPrevious = false } = {},
 ): PagedList<P> {
   const isShown = useIsFocused();
+  const online = useIsOnline();
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
@@ -46,7 +57,7 @@ export function usePagedList<P extends Page<{ id: string }>>(
     return [...new Map(rows.map((row) => [row.id, row])).values()];
   }, [pages]);
 
-  const waiting = query.isPaused ? 'offline' : query.isError ? 'error' : 'loading';
+  const waiting = query.isPaused || !online ? 'offline' : query.isError ? 'error' : 'loading';
   return {
     items,
     pages: pages ?? [],
@@ -59,7 +70,9 @@ export function usePagedList<P extends Page<{ id: string }>>(
     },
     refresh: async () => {
       await probeServer();
-      if (isOnline()) await query.refetch();
+      if (!isOnline()) return;
+      editCached({ queryKey, exact: true }, firstPageOf);
+      await query.refetch();
     },
   };
 }

@@ -36,8 +36,9 @@ export function Button(props: Props): ReactElement {
     <Touchable
       aria-label={props['aria-label'] ?? label}
       aria-busy={busy}
-      disabled={busy === true || disabled}
-      onPress={() => onPress()}
+      // A browser takes the focus from a disabled button, so a busy one only ignores presses.
+      disabled={disabled}
+      onPress={() => !busy && onPress()}
       style={[styles.button, compact && styles.compact, styles[variant], style]}
     >
       {busy ? (

@@ -6,6 +6,7 @@ import { usePageTitle } from './page';
 import { Text } from './Text';
 import { space } from './tokens';
 import { Touchable } from './Touchable';
+import { useZoomed } from './useLargeText';
 
 interface Props {
   title: string;
@@ -23,12 +24,13 @@ export function Header(props: Props): ReactElement {
   const { title, leading = 'back', onLeave = goBack, picture, onPressTitle, trailing } = props;
   usePageTitle(title);
   const large = leading === 'none';
+  const tight = useZoomed() && !large;
   const name = (
     <>
       {picture}
       <Text
         role="heading"
-        variant={large ? 'title' : 'heading'}
+        variant={large ? 'title' : tight ? 'strong' : 'heading'}
         numberOfLines={2}
         maxFontSizeMultiplier={1.5}
         style={styles.title}
@@ -38,7 +40,7 @@ export function Header(props: Props): ReactElement {
     </>
   );
   return (
-    <View style={[styles.header, large && styles.large]}>
+    <View style={[styles.header, large && styles.large, tight && styles.tight]}>
       {leading === 'back' && <IconButton icon="chevron-back" label="Back" onPress={onLeave} />}
       {leading === 'close' && <IconButton icon="close" label="Close" onPress={onLeave} />}
       {onPressTitle ? (
@@ -62,6 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   large: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  tight: { minHeight: 48, gap: 0, paddingHorizontal: 0 },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { useColours } from './theme';
 import { palettes, radius, space } from './tokens';
 import { Touchable } from './Touchable';
+import { useLargeText } from './useLargeText';
 
 interface Props {
   title: string;
@@ -22,7 +23,7 @@ function Content({ title, subtitle, icon, leading, trailing, destructive }: Prop
   return (
     <>
       {icon ? <Icon name={icon} colour={destructive ? 'accent' : 'primary'} /> : leading}
-      <View style={styles.words}>
+      <View style={useLargeText() ? styles.wideWords : styles.words}>
         <Text variant="strong" colour={destructive ? 'accent' : 'text'}>
           {title}
         </Text>
@@ -38,6 +39,7 @@ function Content({ title, subtitle, icon, leading, trailing, destructive }: Prop
 }
 
 export function ListRow({ onPress, ...row }: Props): ReactElement {
+  const largeText = useLargeText();
   if (!onPress) {
     return (
       <View style={styles.row}>
@@ -45,7 +47,7 @@ export function ListRow({ onPress, ...row }: Props): ReactElement {
       </View>
     );
   }
-  const { trailing = <Icon name="chevron-forward" size={20} colour="muted" /> } = row;
+  const { trailing = !largeText && <Icon name="chevron-forward" size={20} colour="muted" /> } = row;
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       <Content {...row} trailing={trailing} />
@@ -93,12 +95,15 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 56,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.md,
     padding: space.md,
     borderRadius: radius.md,
   },
   words: { flex: 1 },
+  // Whatever would leave large text less than this goes on a line of its own.
+  wideWords: { flexGrow: 1, flexBasis: '70%' },
   // Only the switch fades, since the words say why it is off.
   legible: { opacity: 1 },
   faded: { opacity: 0.45 },

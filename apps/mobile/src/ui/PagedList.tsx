@@ -77,7 +77,6 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>): ReactE
 
   return (
     <LegendList
-      key={columns}
       ref={ref}
       data={list.items}
       extraData={renderRow}

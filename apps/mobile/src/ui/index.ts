@@ -1,5 +1,6 @@
 export { Avatar } from './Avatar';
 export { Badge, CountBadge } from './Badge';
+export { Beside } from './Beside';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
@@ -25,7 +26,7 @@ export { Sheet } from './Sheet';
 export { RowSkeleton, Skeleton } from './Skeleton';
 export { Spinner } from './Spinner';
 export { Text } from './Text';
-export { useLargeText } from './useLargeText';
+export { useLargeText, useZoomed } from './useLargeText';
 export { FieldNote, TextField, type TextFieldRef } from './TextField';
 export { makeStyles, useColours, useFontsReady } from './theme';
 export { Thumbnail } from './Thumbnail';

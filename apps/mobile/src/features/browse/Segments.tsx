@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles, space, Text, Touchable } from '@/ui';
+import { makeStyles, space, Text, Touchable, useZoomed } from '@/ui';
 
 export const segments = ['Items', 'Wanted', 'Meet-ups'] as const;
 export type Segment = (typeof segments)[number];
@@ -12,8 +12,9 @@ interface Props {
 
 export function Segments({ value, onChange }: Props): ReactElement {
   const styles = useStyles();
+  const zoomed = useZoomed();
   return (
-    <View role="tablist" style={styles.row}>
+    <View role="tablist" style={[styles.row, zoomed && styles.tight]}>
       {segments.map((segment) => (
         <Touchable
           key={segment}
@@ -23,7 +24,7 @@ export function Segments({ value, onChange }: Props): ReactElement {
           style={[styles.segment, segment === value && styles.selected]}
         >
           <Text
-            variant="strong"
+            variant={zoomed ? 'label' : 'strong'}
             maxFontSizeMultiplier={1.5}
             colour={segment === value ? 'primary' : 'muted'}
           >
@@ -45,6 +46,7 @@ const useStyles = makeStyles((colours) => ({
     borderBottomWidth: 1,
     borderBottomColor: colours.line,
   },
+  tight: { justifyContent: 'space-between', columnGap: 0, marginHorizontal: space.sm },
   segment: {
     alignItems: 'center',
     justifyContent: 'center',

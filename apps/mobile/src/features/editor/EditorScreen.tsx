@@ -6,12 +6,14 @@ import {
   Button,
   goBack,
   Header,
+  IconButton,
   Notice,
   OfflineNotice,
   Screen,
   showMenu,
   toast,
   toastError,
+  useLargeText,
   type ScreenScrollRef,
 } from '@/ui';
 import { ItemForm } from './ItemForm';
@@ -75,14 +77,15 @@ export function EditorScreen({ start, onSaved }: Props): ReactElement {
     });
   }
 
-  const saveDraft = (
-    <Button
-      label="Save draft"
-      variant="plain"
-      compact
-      disabled={!editor.changed || editor.saving}
-      onPress={leaveWithDraft}
-    />
+  const saving = {
+    label: 'Save draft',
+    disabled: !editor.changed || editor.saving,
+    onPress: leaveWithDraft,
+  };
+  const saveDraft = useLargeText() ? (
+    <IconButton {...saving} icon="bookmark-outline" colour="primary" />
+  ) : (
+    <Button {...saving} variant="plain" compact />
   );
   const footer = (
     <>

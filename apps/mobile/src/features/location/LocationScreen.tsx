@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { api, failureMessage, setProfile, useProfile } from '@/core';
 import { confirmSignOut, nameInput } from '@/features/auth';
-import { Button, Illustration, Notice, Screen, space, Text, TextField } from '@/ui';
+import { Beside, Button, Illustration, Notice, Screen, space, Text, TextField } from '@/ui';
 import { DistrictPicker } from './DistrictPicker';
 import { useDistrictSearch } from './use-district-search';
 
@@ -27,13 +27,12 @@ export function LocationScreen(): ReactElement {
   return (
     <Screen scroll footer={footer}>
       <View style={styles.intro}>
-        <Illustration name="house" size={72} />
-        <View style={styles.words}>
+        <Beside picture={<Illustration name="house" size={72} />}>
           <Text role="heading" variant="title">
             Where are you?
           </Text>
           <Text colour="muted">So we can show you what’s nearby.</Text>
-        </View>
+        </Beside>
       </View>
       {/* A parent who came through Facebook has not yet chosen their name. */}
       {!profile.has_password && (
@@ -56,7 +55,6 @@ export function LocationScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  intro: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.lg },
-  words: { flex: 1 },
+  intro: { paddingVertical: space.lg },
   leave: { marginTop: 'auto' },
 });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { queryClient, queryKeys } from '@/core';
 import { timeLabel } from '@/features/calendar';
-import { Badge, Card, radius, space, Text, Touchable } from '@/ui';
+import { Badge, Beside, Card, radius, space, Text, Touchable } from '@/ui';
 import { DateTile } from './DateTile';
 import { badgeOf, goingLabel, isOn, placeLabel } from './labels';
 
@@ -19,9 +19,8 @@ export function MeetupCard({ meetup }: { meetup: Meetup }): ReactElement {
 
   return (
     <Touchable onPress={open} style={styles.pressable}>
-      <Card style={styles.card}>
-        <DateTile meetup={meetup} />
-        <View style={styles.words}>
+      <Card>
+        <Beside picture={<DateTile meetup={meetup} />}>
           <Text variant="strong">{meetup.title}</Text>
           <Text variant="small">{timeLabel(meetup.starts_at)}</Text>
           <Text variant="small" colour="muted">
@@ -35,7 +34,7 @@ export function MeetupCard({ meetup }: { meetup: Meetup }): ReactElement {
               </Text>
             )}
           </View>
-        </View>
+        </Beside>
       </Card>
     </Touchable>
   );
@@ -43,8 +42,6 @@ export function MeetupCard({ meetup }: { meetup: Meetup }): ReactElement {
 
 const styles = StyleSheet.create({
   pressable: { borderRadius: radius.md },
-  card: { flexDirection: 'row', alignItems: 'flex-start' },
-  words: { flex: 1 },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

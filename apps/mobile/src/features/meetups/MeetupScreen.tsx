@@ -1,12 +1,22 @@
 import { districtLabel, meetupEnd, type Meetup } from '@hand-me-down/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { avatarUrl, isMissing, useIsOnline } from '@/core';
 import { addToCalendar, timeLabel } from '@/features/calendar';
 import { ReportMenu } from '@/features/reports';
 import { Unloaded } from '@/features/unloaded';
-import { Avatar, Badge, Card, Header, ListRow, OfflineNotice, Screen, space, Text } from '@/ui';
+import {
+  Avatar,
+  Badge,
+  Beside,
+  Card,
+  Header,
+  ListRow,
+  OfflineNotice,
+  Screen,
+  space,
+  Text,
+} from '@/ui';
 import { DateTile } from './DateTile';
 import { Guests } from './Guests';
 import { badgeOf, goingLabel, isOn, placeLabel } from './labels';
@@ -87,23 +97,15 @@ export function MeetupScreen(): ReactElement {
       footer={actionsFor(meetup)}
     >
       {!online && <OfflineNotice detail="this may have changed" />}
-      <View style={styles.lead}>
-        <DateTile meetup={meetup} />
-        <View style={styles.title}>
-          <Text role="heading" variant="title">
-            {meetup.title}
-          </Text>
-          {badge && <Badge {...badge} />}
-        </View>
-      </View>
+      <Beside picture={<DateTile meetup={meetup} />} gap={space.xs}>
+        <Text role="heading" variant="title">
+          {meetup.title}
+        </Text>
+        {badge && <Badge {...badge} />}
+      </Beside>
       {meetup.details ? <Text selectable>{meetup.details}</Text> : null}
       <Facts meetup={meetup} />
       {hosting ? isOn(meetup) && <Guests meetup={meetup} /> : <Host meetup={meetup} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  lead: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  title: { flex: 1, gap: space.xs },
-});

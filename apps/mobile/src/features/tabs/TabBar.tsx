@@ -3,7 +3,17 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useUnreadCount } from '@/features/chat';
-import { CountBadge, Icon, makeStyles, radius, size, Text, Touchable } from '@/ui';
+import {
+  CountBadge,
+  Icon,
+  makeStyles,
+  radius,
+  size,
+  space,
+  Text,
+  Touchable,
+  useZoomed,
+} from '@/ui';
 
 export const tabs = [
   { name: 'index', title: 'Browse', icon: 'search' },
@@ -15,6 +25,7 @@ export const tabs = [
 export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const unread = useUnreadCount();
+  const zoomed = useZoomed();
 
   const buttons = tabs.map(({ name, title, icon }) => {
     const route = state.routes.find((candidate) => candidate.name === name);
@@ -33,12 +44,14 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
         aria-selected={selected}
         aria-label={count > 0 ? `${title}, ${count} unread` : title}
         onPress={open}
-        style={styles.tab}
+        style={[styles.tab, zoomed && styles.iconOnly]}
       >
         <Icon name={selected ? icon : `${icon}-outline`} size={24} colour={colour} />
-        <Text variant="caption" colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-          {title}
-        </Text>
+        {!zoomed && (
+          <Text variant="caption" colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            {title}
+          </Text>
+        )}
         <View style={styles.badge}>
           <CountBadge count={count} />
         </View>
@@ -53,8 +66,12 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
         <View style={styles.gap} />
         {buttons.slice(2)}
       </View>
-      <Touchable aria-label="Add item" onPress={() => router.push('/give')} style={styles.plus}>
-        <Icon name="add" size={32} colour="onPrimary" />
+      <Touchable
+        aria-label="Add item"
+        onPress={() => router.push('/give')}
+        style={[styles.plus, zoomed && styles.smallPlus]}
+      >
+        <Icon name="add" size={zoomed ? 24 : 32} colour="onPrimary" />
       </Touchable>
     </View>
   );
@@ -71,13 +88,13 @@ const useStyles = makeStyles((colours) => ({
   },
   tabs: { width: '100%', maxWidth: size.column, flexDirection: 'row' },
   tab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  iconOnly: { minWidth: 0, minHeight: size.target },
   gap: { flex: 1 },
   badge: { position: 'absolute', top: 4, left: '53%' },
   plus: {
     position: 'absolute',
     top: -14,
     width: 60,
-    maxWidth: '22%',
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
@@ -85,4 +102,5 @@ const useStyles = makeStyles((colours) => ({
     backgroundColor: colours.primary,
     boxShadow: '0 4px 12px rgba(11, 110, 99, 0.35)',
   },
+  smallPlus: { top: space.xs, width: 36, minWidth: 0, minHeight: 0 },
 }));

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { failureMessage, isMissing, probeServer } from '@/core';
+import { failureMessage, isMissing, probeServer, useIsOnline } from '@/core';
 import { EmptyState, ErrorState, goBack, Header, RowSkeleton, Screen, space } from '@/ui';
 
 interface Props {
@@ -18,7 +18,8 @@ interface Props {
   warning?: ReactElement;
 }
 
-function whyNot(props: Props): ReactElement {
+function WhyNot(props: Props): ReactElement {
+  const online = useIsOnline();
   const { query, gone, goneTitle = 'No longer available', whyGone, skeleton } = props;
   if (gone || isMissing(query)) {
     const { onward = { label: 'Go back', onPress: goBack } } = props;
@@ -27,7 +28,7 @@ function whyNot(props: Props): ReactElement {
   if (query.isError || query.isPaused) {
     return (
       <ErrorState
-        message={query.error && failureMessage(query.error)}
+        message={online && query.error ? failureMessage(query.error) : null}
         // A query stays paused until the server is known to answer.
         onRetry={() => void probeServer().then(() => query.refetch())}
       />
@@ -45,7 +46,7 @@ export function Unloaded(props: Props): ReactElement {
   return (
     <Screen scroll header={<Header title={props.title} />}>
       {props.warning}
-      {whyNot(props)}
+      <WhyNot {...props} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { CategoryId, WantedPost } from '@hand-me-down/contract';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Badge, Card, Illustration, radius, Text, Touchable } from '@/ui';
+import { StyleSheet } from 'react-native';
+import { Badge, Beside, Card, Illustration, radius, Text, Touchable } from '@/ui';
 import { badgeOf, factsOf } from './labels';
 import { openPost } from './queries';
 
@@ -24,9 +24,8 @@ export function WantedCard({ post }: { post: WantedPost }): ReactElement {
   const badge = badgeOf(post);
   return (
     <Touchable onPress={() => openPost(post)} style={styles.pressable}>
-      <Card style={styles.card}>
-        <PostDrawing post={post} size={56} />
-        <View style={styles.words}>
+      <Card>
+        <Beside picture={<PostDrawing post={post} size={56} />} gap={2}>
           <Text variant="strong">{post.title}</Text>
           {post.description !== '' && (
             <Text variant="small" numberOfLines={2}>
@@ -37,14 +36,10 @@ export function WantedCard({ post }: { post: WantedPost }): ReactElement {
             {factsOf(post)}
           </Text>
           {badge && <Badge {...badge} />}
-        </View>
+        </Beside>
       </Card>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  pressable: { borderRadius: radius.md },
-  card: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, gap: 2 },
-});
+const styles = StyleSheet.create({ pressable: { borderRadius: radius.md } });

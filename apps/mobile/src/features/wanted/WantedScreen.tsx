@@ -1,10 +1,9 @@
 import { districtLabel, ukDayLabel } from '@hand-me-down/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { avatarUrl, isMissing, useIsOnline } from '@/core';
 import { Unloaded } from '@/features/unloaded';
-import { Avatar, Card, Header, ListRow, Notice, OfflineNotice, Screen, space, Text } from '@/ui';
+import { Avatar, Beside, Card, Header, ListRow, Notice, OfflineNotice, Screen, Text } from '@/ui';
 import { ItemRows } from './ItemRows';
 import { factsOf } from './labels';
 import { PostActions } from './PostActions';
@@ -89,24 +88,16 @@ export function WantedScreen(): ReactElement {
       footer={<PostActions post={post} />}
     >
       {!online && <OfflineNotice detail="this may have changed" />}
-      <View style={styles.lead}>
-        <PostDrawing post={post} size={72} />
-        <View style={styles.title}>
-          <Text role="heading" variant="title">
-            {post.title}
-          </Text>
-          <Text variant="small" colour="muted">
-            {factsOf(post)}
-          </Text>
-        </View>
-      </View>
+      <Beside picture={<PostDrawing post={post} size={72} />}>
+        <Text role="heading" variant="title">
+          {post.title}
+        </Text>
+        <Text variant="small" colour="muted">
+          {factsOf(post)}
+        </Text>
+      </Beside>
       {post.description ? <Text selectable>{post.description}</Text> : null}
       {post.is_mine ? <ForAuthor post={post} /> : <ForOthers post={post} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  lead: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  title: { flex: 1 },
-});
