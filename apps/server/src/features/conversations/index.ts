@@ -6,6 +6,7 @@ import { listMessages, markRead } from './reading';
 
 export { conversationContent, openConversation } from './conversations';
 export { appendMessage } from './append';
+export { markStepsRead } from './reading';
 export { relayToSockets } from './relay';
 
 export const conversationRoutes: Routes<'conversations'> = {

@@ -1,7 +1,7 @@
 import { limits, type Message } from '@hand-me-down/contract';
 import { sql } from 'kysely';
 import type { Caller, Context } from '../../context';
-import { command } from '../../db/command';
+import { command, type Tx } from '../../db/command';
 import { statement } from '../../db/statement';
 import type { Db } from '../../db/tables';
 import { chatIsOpen, myConversation } from '../access';
@@ -83,6 +83,21 @@ const moveReadMark = statement(
   `,
 );
 
+async function readUpTo(
+  tx: Tx,
+  conversationId: string,
+  reader_id: string,
+  seq: number,
+): Promise<void> {
+  const [moved] = await moveReadMark(tx.db, {
+    chat: conversationId,
+    reader: reader_id,
+    upTo: seq,
+    now: tx.now,
+  });
+  if (moved?.open) tx.record({ type: 'conversation', conversationId, read: { reader_id, seq } });
+}
+
 export function markRead(
   ctx: Context,
   caller: Caller,
@@ -91,13 +106,23 @@ export function markRead(
 ): Promise<void> {
   return command(ctx, caller, async (tx) => {
     const chat = await myConversation(tx.db, caller.id, conversationId, { lock: true });
-    const read = { reader_id: caller.id, seq: Math.min(seq, chat.last_seq) };
-    const [moved] = await moveReadMark(tx.db, {
-      chat: chat.id,
-      reader: caller.id,
-      upTo: read.seq,
-      now: tx.now,
-    });
-    if (moved?.open) tx.record({ type: 'conversation', conversationId, read });
+    await readUpTo(tx, chat.id, caller.id, Math.min(seq, chat.last_seq));
   });
+}
+
+/**
+ * For a locked chat whose steps both parents followed in another. Words or a photo that a parent
+ * has not seen stay unread, with all that follows them.
+ */
+export async function markStepsRead(tx: Tx, conversationId: string): Promise<void> {
+  const { rows } = await sql<{ user_id: string; seq: number }>`
+    SELECT user_id, coalesce(min(messages.seq) - 1, last_seq) AS seq
+    FROM inbox
+    JOIN conversations ON conversations.id = inbox.conversation_id
+    LEFT JOIN messages ON messages.conversation_id = conversations.id AND messages.seq > read_seq
+      AND kind IN ('text', 'photo') AND sender_id IS DISTINCT FROM user_id
+    WHERE inbox.conversation_id = ${conversationId}
+    GROUP BY user_id, last_seq
+  `.execute(tx.db);
+  for (const { user_id, seq } of rows) await readUpTo(tx, conversationId, user_id, seq);
 }

@@ -1,6 +1,7 @@
 import { limits, Refusal, type Pickup } from '@hand-me-down/contract';
 import type { Caller, Context } from '../../context';
 import { command, type Tx } from '../../db/command';
+import { markStepsRead } from '../conversations';
 import { giveItem } from '../items';
 import { sendNotices } from '../notices';
 import {
@@ -23,8 +24,10 @@ function reservedByCaller({ chat, linked }: Arrangement, caller: Caller): Linked
 export function markAllCollected(ctx: Context, caller: Caller, chatId: string): Promise<void> {
   return command(ctx, caller, async (tx) => {
     const arrangement = await lockArrangement(tx, caller.id, chatId);
-    for (const { item, request } of reservedByCaller(arrangement, caller))
+    for (const { item, request } of reservedByCaller(arrangement, caller)) {
       await giveItem(tx, item, request);
+      if (request.conversation_id !== chatId) await markStepsRead(tx, request.conversation_id);
+    }
   });
 }
 

@@ -220,6 +220,25 @@ test('linked requests share one choice, one pickup and one “All collected”',
   expect([given_count, received_count]).toEqual([0, 2]);
 });
 
+test('a joint hand-over leaves unread only its own chat, and words that nobody saw', async () => {
+  const { priya, sam, chat } = await requested();
+  const prams = await sam.request(await priya.list('Pram'));
+  const cots = await sam.request(await priya.list('Cot'));
+  await priya.api.chooseRequest({ ...byId(chat), body: { with_linked: true } });
+  await priya.api.sendMessage({
+    ...inChat(cots),
+    body: { id: randomUUID(), body: 'The screws are taped underneath' },
+  });
+  await priya.api.markAllCollected(inChat(chat));
+
+  const unreadBy = ({ api }: typeof sam) =>
+    Promise.all(
+      [chat, prams, cots].map(async (one) => (await api.getConversation(inChat(one))).unread_count),
+    );
+  expect(await unreadBy(sam)).toEqual([2, 0, 2]);
+  expect(await unreadBy(priya)).toEqual([1, 0, 0]);
+});
+
 test('“Needs your answer” follows whose turn it is', async () => {
   const { priya, sam, chat } = await requested();
   const turns = () =>
