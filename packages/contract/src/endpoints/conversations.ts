@@ -10,9 +10,13 @@ export const conversationEndpoints = {
   listConversations: {
     method: 'GET',
     path: '/conversations',
-    summary: 'The caller’s chats, latest first. `my_requests` keeps those that count to the limit',
+    summary:
+      'The caller’s chats, latest first. `my_requests` keeps those that count to the limit, and `with_unsent` those with a removed message',
     access: 'signed-in',
-    query: s.object({ filter: s.optional(s.oneOf(['my_requests', 'needs_answer'])), ...pageQuery }),
+    query: s.object({
+      filter: s.optional(s.oneOf(['my_requests', 'needs_answer', 'with_unsent'])),
+      ...pageQuery,
+    }),
     response: pageOf(conversation),
   },
   countUnread: {

@@ -31,7 +31,7 @@ export interface Chats {
   stop: () => void;
 }
 
-/** News can go stale at every poll, and a sweep costs one call for each saved chat. */
+/** News can go stale at every poll, and a sweep fetches each saved chat that has had a removal. */
 const SWEEP_EVERY_MS = 5 * 60_000;
 
 /** One parent's outbox and threads, joined to each other, to the disk and to the server's events. */
@@ -77,7 +77,8 @@ export function openChats(options: ChatsOptions): Chats {
       () => {
         sweep = undefined;
         nextSweepAt = Date.now() + SWEEP_EVERY_MS;
-        void threads.catchUpSaved();
+        // After a failure, the next reconnection sweeps at once.
+        threads.dropRemoved().catch(() => (nextSweepAt = 0));
       },
       Math.max(0, nextSweepAt - Date.now()),
     );

@@ -21,6 +21,22 @@ test('a message removed while offline goes, however far back, and no late copy r
   expect(JSON.stringify(shown)).not.toContain('Acacia');
 });
 
+test('of the saved chats, only one with a removed message is fetched again', async () => {
+  const [priya, sam] = [await signUp('Priya'), await signUp('Sam')];
+  const say = async (words: string) =>
+    priya.say((await sam.request((await priya.listItem()).id)).conversation_id, words);
+  const [kept, address] = [await say('Any time'), await say('12 Acacia Road')];
+  const id = address.conversation_id;
+  await priya.api.unsendMessage({ params: { id, message_id: address.id } });
+
+  const listMessages = jest.fn(sam.api.listMessages);
+  const saved = { [kept.conversation_id]: [kept], [id]: [address] };
+  const threads = new Threads({ api: { ...sam.api, listMessages }, saved, ...rest, onChange() {} });
+  await threads.dropRemoved();
+  expect(listMessages.mock.calls.map(([{ params }]) => params.id)).toEqual([id]);
+  expect(threads.messages(id).at(-1)?.kind).toBe('unsent');
+});
+
 test('a read mark needs no fetch, and a closed chat keeps only its latest page', async () => {
   const [priya, sam] = [await signUp('Priya'), await signUp('Sam')];
   const { conversation_id: id } = await sam.request((await priya.listItem()).id);

@@ -4,7 +4,7 @@ import { limits, Refusal, unsent, type Client, type Message } from '@hand-me-dow
 export type ThreadMap = Partial<Record<string, Message[]>>;
 
 interface ThreadsOptions {
-  api: Pick<Client, 'listMessages'>;
+  api: Pick<Client, 'listMessages' | 'listConversations'>;
   saved: ThreadMap;
   save: (threads: ThreadMap) => void;
   onChange: (threads: ThreadMap) => void;
@@ -126,11 +126,16 @@ export class Threads {
     });
   }
 
-  /** Drops removed messages from every saved chat: in turn, so as not to hold up the screen. */
-  async catchUpSaved(): Promise<void> {
-    for (const id of Object.keys(mostRecent(this.threads))) {
-      await this.catchUp(id).catch(() => undefined);
-    }
+  /** Drops removed messages from the saved chats: in turn, so as not to hold up the screen. */
+  async dropRemoved(): Promise<void> {
+    const saved = Object.keys(mostRecent(this.threads));
+    if (saved.length === 0) return;
+    const { items, next_cursor } = await this.options.api.listConversations({
+      query: { filter: 'with_unsent' },
+    });
+    // Beyond one page of such chats, any saved one may be among them.
+    const affected = saved.filter((id) => next_cursor ?? items.some((chat) => chat.id === id));
+    for (const id of affected) await this.catchUp(id).catch(() => undefined);
   }
 
   async loadOlder(conversationId: string): Promise<void> {

@@ -150,6 +150,12 @@ const lists = {
     (inputs) =>
       sql`${underWay(sql`${asked(inputs)} UNION ALL ${received(inputs)}`)} AND ${needsAnswer(inputs.user, inputs.now)}`,
   ),
+  with_unsent: listOf(
+    ({ user }) => sql`inbox.conversation_id = ANY(ARRAY(
+      SELECT conversation_id FROM messages WHERE kind = 'unsent'
+        AND conversation_id = ANY(ARRAY(SELECT conversation_id FROM inbox WHERE user_id = ${user}))
+    ))`,
+  ),
 };
 
 export async function listConversations(
