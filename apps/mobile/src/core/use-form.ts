@@ -10,6 +10,10 @@ interface FormOptions<Values, Valid> {
   explain?: (failure: unknown) => string;
 }
 
+interface Focusable {
+  focus: () => void;
+}
+
 export interface Form<Values> {
   values: Values;
   errors: FieldErrors;
@@ -19,7 +23,13 @@ export interface Form<Values> {
   /** Props for a text field. */
   field: <Name extends keyof Values & string>(
     name: Name,
-  ) => { value: Values[Name]; onChangeText: (value: Values[Name]) => void; error?: string };
+  ) => {
+    value: Values[Name];
+    onChangeText: (value: Values[Name]) => void;
+    error?: string;
+    ref: (input: Focusable | null) => void;
+  };
+  focus: (name: keyof Values & string) => void;
   submit: () => void;
 }
 
@@ -35,11 +45,18 @@ export function useForm<Values extends object, Valid>({
   const [submitting, setSubmitting] = useState(false);
   // State lags a render behind, which would let a double tap through.
   const busy = useRef(false);
+  const inputs = useRef(new Map<string, Focusable | null>());
+
+  /** The first faulty field may be out of sight, or under the keyboard, until it takes the focus. */
+  function showErrors(fields: FieldErrors): void {
+    setErrors(fields);
+    [...inputs.current].find(([name]) => fields[name])?.[1]?.focus();
+  }
 
   async function submit(): Promise<void> {
     if (busy.current) return;
     const checked = validate(schema, values);
-    setErrors(checked.ok ? {} : checked.fields);
+    showErrors(checked.ok ? {} : checked.fields);
     setFailure(null);
     if (!checked.ok) return;
 
@@ -49,7 +66,7 @@ export function useForm<Values extends object, Valid>({
       await onSubmit(checked.value);
     } catch (thrown) {
       const fields = (thrown instanceof Refusal && thrown.fields) || {};
-      setErrors(fields);
+      showErrors(fields);
       if (!Object.keys(fields).some((name) => name in values)) setFailure(explain(thrown));
     }
     busy.current = false;
@@ -64,11 +81,13 @@ export function useForm<Values extends object, Valid>({
     field: (name) => ({
       value: values[name],
       error: errors[name],
+      ref: (input) => void inputs.current.set(name, input),
       onChangeText: (value) => {
         setValues((current) => ({ ...current, [name]: value }));
         setErrors((current) => ({ ...current, [name]: undefined }));
       },
     }),
+    focus: (name) => inputs.current.get(name)?.focus(),
     submit: () => void submit(),
   };
 }

@@ -25,6 +25,7 @@ export interface MenuAction {
 
 interface Menu {
   title: string;
+  message?: string;
   actions: MenuAction[];
   /** Called when the menu closes with nothing chosen. */
   onDismiss?: () => void;
@@ -59,6 +60,7 @@ export function DialogHost(): ReactElement | null {
   if ('actions' in open) {
     return (
       <Sheet key={open.title} title={open.title} onClose={dismissDialog}>
+        {open.message && <Text>{open.message}</Text>}
         <Card list>
           {open.actions.map(({ label, icon, destructive, onPress }) => (
             <ListRow

@@ -1,13 +1,12 @@
 import { endpoints } from '@hand-me-down/contract';
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { api, startSession, useForm } from '@/core';
-import { Button, TextField, type TextFieldRef } from '@/ui';
+import { Button, TextField } from '@/ui';
 import { FormScreen, emailInput, explainSignInFailure } from './FormScreen';
 import { typedEmail } from './typed-email';
 
 export function SignInScreen(): ReactElement {
-  const password = useRef<TextFieldRef>(null);
   const form = useForm({
     schema: endpoints.signIn.body,
     initial: { email: typedEmail.getState(), password: '' },
@@ -30,11 +29,10 @@ export function SignInScreen(): ReactElement {
       <TextField
         label="Email"
         {...emailInput}
-        onSubmitEditing={() => password.current?.focus()}
+        onSubmitEditing={() => form.focus('password')}
         {...form.field('email')}
       />
       <TextField
-        ref={password}
         label="Password"
         password
         autoComplete="current-password"

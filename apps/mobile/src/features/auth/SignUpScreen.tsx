@@ -1,8 +1,8 @@
 import { endpoints } from '@hand-me-down/contract';
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { api, startSession, useForm } from '@/core';
-import { Button, TextField, type TextFieldRef } from '@/ui';
+import { Button, TextField } from '@/ui';
 import {
   FormScreen,
   emailInput,
@@ -13,8 +13,6 @@ import {
 import { typedEmail } from './typed-email';
 
 export function SignUpScreen(): ReactElement {
-  const email = useRef<TextFieldRef>(null);
-  const password = useRef<TextFieldRef>(null);
   const form = useForm({
     schema: endpoints.signUp.body,
     initial: { display_name: '', email: typedEmail.getState(), password: '' },
@@ -33,18 +31,16 @@ export function SignUpScreen(): ReactElement {
         {...nameInput}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => email.current?.focus()}
+        onSubmitEditing={() => form.focus('email')}
         {...form.field('display_name')}
       />
       <TextField
-        ref={email}
         label="Email"
         {...emailInput}
-        onSubmitEditing={() => password.current?.focus()}
+        onSubmitEditing={() => form.focus('password')}
         {...form.field('email')}
       />
       <TextField
-        ref={password}
         label="Password"
         {...newPasswordInput}
         onSubmitEditing={form.submit}

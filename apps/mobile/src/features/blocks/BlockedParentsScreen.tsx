@@ -24,7 +24,9 @@ export function BlockedParentsScreen(): ReactElement {
   );
   const header = (
     <View style={styles.header}>
-      {!online && <OfflineNotice detail="unblocking needs a connection" />}
+      {!online && blocked.status === 'ready' && (
+        <OfflineNotice detail="unblocking needs a connection" />
+      )}
       {blocked.items.length > 0 && (
         <Text colour="muted">You and these parents can’t see each other’s items, or message.</Text>
       )}

@@ -11,6 +11,7 @@ import {
   space,
   Text,
   toastError,
+  useLargeText,
   type IconName,
 } from '@/ui';
 import { useChats } from './chat-session';
@@ -37,6 +38,7 @@ export function Bubble(props: BubbleRow & BubbleOptions): ReactElement {
   const styles = useStyles();
   const { threads } = useChats();
   const online = useIsOnline();
+  const largeText = useLargeText();
   const isRemoved = kind === 'unsent';
   const filled = delivery !== null && delivery !== 'refused' && !isRemoved;
   const ink = filled ? 'onPrimary' : 'muted';
@@ -75,6 +77,7 @@ export function Bubble(props: BubbleRow & BubbleOptions): ReactElement {
           onLongPress={onRemove}
           style={[
             styles.bubble,
+            largeText && styles.broad,
             delivery ? styles.mine : styles.theirs,
             delivery === 'refused' && styles.refused,
             kind === 'photo' && styles.photo,
@@ -121,6 +124,7 @@ const useStyles = makeStyles((colours) => ({
   // The time shares the text's line where it fits, and otherwise drops beneath it.
   bubble: {
     maxWidth: '82%',
+    flexShrink: 1,
     cursor: 'auto',
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -131,6 +135,7 @@ const useStyles = makeStyles((colours) => ({
     borderRadius: 18,
     borderWidth: 1,
   },
+  broad: { maxWidth: '100%' },
   theirs: {
     borderBottomLeftRadius: space.xs,
     borderColor: colours.line,

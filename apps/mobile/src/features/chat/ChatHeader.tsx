@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { avatarUrl } from '@/core';
 import { PickupRow, type Arrangement } from '@/features/pickups';
 import { LinkedRequestsRow, MarkGivenSheet, RequestCard } from '@/features/requests';
-import { Avatar, Button, Header, IconButton, showMenu, space, type MenuAction } from '@/ui';
+import { Avatar, Button, Header, IconButton, showMenu, useZoomed, type MenuAction } from '@/ui';
+import { PinnedCard } from './PinnedCard';
 import { isViewable, useChatActions } from './use-chat-actions';
-import { useCramped } from './use-cramped';
 
 interface Props {
   arrangement: Arrangement;
@@ -23,7 +22,7 @@ export function ChatHeader({ arrangement, safetyActions, onRemove }: Props): Rea
   const name = other.display_name;
   const [giving, setGiving] = useState(false);
   const { next, others } = useChatActions(arrangement, () => setGiving(true));
-  const cramped = useCramped();
+  const zoomed = useZoomed();
   const remove: MenuAction = {
     label: 'Remove a message',
     icon: 'trash-outline',
@@ -41,7 +40,7 @@ export function ChatHeader({ arrangement, safetyActions, onRemove }: Props): Rea
     <>
       <Header
         title={name}
-        picture={<Avatar name={name} uri={avatarUrl(other)} size={40} />}
+        picture={!zoomed && <Avatar name={name} uri={avatarUrl(other)} size={40} />}
         onPressTitle={read_only ? undefined : () => router.push(`/parent/${other.id}`)}
         trailing={
           <IconButton
@@ -51,7 +50,7 @@ export function ChatHeader({ arrangement, safetyActions, onRemove }: Props): Rea
           />
         }
       />
-      <View style={[styles.card, cramped && styles.hidden]}>
+      <PinnedCard conversation={conversation}>
         <RequestCard
           conversation={conversation}
           rows={rows}
@@ -59,13 +58,8 @@ export function ChatHeader({ arrangement, safetyActions, onRemove }: Props): Rea
         >
           {next && <Button {...next} icon={undefined} compact />}
         </RequestCard>
-      </View>
+      </PinnedCard>
       <MarkGivenSheet item={item} visible={giving} onClose={() => setGiving(false)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.lg, paddingBottom: space.xs },
-  hidden: { display: 'none' },
-});

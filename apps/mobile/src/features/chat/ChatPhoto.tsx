@@ -74,7 +74,8 @@ function Viewer({ address, small, onClose }: ViewerProps): ReactElement {
 const useStyles = makeStyles((colours) => ({
   frame: {
     width: 200,
-    height: 200,
+    maxWidth: '100%',
+    minHeight: 200,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,

@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { createUserStore } from '@/core';
 import { choosePhotos } from '@/features/photos';
 import { newId } from '@/platform/ids';
-import { FieldNote, IconButton, makeStyles, space, typeScale, useColours } from '@/ui';
+import { FieldNote, IconButton, makeStyles, space, typeScale, useColours, useZoomed } from '@/ui';
 import { useChats } from './chat-session';
 import { composerInput } from './composer-input';
 
@@ -16,6 +16,7 @@ const PHOTOS_AT_ONCE = 4;
 export function Composer({ conversationId }: { conversationId: string }): ReactElement {
   const styles = useStyles();
   const colours = useColours();
+  const zoomed = useZoomed();
   const { outbox } = useChats();
   const text = useTyped((typed) => typed[conversationId] ?? '');
   const [error, setError] = useState<string>();
@@ -59,7 +60,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
   return (
     <>
       <FieldNote error={error} />
-      <View style={styles.bar}>
+      <View style={[styles.bar, zoomed && styles.tightBar]}>
         <IconButton
           icon="add-circle-outline"
           label="Add photo"
@@ -75,7 +76,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
           value={text}
           onChangeText={type}
           {...platformProps}
-          style={[styles.input, platformProps.style]}
+          style={[styles.input, zoomed && styles.tightInput, platformProps.style]}
         />
         <IconButton
           icon="send"
@@ -91,6 +92,8 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
 
 const useStyles = makeStyles((colours) => ({
   bar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs, marginHorizontal: -space.sm },
+  tightBar: { gap: 0, marginHorizontal: -space.lg },
+  tightInput: { maxHeight: 92, paddingHorizontal: space.md },
   input: {
     ...typeScale.body,
     flex: 1,

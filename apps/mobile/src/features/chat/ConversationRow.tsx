@@ -4,7 +4,17 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { avatarUrl, mediaUrl, useProfile } from '@/core';
 import { describeRequest } from '@/features/requests';
-import { Avatar, CountBadge, makeStyles, radius, space, Text, Thumbnail, Touchable } from '@/ui';
+import {
+  Avatar,
+  CountBadge,
+  makeStyles,
+  radius,
+  space,
+  Text,
+  Thumbnail,
+  Touchable,
+  useLargeText,
+} from '@/ui';
 import { useChatState } from './chat-session';
 import { timeOrDay } from './dates';
 
@@ -30,15 +40,18 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const unread = unread_count > 0;
   const { width, fontScale } = useWindowDimensions();
   const sideBySide = width / fontScale >= NARROWEST_SIDE_BY_SIDE;
+  const largeText = useLargeText();
 
   return (
     <Touchable onPress={() => router.push(`/chat/${id}`)} style={styles.row}>
-      <View>
-        <Thumbnail uri={mediaUrl(item.thumbnail_path)} size={64} />
-        <View style={styles.avatar}>
-          <Avatar name={other.display_name} uri={avatarUrl(other)} size={28} />
+      {!largeText && (
+        <View>
+          <Thumbnail uri={mediaUrl(item.thumbnail_path)} size={64} />
+          <View style={styles.avatar}>
+            <Avatar name={other.display_name} uri={avatarUrl(other)} size={28} />
+          </View>
         </View>
-      </View>
+      )}
       <View style={styles.fill}>
         <View style={styles.line}>
           <Text variant="strong" numberOfLines={1} style={styles.fill}>

@@ -12,6 +12,7 @@ export function MessagesScreen(): ReactElement {
   const all = useConversations();
   const waiting = useNeedingAnswer();
   const [filtered, setFiltered] = useState(false);
+  const list = filtered ? waiting : all;
 
   const count = `${waiting.items.length}${waiting.hasMore ? '+' : ''}`;
   const filters = [
@@ -20,7 +21,7 @@ export function MessagesScreen(): ReactElement {
   ];
   const header = (
     <View style={styles.header}>
-      {!online && <OfflineNotice detail="showing your saved chats" />}
+      {!online && list.status === 'ready' && <OfflineNotice detail="showing your saved chats" />}
       {all.items.length > 0 && (
         <ChipRow label="Show" options={filters} value={filtered} onChange={setFiltered} />
       )}
@@ -43,7 +44,7 @@ export function MessagesScreen(): ReactElement {
   return (
     <Screen header={<Header title="Messages" leading="none" />}>
       <PagedList
-        list={filtered ? waiting : all}
+        list={list}
         header={header}
         estimatedRowHeight={88}
         renderRow={(conversation) => <ConversationRow conversation={conversation} />}

@@ -48,6 +48,13 @@ export function NotSent({ message }: { message: PendingMessage }): ReactElement 
 
 const styles = StyleSheet.create({
   notSent: { alignItems: 'flex-end', paddingBottom: space.sm },
-  verdict: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  verdict: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    maxWidth: '100%',
+    columnGap: space.xs,
+  },
   reason: { textAlign: 'right' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, Icon, space, Text, type IconName } from '@/ui';
+import { Card, Icon, space, Text, useLargeText, type IconName } from '@/ui';
 
 interface Props {
   /** Names the card for a screen reader. */
@@ -19,11 +19,12 @@ const WIDTH = 320;
 export function PickupCard(props: Props): ReactElement {
   const { label, icon = 'calendar-outline', title, subtitle, note, children } = props;
   const maxWidth = WIDTH * useWindowDimensions().fontScale;
+  const largeText = useLargeText();
   return (
     <View role="group" aria-label={label} style={[styles.frame, { maxWidth }]}>
       <Card style={styles.card}>
         <View style={styles.heading}>
-          <Icon name={icon} size={26} colour="primary" />
+          {!largeText && <Icon name={icon} size={26} colour="primary" />}
           <View style={styles.words}>
             <Text variant="strong">{title}</Text>
             <Text variant="small" colour="muted">

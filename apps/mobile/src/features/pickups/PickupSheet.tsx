@@ -35,11 +35,10 @@ function OpenPickupSheet({ arrangement }: Props): ReactElement {
     onSettled: () => void refreshHandOver(),
   });
 
-  const name = conversation.other.display_name;
   const isOwner = conversation.role === 'owner';
   const options: { value: Pickup['method']; label: string }[] = [
-    { value: 'collection', label: isOwner ? `${name} collects` : 'I collect' },
-    { value: 'delivery', label: isOwner ? 'I deliver' : `${name} delivers` },
+    { value: 'collection', label: isOwner ? 'They collect' : 'I collect' },
+    { value: 'delivery', label: isOwner ? 'I deliver' : 'They deliver' },
   ];
 
   const footer = (

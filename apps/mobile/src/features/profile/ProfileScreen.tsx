@@ -20,6 +20,7 @@ import {
   space,
   Text,
   Touchable,
+  useLargeText,
 } from '@/ui';
 import { Impact } from './Impact';
 import { Shortcuts } from './Shortcuts';
@@ -39,9 +40,10 @@ export function ProfileScreen(): ReactElement {
 function AboutMe(): ReactElement {
   const profile = useProfile();
   const online = useIsOnline();
+  const largeText = useLargeText();
   return (
     <View style={styles.about}>
-      {!online && <OfflineNotice detail="showing your saved items" />}
+      {!online && <OfflineNotice detail="changes need a connection" />}
       {profile.suspended && (
         <Notice
           tone="error"
@@ -52,9 +54,9 @@ function AboutMe(): ReactElement {
       )}
       <UnconfirmedEmail />
       <Touchable onPress={() => router.push(`/parent/${profile.id}`)}>
-        <Card style={styles.card}>
+        <Card style={!largeText && styles.card}>
           <Avatar name={profile.display_name} uri={avatarUrl(profile)} size={64} />
-          <View style={styles.words}>
+          <View style={!largeText && styles.words}>
             <Text variant="heading">{profile.display_name}</Text>
             <Text variant="small" colour="muted">
               {profile.district_code && `${districtLabel(profile.district_code)}\n`}
@@ -64,7 +66,7 @@ function AboutMe(): ReactElement {
               See your card
             </Text>
           </View>
-          <Icon name="chevron-forward" size={20} colour="muted" />
+          {!largeText && <Icon name="chevron-forward" size={20} colour="muted" />}
         </Card>
       </Touchable>
       <Impact />

@@ -3,7 +3,17 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { api, mediaUrl, queryKeys, useIsOnline } from '@/core';
-import { EmptyState, Header, OfflineNotice, PagedList, Screen, space, Text, Thumbnail } from '@/ui';
+import {
+  Beside,
+  EmptyState,
+  Header,
+  OfflineNotice,
+  PagedList,
+  Screen,
+  space,
+  Text,
+  Thumbnail,
+} from '@/ui';
 import { MarkGivenSheet } from './MarkGivenSheet';
 import { useItemRequests } from './queries';
 import { RequesterCard } from './RequesterCard';
@@ -29,17 +39,16 @@ export function ItemRequestsScreen(): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      {!online && <OfflineNotice detail="you can choose when you’re back" />}
+      {!online && requests.status === 'ready' && (
+        <OfflineNotice detail="you can choose when you’re back" />
+      )}
       {item?.is_mine && (
-        <View style={styles.item}>
-          <Thumbnail uri={mediaUrl(item.thumbnail_path)} size={64} />
-          <View style={styles.words}>
-            <Text variant="strong">{item.title}</Text>
-            <Text variant="small" colour="muted">
-              {advice[item.status]}
-            </Text>
-          </View>
-        </View>
+        <Beside picture={<Thumbnail uri={mediaUrl(item.thumbnail_path)} size={64} />}>
+          <Text variant="strong">{item.title}</Text>
+          <Text variant="small" colour="muted">
+            {advice[item.status]}
+          </Text>
+        </Beside>
       )}
     </View>
   );
@@ -73,6 +82,4 @@ export function ItemRequestsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.lg },
-  item: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
 });

@@ -14,7 +14,6 @@ interface Props {
 export function LinkedRequestsRow({ conversation, linked }: Props): ReactElement | null {
   const [open, setOpen] = useState(false);
   if (linked.length === 0) return null;
-  const who = conversation.role === 'owner' ? conversation.other.display_name : 'You';
   return (
     <>
       <RequestCardRow
@@ -23,7 +22,7 @@ export function LinkedRequestsRow({ conversation, linked }: Props): ReactElement
         detail={linked.map(({ item }) => item.title).join(', ')}
         onPress={() => setOpen(true)}
       />
-      <Sheet visible={open} title={`${who} also asked for`} onClose={() => setOpen(false)}>
+      <Sheet visible={open} title="Also asked for" onClose={() => setOpen(false)}>
         <Text colour="muted">One pickup covers everything that is reserved.</Text>
         {linked.map(({ request, item }) => (
           <RequestCard

@@ -17,7 +17,9 @@ export function OpenRequestsScreen(): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      {!online && <OfflineNotice detail="you can withdraw when you’re back" />}
+      {!online && requests.status === 'ready' && (
+        <OfflineNotice detail="you can withdraw when you’re back" />
+      )}
       {count > 0 && (
         <Text colour="muted">
           You’re using {count} of your {limits.liveRequests} requests. Withdraw any that you no

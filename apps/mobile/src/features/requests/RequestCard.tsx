@@ -2,7 +2,7 @@ import type { Conversation } from '@hand-me-down/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mediaUrl } from '@/core';
-import { Card, space, Text, Thumbnail, Touchable } from '@/ui';
+import { Card, space, Text, Thumbnail, Touchable, useLargeText } from '@/ui';
 import { describeRequest } from './request-state';
 
 interface Props {
@@ -18,16 +18,21 @@ interface Props {
 export function RequestCard({ conversation, onPress, children, rows }: Props): ReactElement {
   const { item } = conversation;
   const { label, successful } = describeRequest(conversation);
+  const largeText = useLargeText();
   const summary = (
     <>
-      <Thumbnail uri={mediaUrl(item.thumbnail_path)} size={48} />
+      {!largeText && <Thumbnail uri={mediaUrl(item.thumbnail_path)} size={48} />}
       <View style={styles.words}>
         {item.title !== '' && (
-          <Text variant="strong" numberOfLines={rows ? 1 : 2}>
+          <Text variant="strong" numberOfLines={rows && !largeText ? 1 : 2}>
             {item.title}
           </Text>
         )}
-        <Text variant={successful ? 'label' : 'small'} colour={successful ? 'primary' : 'muted'}>
+        <Text
+          variant={successful ? 'label' : 'small'}
+          colour={successful ? 'primary' : 'muted'}
+          numberOfLines={2}
+        >
           {label}
         </Text>
       </View>
@@ -61,6 +66,7 @@ const styles = StyleSheet.create({
   },
   summary: {
     flexGrow: 1000,
+    flexShrink: 1,
     flexBasis: 190,
     flexDirection: 'row',
     alignItems: 'center',

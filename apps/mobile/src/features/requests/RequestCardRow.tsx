@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Icon, makeStyles, space, Text, Touchable, type IconName } from '@/ui';
-
-const LARGE_TEXT = 1.4;
+import { View } from 'react-native';
+import { Icon, makeStyles, space, Text, Touchable, useLargeText, type IconName } from '@/ui';
 
 interface Props {
   icon: IconName;
@@ -14,22 +12,23 @@ interface Props {
 /** A slim line at the foot of a `RequestCard`. */
 export function RequestCardRow({ icon, title, detail, onPress }: Props): ReactElement {
   const styles = useStyles();
-  // The card is pinned, so with large text its details would leave the messages no room.
-  const isBrief = useWindowDimensions().fontScale > LARGE_TEXT;
+  const largeText = useLargeText();
   return (
     <Touchable
       aria-label={detail ? `${title} ${detail}` : title}
       onPress={() => onPress()}
       style={styles.row}
     >
-      <View style={styles.icon}>
-        <Icon name={icon} size={20} colour="primary" />
-      </View>
+      {!largeText && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={20} colour="primary" />
+        </View>
+      )}
       <View style={styles.words}>
         <Text variant="label" colour={detail ? 'text' : 'primary'}>
           {title}
         </Text>
-        {detail && !isBrief && (
+        {detail && (
           <Text variant="small" colour="muted" numberOfLines={1} style={styles.detail}>
             {detail}
           </Text>
@@ -53,5 +52,5 @@ const useStyles = makeStyles((colours) => ({
   // As wide as the thumbnail above it, so that the words line up.
   icon: { width: 48, alignItems: 'center' },
   words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  detail: { flexShrink: 1 },
+  detail: { flexShrink: 1, maxWidth: '100%' },
 }));

@@ -21,6 +21,7 @@ import {
   space,
   Text,
   Touchable,
+  useLargeText,
 } from '@/ui';
 import { useRequestActions } from './use-request-actions';
 
@@ -44,6 +45,7 @@ export function RequesterCard({ request, itemStatus, onMarkGiven }: Props): Reac
   const state = { role: 'owner', request: status, item: itemStatus } as const;
   const { choose, unreserve, decline } = useRequestActions(request, state, name);
   const more = [unreserve, decline].filter((action) => action !== undefined);
+  const largeText = useLargeText();
 
   return (
     <View role="group" aria-label={`Request from ${name}`}>
@@ -60,7 +62,7 @@ export function RequesterCard({ request, itemStatus, onMarkGiven }: Props): Reac
         </View>
         {note ? <Text>{note}</Text> : null}
         <History request={request} />
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, largeText && styles.stacked]}>
           <Button
             label="Chat"
             aria-label={`Chat with ${name}`}
@@ -84,12 +86,15 @@ function Requester({ request }: Pick<Props, 'request'>): ReactElement {
   const { requester, status, distance_miles } = request;
   const { id, display_name: name } = requester;
   const badge = badges[status];
+  const largeText = useLargeText();
   const who = (
     <>
-      <Avatar name={name} uri={avatarUrl(requester)} />
+      {!largeText && <Avatar name={name} uri={avatarUrl(requester)} />}
       <View style={styles.grow}>
         <View style={styles.name}>
-          <Text variant="strong">{name}</Text>
+          <Text variant="strong" style={styles.shrink}>
+            {name}
+          </Text>
           {badge && <Badge label={badge} tone={status === 'chosen' ? 'good' : 'neutral'} />}
         </View>
         <Text variant="small" colour="muted">
@@ -135,9 +140,11 @@ function History({ request }: Pick<Props, 'request'>): ReactElement | null {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
   name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   record: { gap: space.xs },
   missed: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   buttons: { flexDirection: 'row', gap: space.sm },
-  main: { flex: 1, paddingHorizontal: space.sm },
+  stacked: { flexDirection: 'column' },
+  main: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
 });

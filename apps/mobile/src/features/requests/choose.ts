@@ -6,7 +6,8 @@ import { showMenu } from '@/ui';
 function askAboutOthers(name: string, titles: string[]): Promise<boolean | undefined> {
   return new Promise((resolve) => {
     showMenu({
-      title: `${name} also asked for ${titles.join(', ')}`,
+      title: 'Reserve more than one?',
+      message: `${name} also asked for ${titles.join(', ')}.`,
       actions: [
         {
           label: titles.length === 1 ? 'Reserve both' : `Reserve all ${titles.length + 1}`,

@@ -11,7 +11,7 @@ import { useHandOverStep } from './use-hand-over-step';
 
 interface Step extends Omit<MenuAction, 'onPress'> {
   /** Asked first, for a step that the other parent will be sorry to hear of. */
-  question?: (other: string) => { title: string; message: string };
+  question?: (other: string) => { title: string; message: string; cancelLabel?: string };
 }
 
 const steps: Record<RequestAction, Step> = {
@@ -23,6 +23,7 @@ const steps: Record<RequestAction, Step> = {
     question: (other) => ({
       title: 'Cancel the reservation?',
       message: `${other} will be told. Their request stays open, and the item is available again.`,
+      cancelLabel: 'Keep it',
     }),
   },
   decline: {

@@ -1,13 +1,12 @@
 import { endpoints } from '@hand-me-down/contract';
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { api, setProfile, useForm, useProfile } from '@/core';
 import { FormScreen, emailInput } from '@/features/auth';
-import { goBack, TextField, type TextFieldRef } from '@/ui';
+import { goBack, TextField } from '@/ui';
 
 export function EmailScreen(): ReactElement {
   const { email, has_password } = useProfile();
-  const password = useRef<TextFieldRef>(null);
   const form = useForm({
     schema: endpoints.changeEmail.body,
     initial: { email: email ?? '', password: has_password ? '' : undefined },
@@ -25,12 +24,11 @@ export function EmailScreen(): ReactElement {
         hint="We’ll send a code to confirm it. Other parents never see it."
         {...emailInput}
         returnKeyType={has_password ? 'next' : 'go'}
-        onSubmitEditing={has_password ? () => password.current?.focus() : form.submit}
+        onSubmitEditing={has_password ? () => form.focus('password') : form.submit}
         {...form.field('email')}
       />
       {has_password && (
         <TextField
-          ref={password}
           label="Your password"
           password
           autoComplete="current-password"

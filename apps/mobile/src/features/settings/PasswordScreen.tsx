@@ -1,12 +1,11 @@
 import { endpoints } from '@hand-me-down/contract';
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { api, useForm } from '@/core';
 import { FormScreen, newPasswordInput } from '@/features/auth';
-import { Button, goBack, Text, TextField, toast, type TextFieldRef } from '@/ui';
+import { Button, goBack, Text, TextField, toast } from '@/ui';
 
 export function PasswordScreen(): ReactElement {
-  const newPassword = useRef<TextFieldRef>(null);
   const form = useForm({
     schema: endpoints.changePassword.body,
     initial: { current_password: '', new_password: '' },
@@ -25,11 +24,10 @@ export function PasswordScreen(): ReactElement {
         autoComplete="current-password"
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => newPassword.current?.focus()}
+        onSubmitEditing={() => form.focus('new_password')}
         {...form.field('current_password')}
       />
       <TextField
-        ref={newPassword}
         label="New password"
         {...newPasswordInput}
         onSubmitEditing={form.submit}

@@ -1,13 +1,12 @@
 import { endpoints } from '@hand-me-down/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { api, holdingSession, startSession, useForm } from '@/core';
 import { FormScreen, leaveForStart, newPasswordInput } from '@/features/auth';
-import { Button, Text, TextField, toast, type TextFieldRef } from '@/ui';
+import { Button, Text, TextField, toast } from '@/ui';
 
 export function ResetPasswordScreen(): ReactElement {
   const { code = '' } = useLocalSearchParams<{ code?: string }>();
-  const password = useRef<TextFieldRef>(null);
   const form = useForm({
     schema: endpoints.resetPassword.body,
     initial: { code, password: '' },
@@ -30,11 +29,10 @@ export function ResetPasswordScreen(): ReactElement {
         autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => password.current?.focus()}
+        onSubmitEditing={() => form.focus('password')}
         {...form.field('code')}
       />
       <TextField
-        ref={password}
         label="New password"
         {...newPasswordInput}
         onSubmitEditing={form.submit}

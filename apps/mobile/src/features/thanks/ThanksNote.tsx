@@ -13,6 +13,7 @@ import {
   Text,
   toast,
   toastError,
+  useLargeText,
   type MenuAction,
 } from '@/ui';
 import { refreshThanks } from './refresh';
@@ -41,11 +42,12 @@ export function ThanksNote({ thanks }: { thanks: Thanks }): ReactElement {
       void confirmRemove(id).catch((failure: unknown) => toastError(failureMessage(failure))),
   };
   const actions = removable ? [...safety.actions, remove] : safety.actions;
+  const largeText = useLargeText();
 
   return (
-    <Card style={styles.note}>
-      <Icon name="heart" size={20} colour="accent" />
-      <Text style={styles.words}>“{text}”</Text>
+    <Card style={[styles.note, largeText && styles.stacked]}>
+      {!largeText && <Icon name="heart" size={20} colour="accent" />}
+      <Text style={[styles.words, largeText && styles.wholeLine]}>“{text}”</Text>
       <IconButton
         icon="ellipsis-horizontal"
         label="Options for this thank-you"
@@ -64,5 +66,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     paddingRight: space.xs,
   },
-  words: { flex: 1, paddingVertical: space.sm },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: 0 },
+  wholeLine: { flexBasis: '100%' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingVertical: space.sm },
 });

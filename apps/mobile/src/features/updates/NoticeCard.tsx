@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
   useColours,
+  useLargeText,
   type IconName,
 } from '@/ui';
 import { UPDATES_PATH } from './notices';
@@ -42,13 +43,14 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   // Seeing it marks it read, but it stays picked out for this visit.
   const [isNew] = useState(read_at === null);
   const leadsOn = link !== UPDATES_PATH;
+  const largeText = useLargeText();
 
   const card = (
-    <Card style={styles.card}>
+    <Card style={!largeText && styles.card}>
       <View style={[styles.disc, { backgroundColor: useColours()[ground] }]}>
         <Icon name={icon} />
       </View>
-      <View style={styles.words}>
+      <View style={[styles.words, !largeText && styles.beside]}>
         <Text variant="strong">{title}</Text>
         <Text selectable={!leadsOn}>{body}</Text>
         <View style={styles.when}>
@@ -58,7 +60,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
           </Text>
         </View>
       </View>
-      {leadsOn && (
+      {leadsOn && !largeText && (
         <View style={styles.chevron}>
           <Icon name="chevron-forward" size={20} colour="muted" />
         </View>
@@ -83,7 +85,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.round,
   },
-  words: { flex: 1, gap: 2 },
-  when: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.xs },
+  words: { gap: 2 },
+  beside: { flex: 1 },
+  when: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: space.xs,
+  },
   chevron: { alignSelf: 'center', marginLeft: -space.sm },
 });

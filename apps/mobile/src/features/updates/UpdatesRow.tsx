@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useUnread } from '@/core';
-import { CountBadge, Icon, makeStyles, radius, space, Text, Touchable } from '@/ui';
+import { CountBadge, Icon, makeStyles, radius, space, Text, Touchable, useLargeText } from '@/ui';
 import { UPDATES_PATH, useNotices } from './notices';
 
 /** The way in from Messages. Showing the latest notice also saves the list for reading offline. */
@@ -10,12 +10,15 @@ export function UpdatesRow(): ReactElement | null {
   const styles = useStyles();
   const [latest] = useNotices().items;
   const unread = useUnread().notices;
+  const largeText = useLargeText();
   if (!latest) return null;
   return (
     <Touchable onPress={() => router.push(UPDATES_PATH)} style={styles.row}>
-      <View style={styles.picture}>
-        <Icon name="notifications" size={28} colour="primary" />
-      </View>
+      {!largeText && (
+        <View style={styles.picture}>
+          <Icon name="notifications" size={28} colour="primary" />
+        </View>
+      )}
       <View style={styles.words}>
         <Text variant="strong">Updates</Text>
         <Text

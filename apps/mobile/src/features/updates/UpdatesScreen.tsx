@@ -16,7 +16,9 @@ export function UpdatesScreen(): ReactElement {
         list={notices}
         header={
           <View style={styles.header}>
-            {!online && <OfflineNotice detail="showing your saved updates" />}
+            {!online && notices.status === 'ready' && (
+              <OfflineNotice detail="showing your saved updates" />
+            )}
           </View>
         }
         estimatedRowHeight={120}
