@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, picture, test } from './support';
+import { checkState, expect, picture, test } from './support';
 import { chatLog, composer, confirm, say, startChat } from './support/chat';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -23,7 +23,7 @@ test('a photo waits while offline, arrives, opens in full and can be removed', a
   await network.cut();
   await addPhoto(page);
   await expect(page.getByText('Waiting for a connection')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'chat-photo-waiting');
 
   const fetched = sams.waitForResponse(/\/media\/chats\//);
   await network.restore();
@@ -35,7 +35,7 @@ test('a photo waits while offline, arrives, opens in full and can be removed', a
     'naturalWidth',
     800,
   );
-  await expectAccessible(sams);
+  await checkState(sams, 'chat-photo-whole');
   await confirm(sams, 'Close');
   expect(await saved(sams)).not.toContain('data:image');
 
@@ -54,6 +54,7 @@ test('a refused photo says why, and can be sent again', async ({ signUp, server 
   await suspend(true);
   await addPhoto(page);
   await expect(chatLog(page).getByRole('alert')).toContainText('Account restricted');
+  await checkState(page, 'chat-photo-refused');
   await suspend(false);
   await button(page, 'Retry').click();
   await expect(page.getByRole('img', { name: 'Sent', exact: true })).toBeVisible();
@@ -71,7 +72,7 @@ test('a removed message leaves the other’s saved copy, unopened', async ({ sig
   const { page } = await priya.open(path);
   await button(page, 'More options').click();
   await confirm(page, 'Remove a message');
-  await expectAccessible(page);
+  await checkState(page, 'chat-removing');
   await button(page, 'Remove: We’re at 12 Acacia Road').click();
   await confirm(page, 'Remove');
   await expect(chatLog(page)).toContainText('Message removed');
@@ -93,7 +94,7 @@ test('a blocked chat is read-only, and only the blocker can unblock', async ({ s
   await expect(page.getByText('You blocked Sam.')).toBeVisible();
   await expect(sams.getByText('You can no longer reply in this chat.')).toBeVisible();
   await expect(button(sams, 'Unblock')).toHaveCount(0);
-  await expectAccessible(page);
+  await checkState(page, 'chat-blocked-by-me');
 
   await button(page, 'Unblock').click();
   await confirm(page, 'Unblock');

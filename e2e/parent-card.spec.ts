@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test, type Parent } from './support';
+import { checkState, expect, test, type Parent } from './support';
 import { confirm, startChat } from './support/chat';
 import { button, field, press, shown } from './support/controls';
 
@@ -26,7 +26,7 @@ test('a card shows giving, thanks and live listings, but no place or recipient',
   await expect(shown(page, THANKS)).toBeVisible();
   await expect(page.getByRole('link')).toHaveText([/Winter coat/]);
   await expect(page.locator('body')).not.toContainText(/LS6|Leeds|Sam|scooter/);
-  await expectAccessible(page);
+  await checkState(page, 'parent-plain');
 
   await press(page, OPTIONS);
   await expect(button(page, 'Remove')).toBeHidden();
@@ -51,7 +51,7 @@ test('the recipient says thanks from the chat, and can take it back', async ({ s
   await expect(shown(page, /on Priya’s card, without your name or the item/)).toBeVisible();
   await confirm(page, 'Send thanks');
   await expect(shown(page, 'Enter a thank-you')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'thanks-sheet-invalid');
   await field(page, 'Your thank-you').fill(THANKS);
   await confirm(page, 'Send thanks');
   await expect(button(page, OPTIONS)).toBeVisible();
@@ -60,6 +60,7 @@ test('the recipient says thanks from the chat, and can take it back', async ({ s
   await press(page, OPTIONS);
   await confirm(page, 'Remove');
   await expect(page.getByRole('heading', { name: 'Remove this thank-you?' })).toBeVisible();
+  await checkState(page, 'thanks-remove-question');
   await confirm(page, 'Remove');
   await expect(shown(page, THANKS)).toBeHidden();
   expect(await onCard()).toEqual([]);
@@ -72,7 +73,7 @@ test('the giver opens their own card from Profile, and removes a thank-you', asy
   await press(page, /See your card/);
   await expect(shown(page, 'Nothing listed just now.')).toBeVisible();
   await expect(button(page, 'More options')).toBeHidden();
-  await expectAccessible(page);
+  await checkState(page, 'parent-mine');
 
   await press(page, OPTIONS);
   await confirm(page, 'Remove');

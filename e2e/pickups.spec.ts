@@ -1,24 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test, type Parent } from './support';
+import { checkState, expect, test } from './support';
 import { ask, chatLog, confirm, openChatWith, startChat } from './support/chat';
+import { agree, inHours, TIME_PASSES } from './support/pickups';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true });
 const pinned = (page: Page) => button(page, /(Collection|Delivery) agreed/);
-const inHours = (hours: number) => new Date(Date.now() + hours * 3_600_000).toISOString();
-
-async function agree(proposer: Parent, accepter: Parent, id: string, at = inHours(24)) {
-  const params = { id };
-  const body = { id: randomUUID() };
-  await proposer.api.proposePickup({ params, body: { ...body, at, method: 'collection' } });
-  await accepter.api.acceptPickup({ params, body });
-  return body;
-}
-
-const TIME_PASSES = `UPDATE pickups SET at = now() - interval '2 hours' WHERE status = 'agreed'`;
 
 test('one proposes, the other suggests another, and either can cancel', async ({ signUp }) => {
   const { priya, sam, path } = await startChat(signUp);
@@ -29,13 +18,13 @@ test('one proposes, the other suggests another, and either can cancel', async ({
   await expect(sams.getByText(/reserves the item for you\. Meet somewhere public/)).toBeVisible();
   await expect(sams.getByRole('dialog').getByRole('textbox')).toHaveCount(0);
   await radio(sams, '16:00').click();
-  await expectAccessible(sams);
+  await checkState(sams, 'pickup-sheet-plain');
   await button(sams, /^Propose .*, 16:00$/).click();
   await expect(sams.getByText('Collection · waiting for Priya')).toBeVisible();
   await expect(button(sams, 'Accept')).toHaveCount(0);
 
   await expect(priyas.getByText(/Agreeing a time reserves the item for Sam/)).toBeVisible();
-  await expectAccessible(priyas);
+  await checkState(priyas, 'chat-proposal-theirs');
   await button(priyas, 'Suggest another').click();
   await radio(priyas, 'I deliver').click();
   await radio(priyas, ':30').click();
@@ -45,11 +34,12 @@ test('one proposes, the other suggests another, and either can cancel', async ({
   await button(sams, 'Accept').click();
   await expect(sams.getByText('Reserved for you')).toBeVisible();
   for (const page of [sams, priyas]) await expect(pinned(page)).toContainText('16:30');
-  await expectAccessible(sams);
+  await checkState(sams, 'chat-agreed');
 
   await pinned(sams).click();
   await confirm(sams, 'Cancel pickup');
   await expect(sams.getByText(/The reservation stays/)).toBeVisible();
+  await checkState(sams, 'pickup-cancel-question');
   await confirm(sams, 'Cancel pickup');
   await expect(chatLog(priyas)).toContainText('Sam cancelled delivery on');
   await expect(button(priyas, 'Arrange a pickup')).toBeVisible();
@@ -105,11 +95,12 @@ test('both are reminded, and afterwards Yes marks it given', async ({ signUp, se
   await expect(page.getByText(/^Reminder: collection on /)).toHaveCount(1);
   await page.getByText('Was it collected?').click();
   await expect(page.getByRole('group', { name: 'Was it collected?' })).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'chat-was-it-collected');
   await button(page, 'Yes').click();
   await expect(page.getByText('Given to Sam')).toBeVisible();
   await expect(sams.getByText('Given to you')).toBeVisible();
   await expect(button(sams, /Say thanks/)).toBeVisible();
+  await checkState(sams, 'chat-given');
 });
 
 test('“Didn’t turn up” names the next parent in good standing, and reserves it for them', async ({
@@ -149,7 +140,7 @@ test('one choice, one pickup and one “All collected” cover linked requests',
   await expect(pinned(page)).toContainText('2 items');
   await expect(button(page, 'All collected')).toBeVisible();
   await button(page, 'Also asked for Toy drum').click();
-  await expectAccessible(page);
+  await checkState(page, 'linked-sheet-plain');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /Toy drum/ })
@@ -187,7 +178,7 @@ test('the requesters list gives plain facts, and a name opens its card', async (
   await expect(from('Sam')).toContainText('2 missed pickups');
   await expect(from('Tom')).toContainText(/\d mi.*We could come today.*1 given · 0 received/);
   await expect(from('Tom')).not.toContainText('missed');
-  await expectAccessible(page);
+  await checkState(page, 'requests-history');
   await from('Tom').getByRole('link').click();
   await expect(page).toHaveURL(`/parent/${tom.id}`);
 });
@@ -201,7 +192,7 @@ test('“Needs your answer” keeps only the chats that wait on me', async ({ si
   await expect(button(page, /^Sam /)).toBeVisible();
   await radio(page, 'Needs your answer · 1').click();
   await expect(button(page, /^Sam /)).toHaveCount(0);
-  await expectAccessible(page);
+  await checkState(page, 'messages-needing-answer');
   await openChatWith(page, 'Tom');
   await page.getByRole('link', { name: 'Tom', exact: true }).click();
   await expect(page).toHaveURL(/\/parent\//);
@@ -221,6 +212,7 @@ test('a lapsed request can be asked again, but not for a paused listing', async 
   await server.sql(`UPDATE items SET status = 'available'`);
   await page.reload();
   await expect(page.getByText('Request lapsed')).toBeVisible();
+  await checkState(page, 'chat-lapsed');
   await button(page, 'Ask again').click();
   await expect(page.getByText('Requested', { exact: true })).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support';
+import { checkState, expect, test } from './support';
 import { field, press } from './support/controls';
 
 test.use({ settings: { RATE_LIMITS: 'on' } });
@@ -17,7 +17,7 @@ test('after too many guesses, sign-in says when to try again and keeps what was 
   await press(page, 'Sign in');
   await expect(page.getByRole('alert')).toContainText(/Try again in \d+ minutes\./);
   await expect(field(page, 'Email')).toHaveValue(priya.email);
-  await expectAccessible(page);
+  await checkState(page, 'sign-in-too-many-tries');
 
   await field(page, 'Email').fill(sam.email);
   await field(page, 'Password').fill(sam.password);

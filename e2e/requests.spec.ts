@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './support';
+import { checkState, expect, test } from './support';
 import { ask, chatLog, confirm, startChat } from './support/chat';
 
 const standing = (page: Page, label: string) =>
@@ -21,7 +21,7 @@ test('the owner weighs the requests, then chooses, un-reserves and declines', as
   const { page } = await priya.open(`/item/${item.id}/requests`);
   const from = (name: string) => page.getByRole('group', { name: `Request from ${name}` });
   await expect(from('Cleo')).toContainText(/\d mi · asked .*We can come today/);
-  await expectAccessible(page);
+  await checkState(page, 'requests-open');
 
   await from('Sam').getByRole('button', { name: 'Choose this parent' }).click();
   await standing(sams, 'Reserved for you');
@@ -47,7 +47,7 @@ test('a chosen parent withdraws, which frees the item, and asks again', async ({
   await priya.api.chooseRequest({ params: { id: request.id } });
   const { page } = await sam.open(path);
   await page.getByRole('button', { name: 'More options' }).click();
-  await expectAccessible(page);
+  await checkState(page, 'chat-menu-requester');
   await pickAndConfirm(page, 'Withdraw request');
   await standing(page, 'Withdrawn');
   await expect(chatLog(page)).toContainText('You withdrew your request');
@@ -68,7 +68,7 @@ for (const [recipient, told, outcome] of [
     await expect(page.getByRole('heading', { name: 'Who got it?' })).toBeVisible();
     await page.getByRole('radio', { name: recipient }).click();
     await expect(page.getByText(`${told} will be told`)).toBeVisible();
-    if (recipient === 'Sam') await expectAccessible(page);
+    if (recipient === 'Sam') await checkState(page, 'mark-given-who');
     await confirm(page, 'Mark given');
     await standing((await sam.open(path)).page, outcome);
   });
@@ -82,12 +82,13 @@ test('the limit leads to the open requests, and the note waits meanwhile', async
   await page.getByLabel('Message to Priya').fill('One more, please');
   await confirm(page, 'Send request');
   await expect(page.getByText('You can have up to 10 open requests.')).toBeVisible();
+  await checkState(page, 'request-sheet-at-limit');
 
   await confirm(page, 'See open requests');
   await page.getByRole('button', { name: 'Withdraw request for Book 10' }).click();
   await confirm(page, 'Withdraw request');
   await expect(page.getByText('You’re using 9 of your 10 requests.')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'open-requests-full');
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Request', exact: true }).click();
@@ -104,7 +105,7 @@ test('the network going while a note is typed disables sending and keeps the not
   await page.getByLabel('Message to Priya').fill('On the bus');
   await network.cut();
   await expect(page.getByRole('button', { name: 'Send request' })).toBeDisabled();
-  await expectAccessible(page);
+  await checkState(page, 'request-sheet-offline');
   await network.restore();
   await confirm(page, 'Send request');
   await expect(chatLog(page)).toContainText('On the bus');

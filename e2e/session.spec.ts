@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test, type Parent } from './support';
+import { checkState, expect, expectAccessible, test, type Parent } from './support';
 import { chatLog, clocks, confirm, send, startChat } from './support/chat';
 
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
@@ -19,7 +19,7 @@ test('a shared link opens after signing up, and only the district leaves the dev
   const priya = await signUp('Priya');
   await page.goto(`/item/${(await priya.listItem()).id}`);
   await expect(page.getByText(/18 or over/)).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'welcome-plain');
   await press(page, 'Email sign-up / sign-in');
 
   await field(page, 'Email').fill(priya.email);
@@ -28,7 +28,8 @@ test('a shared link opens after signing up, and only the district leaves the dev
   await field(page, 'Password').fill('short');
   await press(page, 'Create account');
   await expect(page.getByRole('alert')).toHaveText([/Enter a name/, /at least 8 characters/]);
-  await expectAccessible(page);
+  await expect(field(page, 'Display name')).toBeFocused();
+  await checkState(page, 'sign-up-invalid');
   await field(page, 'Display name').fill('Sam');
   await field(page, 'Password').fill('purple wellies in puddles');
   await press(page, 'Create account');
@@ -75,6 +76,7 @@ test('a session ended elsewhere returns to Welcome, and its outbox waits', async
   await network.restore();
 
   await expect(page.getByText('You’ve been signed out.')).toBeVisible();
+  await checkState(page, 'welcome-signed-out');
   await press(page, 'Email sign-up / sign-in');
   await signIn(page, { ...sam, password: 'not the password' });
   await expect(page.getByRole('alert')).toBeVisible();
@@ -92,6 +94,7 @@ test('signing out warns of what is unsent, and leaves nothing behind', async ({ 
   await page.getByRole('tab', { name: 'Profile' }).click();
   await press(page, 'Sign out');
   await expect(page.getByText('You’ll lose 1 unsent message')).toBeVisible();
+  await checkState(page, 'sign-out-unsent');
   await confirm(page, 'Sign out');
   await expect
     .poll(() => page.evaluate(() => Object.keys(localStorage)))
@@ -101,6 +104,7 @@ test('signing out warns of what is unsent, and leaves nothing behind', async ({ 
   await press(page, 'Already have an account? Sign in');
   await signIn(page, sam);
   await expect(page.getByText("Can't reach sign-in, retry")).toBeVisible();
+  await checkState(page, 'sign-in-offline');
   await network.restore();
   await press(page, 'Sign in');
   await page.getByRole('tab', { name: 'Messages' }).click();
@@ -142,9 +146,10 @@ test('a wrong address, or another parent’s chat, offers a way on', async ({ si
   const { page } = await (await signUp('Cleo')).open(path);
   await press(page, 'Go to Messages');
   await expect(page.getByText('Request an item to start chatting.')).toBeVisible();
+  await checkState(page, 'messages-empty');
   await page.goto('/no-such-page');
   await expect(page.getByText('There’s nothing here')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'not-found-plain');
   await press(page, 'Browse items');
   await expect(page.getByRole('tab', { name: 'Browse' })).toBeVisible();
 });

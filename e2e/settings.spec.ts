@@ -1,4 +1,4 @@
-import { expect, expectAccessible, picture, test } from './support';
+import { checkState, expect, picture, test } from './support';
 import { button, field, press } from './support/controls';
 
 const NEW_PASSWORD = 'orange kite on the moor';
@@ -7,19 +7,19 @@ test('Welcome says so when Facebook is not configured', async ({ page }) => {
   await page.goto('/');
   await press(page, 'Continue with Facebook');
   await expect(page.getByText('Facebook sign-in isn’t available here yet')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'welcome-no-facebook');
 });
 
 test('a parent changes their name and photo', async ({ signUp }) => {
   const sam = await signUp('Sam');
   const { page } = await sam.open('/profile');
   await press(page, 'Settings');
-  await expectAccessible(page);
+  await checkState(page, 'settings-plain');
   await press(page, /^Name/);
   await field(page, 'Display name').fill(' ');
   await press(page, 'Save');
   await expect(page.getByText('Enter a name')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'name-invalid');
   await field(page, 'Display name').fill('Sam  B');
   await press(page, 'Save');
 
@@ -63,11 +63,12 @@ test('notification settings are kept, and a failed change is undone', async ({ s
   await expect
     .poll(async () => (await sam.api.getMe()).notifications)
     .toEqual({ requests: true, messages: false, outcomes: true, email: true });
-  await expectAccessible(page);
+  await checkState(page, 'notifications-plain');
 
   await network.cut();
   await page.getByRole('switch', { name: 'Requests' }).click();
   await expect(page.getByText('Can’t reach Hand-Me-Down')).toBeVisible();
+  await checkState(page, 'notifications-offline');
   await expect(page.getByRole('switch', { name: 'Requests' })).toBeChecked();
 });
 
@@ -81,7 +82,7 @@ test('an unconfirmed address is corrected and confirmed', async ({ signUp, serve
   await field(page, 'Your password').fill('not my password');
   await press(page, 'Save');
   await expect(page.getByText('That isn’t your current password')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'email-refused');
   await field(page, 'Your password').fill(sam.password);
   await press(page, 'Save');
 
@@ -89,7 +90,7 @@ test('an unconfirmed address is corrected and confirmed', async ({ signUp, serve
   await press(page, 'Send a new code');
   const { subject } = await server.mailTo('sam@example.com', new RegExp(`^(?!${first.subject})`));
   await field(page, 'Code').fill(subject!.slice(0, 6));
-  await expectAccessible(page);
+  await checkState(page, 'confirm-email-typed');
   await press(page, 'Confirm');
   await expect(button(page, 'Settings')).toBeVisible();
   await expect(page.getByText('Please confirm')).toBeHidden();
@@ -101,7 +102,7 @@ test('a changed password signs in', async ({ signUp }) => {
   await press(page, 'Change password');
   await field(page, 'Current password').fill(sam.password);
   await field(page, 'New password').fill(NEW_PASSWORD);
-  await expectAccessible(page);
+  await checkState(page, 'password-typed');
   await press(page, 'Save');
   await expect(page.getByText('Your password has been changed')).toBeVisible();
   const { profile } = await sam.api.signIn({ body: { email: sam.email, password: NEW_PASSWORD } });
@@ -113,12 +114,12 @@ test('a forgotten password is reset with the mailed code', async ({ page, signUp
   await page.goto('/sign-in');
   await field(page, 'Email').fill(sam.email);
   await press(page, 'Forgotten your password?');
-  await expectAccessible(page);
+  await checkState(page, 'forgot-password-plain');
   await press(page, 'Email me a code');
   const { text } = await server.mailTo(sam.email, /Reset/);
   await field(page, 'Code from the email').fill(/code=(\S+)/.exec(text!)![1]!.toLowerCase());
   await field(page, 'New password').fill(NEW_PASSWORD);
-  await expectAccessible(page);
+  await checkState(page, 'reset-password-typed');
   await press(page, 'Save and sign in');
   await expect(page.getByRole('tab', { name: 'Browse' })).toBeVisible();
   await expect(sam.api.getMe()).rejects.toThrow('Please sign in again');
@@ -160,7 +161,7 @@ test('a suspended parent can ask for help, and keeps what they typed', async ({
   await press(page, 'Is everything really free?');
   await expect(page.getByText('Nobody should ask you for money')).toBeVisible();
   await field(page, 'Your message').fill('Why am I restricted?');
-  await expectAccessible(page);
+  await checkState(page, 'help-answer-open');
   await press(page, 'Back');
   await press(page, 'Feedback and help');
   await press(page, 'Send message');
@@ -173,7 +174,7 @@ test('About credits the data and the pictures', async ({ signUp }) => {
   await press(page, 'About');
   await expect(page.getByText('Contains Ordnance Survey data © Crown copyright')).toBeVisible();
   await expect(page.getByText('Fluent Emoji')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'about-plain');
 });
 
 test('deleting the account leaves nothing on the device', async ({ signUp, server }) => {
@@ -183,6 +184,7 @@ test('deleting the account leaves nothing on the device', async ({ signUp, serve
   await page.goto('/settings');
   await press(page, 'Delete account');
   await expect(page.getByText('Messages that you’ve sent will remain')).toBeVisible();
+  await checkState(page, 'delete-account-question');
   await press(page, 'Delete my account');
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(button(page, 'Continue with Facebook')).toBeVisible();

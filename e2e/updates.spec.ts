@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './support';
+import { checkState, expect, test } from './support';
 import { banner, socketReady, startChat } from './support/chat';
 import { button, press, shown } from './support/controls';
 
@@ -19,7 +19,7 @@ test('a moderator’s words arrive live, count in the badge, and are read once s
   await server.sql(REPLY, [priya.id, 'Thanks for writing in.']);
   await expect(banner(page)).toContainText('Thanks for writing in.');
   await expect(messagesTab(page, 'Messages, 2 unread')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'messages-with-banner');
 
   await press(page, /^Updates/);
   await expect(page.getByText('New', { exact: true })).toHaveCount(1);
@@ -28,7 +28,7 @@ test('a moderator’s words arrive live, count in the badge, and are read once s
   await expect(page.getByText('New', { exact: true })).toHaveCount(2);
   await expect(page.getByText('A private reason')).toHaveCount(0);
   await expect.poll(async () => (await priya.api.countUnread()).unread_notices).toBe(0);
-  await expectAccessible(page);
+  await checkState(page, 'updates-new');
 
   await press(page, /was hidden/);
   await expect(page).toHaveURL(`/item/${item.id}`);
@@ -38,6 +38,7 @@ test('a moderator’s words arrive live, count in the badge, and are read once s
 
   const sams = await sam.open('/updates');
   await expect(shown(sams.page, 'No updates yet')).toBeVisible();
+  await checkState(sams.page, 'updates-empty');
 });
 
 test('updates can be read offline, and are marked read on reconnecting', async ({
@@ -53,6 +54,7 @@ test('updates can be read offline, and are marked read on reconnecting', async (
   await press(page, /^Updates/);
   await expect(shown(page, 'Offline – showing your saved updates')).toBeVisible();
   await expect(shown(page, 'Your listing is back.')).toBeVisible();
+  await checkState(page, 'updates-offline');
 
   await network.restore();
   await expect.poll(async () => (await priya.api.countUnread()).unread_notices).toBe(0);

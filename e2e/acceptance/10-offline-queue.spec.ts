@@ -1,4 +1,4 @@
-import { expect, test } from '../support';
+import { checkState, expect, test } from '../support';
 import { chatLog, clocks, composer, send, startChat } from '../support/chat';
 
 test('10. Offline queue', async ({ signUp }) => {
@@ -14,6 +14,7 @@ test('10. Offline queue', async ({ signUp }) => {
   await send(b, 'See you then');
   await expect(clocks(b)).toHaveCount(1);
   await expect(b.getByText('Offline – messages will send when you’re back')).toBeVisible();
+  await checkState(b, 'chat-offline');
   await expect(chatLog(a)).not.toContainText('See you then');
 
   await network.restore();

@@ -1,4 +1,4 @@
-import { expect, expectAccessible } from '../support';
+import { checkState, expect, expectAccessible } from '../support';
 import { press, test } from '../support/facebook';
 
 test('11. Facebook sign-in', async ({ page, facebook, server }) => {
@@ -6,7 +6,7 @@ test('11. Facebook sign-in', async ({ page, facebook, server }) => {
   await page.goto('/');
   await press(page, 'Continue with Facebook');
   await expect(page.getByRole('heading', { name: 'Sign in as Priya Raman?' })).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'page-facebook-confirm');
   await press(page, 'Continue to Hand-Me-Down');
 
   await expect(page.getByLabel('Display name')).toHaveValue('Priya Raman');
