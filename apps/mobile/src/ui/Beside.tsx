@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { space } from './tokens';
-import { useLargeText } from './useLargeText';
+import { useLargeText } from './room';
 
 interface Props {
   picture: ReactNode;

@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { makeStyles } from './theme';
 import { radius, size, space, type Colour } from './tokens';
 import { Touchable } from './Touchable';
+import { useLargeText } from './room';
 
 const inks = {
   primary: 'onPrimary',
@@ -31,6 +32,7 @@ interface Props {
 export function Button(props: Props): ReactElement {
   const { label, onPress, variant = 'primary', icon, compact, busy, disabled, style } = props;
   const styles = useStyles();
+  const largeText = useLargeText();
   const ink = inks[variant];
   return (
     <Touchable
@@ -39,16 +41,27 @@ export function Button(props: Props): ReactElement {
       // A browser takes the focus from a disabled button, so a busy one only ignores presses.
       disabled={disabled}
       onPress={() => !busy && onPress()}
-      style={[styles.button, compact && styles.compact, styles[variant], style]}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        styles[variant],
+        largeText && styles.tight,
+        style,
+      ]}
     >
       {busy ? (
         <View aria-hidden>
           <Spinner colour={ink} />
         </View>
       ) : (
-        icon && <Icon name={icon} size={20} colour={ink} />
+        icon && !largeText && <Icon name={icon} size={20} colour={ink} />
       )}
-      <Text variant="strong" colour={ink} centred style={[styles.label, !compact && styles.large]}>
+      <Text
+        variant="strong"
+        colour={ink}
+        centred
+        style={[styles.label, !compact && !largeText && styles.large]}
+      >
         {label}
       </Text>
     </Touchable>
@@ -67,6 +80,7 @@ const useStyles = makeStyles((colours) => ({
     borderRadius: radius.md,
   },
   compact: { minHeight: size.target },
+  tight: { paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   large: { fontSize: 17 },
   primary: { backgroundColor: colours.primary },

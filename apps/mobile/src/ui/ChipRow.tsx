@@ -40,7 +40,8 @@ function Strip({ label, role, chips }: GroupProps): ReactElement {
     if (!chosen) return;
     const left = chosen.x - offset.current;
     if (left >= 0 && left + chosen.width <= width - space.lg) return;
-    scroller.current?.scrollTo({ x: Math.max(0, chosen.x - LEAD_IN), animated: false });
+    const leadIn = Math.min(LEAD_IN, Math.max(0, width - chosen.width - 2 * space.lg));
+    scroller.current?.scrollTo({ x: Math.max(0, chosen.x - leadIn), animated: false });
   }, [chosen, width]);
 
   return (

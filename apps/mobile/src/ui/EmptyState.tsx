@@ -4,6 +4,7 @@ import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
 import { space } from './tokens';
+import { useLargeText, useSmallScreen } from './room';
 
 interface Props {
   illustration: IllustrationName;
@@ -14,10 +15,18 @@ interface Props {
   compact?: boolean;
 }
 
-export function EmptyState({ illustration, title, message, action, compact }: Props): ReactElement {
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  ...props
+}: Props): ReactElement {
+  const largeText = useLargeText();
+  const compact = useSmallScreen() || props.compact;
   return (
-    <View style={[styles.state, compact && styles.compact]}>
-      <Illustration name={illustration} size={compact ? 80 : undefined} />
+    <View style={[styles.state, compact && styles.compact, largeText && styles.fullWidth]}>
+      <Illustration name={illustration} size={largeText ? 56 : compact ? 80 : undefined} />
       <View style={styles.words}>
         <Text variant="heading" centred>
           {title}
@@ -28,7 +37,9 @@ export function EmptyState({ illustration, title, message, action, compact }: Pr
           </Text>
         )}
       </View>
-      {action && <Button {...action} variant="soft" style={styles.action} />}
+      {action && (
+        <Button {...action} variant="soft" style={largeText ? styles.stretched : styles.action} />
+      )}
     </View>
   );
 }
@@ -58,6 +69,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxl,
   },
   compact: { gap: space.md, paddingTop: space.md, paddingBottom: space.xl },
+  fullWidth: { paddingHorizontal: 0 },
+  stretched: { alignSelf: 'stretch' },
   words: { maxWidth: 320, gap: space.xs },
   action: { paddingHorizontal: space.xl },
 });

@@ -6,7 +6,7 @@ import { usePageTitle } from './page';
 import { Text } from './Text';
 import { space } from './tokens';
 import { Touchable } from './Touchable';
-import { useZoomed } from './useLargeText';
+import { useZoomed } from './room';
 
 interface Props {
   title: string;

@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { useColours } from './theme';
 import { palettes, radius, space } from './tokens';
 import { Touchable } from './Touchable';
-import { useLargeText } from './useLargeText';
+import { useLargeText } from './room';
 
 interface Props {
   title: string;
@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.md,
     padding: space.md,

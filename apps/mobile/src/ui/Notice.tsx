@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { useColours } from './theme';
 import { radius, space, type Colour } from './tokens';
 import { Touchable } from './Touchable';
-import { useLargeText } from './useLargeText';
+import { useLargeText } from './room';
 
 export const tones = {
   notice: { ground: 'notice', ink: 'onNotice' },
@@ -26,7 +26,8 @@ interface Props {
 /** A banner that stays for as long as it is true. */
 export function Notice({ message, tone = 'notice', icon, action }: Props): ReactElement {
   const { ground, ink } = tones[tone];
-  const stacked = useLargeText() && action !== undefined;
+  const largeText = useLargeText();
+  const stacked = largeText && action !== undefined;
   const failed = tone === 'error';
   return (
     <View
@@ -34,11 +35,13 @@ export function Notice({ message, tone = 'notice', icon, action }: Props): React
       aria-live="polite"
       style={[styles.notice, stacked && styles.wrapped, { backgroundColor: useColours()[ground] }]}
     >
-      <Icon
-        name={icon ?? (failed ? 'alert-circle' : 'information-circle-outline')}
-        size={20}
-        colour={ink}
-      />
+      {!largeText && (
+        <Icon
+          name={icon ?? (failed ? 'alert-circle' : 'information-circle-outline')}
+          size={20}
+          colour={ink}
+        />
+      )}
       <Text variant="label" colour={ink} style={styles.message}>
         {message}
       </Text>
@@ -72,6 +75,6 @@ const styles = StyleSheet.create({
   message: { flex: 1, paddingVertical: 10 },
   action: { maxWidth: '40%', justifyContent: 'center' },
   wrapped: { flexWrap: 'wrap', rowGap: 0 },
-  actionBelow: { width: '100%', alignItems: 'flex-end', paddingBottom: space.sm },
+  actionBelow: { width: '100%', justifyContent: 'center', marginTop: -space.sm },
   link: { textDecorationLine: 'underline' },
 });

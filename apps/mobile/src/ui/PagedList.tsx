@@ -7,6 +7,7 @@ import { RowSkeleton } from './Skeleton';
 import { Spinner } from './Spinner';
 import { useColours } from './theme';
 import { space } from './tokens';
+import { Notice } from './Notice';
 
 export type PagedListRef = LegendListRef;
 
@@ -102,12 +103,18 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>): ReactE
         />
       }
       ListHeaderComponent={<View style={{ paddingHorizontal: gap / 2 }}>{header}</View>}
+      // In the footer it would sit beneath the room that the last rows took.
+      ListEmptyComponent={
+        <View style={[styles.empty, { paddingHorizontal: gap / 2 }]}>{withoutRows()}</View>
+      }
       ListFooterComponent={
         <View style={[styles.footer, { paddingHorizontal: gap / 2 }]}>
-          {list.items.length === 0 && withoutRows()}
           {list.loadingMore && <Spinner label="Loading more" />}
           {list.hasMore && !list.loadingMore && (
-            <Button label="Show more" variant="plain" onPress={list.loadMore} />
+            <>
+              {list.error && <Notice tone="error" message={list.error} />}
+              <Button label="Show more" variant="plain" onPress={list.loadMore} />
+            </>
           )}
           {footer}
         </View>
@@ -122,5 +129,6 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>): ReactE
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   skeletonRow: { flexDirection: 'row' },
+  empty: { paddingBottom: space.sm },
   footer: { gap: space.lg, paddingBottom: space.xxl },
 });

@@ -1,10 +1,9 @@
-import type { ReactElement, ReactNode, Ref, ComponentRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode, RefObject } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from './theme';
 import { size, space } from './tokens';
-
-export type ScreenScrollRef = ComponentRef<typeof ScrollView>;
+import { Scroller, type ScrollerRef } from './Scroller';
 
 interface Props {
   header?: ReactNode;
@@ -12,7 +11,7 @@ interface Props {
   footer?: ReactNode;
   /** Scrolls, pads and spaces its children. Leave it off where the child is a list. */
   scroll?: boolean;
-  scrollRef?: Ref<ScreenScrollRef>;
+  scrollRef?: RefObject<ScrollerRef | null>;
   /** A wider column, for a grid. */
   wide?: boolean;
   /** Lets a photo run under the status bar. */
@@ -35,17 +34,13 @@ export function Screen(props: Props): ReactElement {
     >
       {header ? <View style={column}>{header}</View> : null}
       {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.grow}
-        >
+        <Scroller ref={scrollRef} contentContainerStyle={styles.grow}>
           <View
             style={[column, styles.padded, { paddingBottom: space.xl + (footer ? 0 : bottom) }]}
           >
             {children}
           </View>
-        </ScrollView>
+        </Scroller>
       ) : (
         <View style={[column, styles.fill]}>{children}</View>
       )}

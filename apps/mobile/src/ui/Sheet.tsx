@@ -1,12 +1,5 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import {
-  Animated,
-  Keyboard,
-  KeyboardAvoidingView,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Keyboard, KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -14,6 +7,8 @@ import { Text } from './Text';
 import { makeStyles } from './theme';
 import { radius, size, space } from './tokens';
 import { useEntrance } from './useEntrance';
+import { Scroller } from './Scroller';
+import { useZoomed } from './room';
 
 interface Props {
   /** Leave it out where the sheet is only rendered while open. */
@@ -33,6 +28,10 @@ function OpenSheet({ title, onClose, footer, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const floating = useWindowDimensions().width > size.column;
+  const zoomed = useZoomed();
+  const [bodyHeight, setBodyHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const scrolls = contentHeight > bodyHeight + 1;
   const entrance = useEntrance(floating ? space.lg : 120);
   // A keyboard left open by the screen beneath would cover the sheet.
   useEffect(() => {
@@ -63,7 +62,7 @@ function OpenSheet({ title, onClose, footer, children }: Props): ReactElement {
           <View style={styles.header}>
             <Text
               role="heading"
-              variant="heading"
+              variant={zoomed ? 'strong' : 'heading'}
               numberOfLines={3}
               maxFontSizeMultiplier={1.5}
               style={styles.title}
@@ -72,14 +71,15 @@ function OpenSheet({ title, onClose, footer, children }: Props): ReactElement {
             </Text>
             <IconButton icon="close" label="Close" colour="muted" onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <Scroller
+            onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             style={styles.body}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Scroller>
+          {footer ? <View style={[styles.footer, scrolls && styles.ruled]}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -111,4 +111,6 @@ const useStyles = makeStyles((colours) => ({
   body: { flexGrow: 0 },
   content: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.lg },
+  // Shows that the body goes on beneath. A shadow, so that it changes no height.
+  ruled: { boxShadow: `inset 0 1px 0 ${colours.line}` },
 }));

@@ -5,6 +5,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { makeStyles, useColours } from './theme';
 import { fonts, radius, size, space } from './tokens';
+import { useRevealed } from './Scroller';
+import { useZoomed } from './room';
 
 export type TextFieldRef = ComponentRef<typeof TextInput>;
 
@@ -22,9 +24,20 @@ interface Props extends TextInputProps {
 }
 
 export function TextField(props: Props): ReactElement {
-  const { label, hideLabel, error, hint, icon, trailing, password, style, ...input } = props;
+  const {
+    label,
+    hideLabel,
+    error,
+    hint,
+    icon: wantedIcon,
+    trailing,
+    password,
+    style,
+    ...input
+  } = props;
   const styles = useStyles();
   const colours = useColours();
+  const icon = useZoomed() ? undefined : wantedIcon;
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   return (
@@ -76,9 +89,10 @@ export function TextField(props: Props): ReactElement {
 /** The line under a field: its error, or else its hint. */
 export function FieldNote({ error, hint }: Pick<Props, 'error' | 'hint'>): ReactElement | null {
   const styles = useStyles();
+  const note = useRevealed(error);
   if (error) {
     return (
-      <View role="alert" aria-live="polite" style={styles.error}>
+      <View ref={note} role="alert" aria-live="polite" style={styles.error}>
         <Icon name="alert-circle" size={18} colour="accent" />
         <Text variant="label" colour="accent" style={styles.errorText}>
           {error}

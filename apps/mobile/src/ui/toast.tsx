@@ -8,6 +8,8 @@ import { makeStyles } from './theme';
 import { radius, size, space } from './tokens';
 import { Touchable } from './Touchable';
 import { useEntrance } from './useEntrance';
+import { useLargeText } from './room';
+import { IconButton } from './IconButton';
 
 interface Toast {
   message: string;
@@ -47,7 +49,7 @@ export function ToastHost(): ReactElement {
     const timer = setTimeout(hide, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [shown]);
-  // One that cannot be pressed stays clear of the header, so that Back is still in sight.
+  // News covers the header, as a notification does. A confirmation leaves Back in sight.
   const drop = shown?.onPress ? space.sm : size.target + space.xl;
   return (
     <View
@@ -62,43 +64,61 @@ export function ToastHost(): ReactElement {
 
 function ToastCard({ message, title, icon = 'checkmark-circle', onPress }: Toast): ReactElement {
   const styles = useStyles();
+  const largeText = useLargeText();
   const entrance = useEntrance(-space.xl);
   const content = (
-    <View style={styles.card}>
-      <Icon name={icon} colour="background" />
+    <>
+      {!largeText && <Icon name={icon} colour="background" />}
       <View style={styles.words}>
         {title && (
-          <Text variant="strong" colour="background" numberOfLines={1}>
+          <Text variant="strong" colour="background" numberOfLines={2}>
             {title}
           </Text>
         )}
-        <Text variant={title ? 'small' : 'strong'} colour="background" numberOfLines={4}>
+        <Text
+          variant={title ? 'small' : 'strong'}
+          colour="background"
+          numberOfLines={title ? 4 : undefined}
+        >
           {message}
         </Text>
       </View>
-    </View>
+    </>
   );
   const open = (): void => {
     hide();
     onPress?.();
   };
   return (
-    <Animated.View style={[styles.frame, entrance]}>
-      {onPress ? <Touchable onPress={open}>{content}</Touchable> : content}
+    <Animated.View style={[styles.card, entrance]}>
+      {onPress ? (
+        <>
+          <Touchable onPress={open} style={styles.content}>
+            {content}
+          </Touchable>
+          <IconButton icon="close" label="Dismiss" colour="background" onPress={hide} />
+        </>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
     </Animated.View>
   );
 }
 
 const useStyles = makeStyles((colours) => ({
-  host: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center' },
-  frame: { width: '100%', maxWidth: 480 },
-  card: {
+  host: { position: 'absolute', left: space.sm, right: space.sm, alignItems: 'center' },
+  content: {
+    flex: 1,
     minHeight: size.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    padding: space.md,
+  },
+  card: {
+    width: '100%',
+    maxWidth: size.column,
+    flexDirection: 'row',
     borderRadius: radius.md,
     backgroundColor: colours.text,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)',

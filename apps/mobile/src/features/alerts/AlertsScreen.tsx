@@ -46,10 +46,10 @@ export function AlertsScreen(): ReactElement {
   const online = useIsOnline();
   const header = (
     <View style={styles.header}>
-      {!online && <OfflineNotice detail="your alerts are still on" />}
+      {!online && list.status === 'ready' && <OfflineNotice detail="your alerts are still on" />}
       {list.items.length > 0 && (
         <Text colour="muted">
-          {`We tell you as soon as a match is listed, and keep your phone quiet from 9 pm to 7 am. You’re using ${list.items.length} of ${limits.alerts}.`}
+          {`We tell you as soon as a match is listed, and keep your phone quiet from 9\u00A0pm to 7\u00A0am. You’re using ${list.items.length} of ${limits.alerts}.`}
         </Text>
       )}
     </View>

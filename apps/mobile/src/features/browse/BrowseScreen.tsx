@@ -1,16 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useProfile } from '@/core';
 import { MeetupList } from '@/features/meetups';
-import { Chip, Header, Pane, Screen, space, useLargeText } from '@/ui';
+import { Chip, Header, Pane, Screen, space, useLargeText, useSmallScreen } from '@/ui';
 import { chooseFilters, useFilters, widerRadius } from './filters';
 import { FiltersSheet } from './FiltersSheet';
 import { ItemsSegment } from './ItemsSegment';
 import { Segments, type Segment } from './Segments';
 import { WantedSegment } from './WantedSegment';
-
-/** On a smaller phone it would take two fifths of the screen. Heights change with the keyboard. */
-const ROOM_FOR_A_FIXED_HEADER = 340;
 
 export function BrowseScreen(): ReactElement | null {
   const district = useProfile().district_code;
@@ -19,8 +16,8 @@ export function BrowseScreen(): ReactElement | null {
 
 function Browse({ district }: { district: string }): ReactElement {
   const largeText = useLargeText();
-  const { width, fontScale } = useWindowDimensions();
-  const scrollsAway = width / fontScale < ROOM_FOR_A_FIXED_HEADER;
+  // Fixed, the header would take two fifths of a small screen.
+  const scrollsAway = useSmallScreen();
   const [segment, setSegment] = useState<Segment>('Items');
   // Each loads when first opened, and then stays, with its words and its scroll position.
   const [opened, setOpened] = useState([segment]);

@@ -36,12 +36,17 @@ export function ItemsSegment({ district, filters, header, onFilter }: Props): Re
 
   const narrowed = !!answer && (!!answer.question.words || isNarrowed(answer.question.filters));
 
+  function searchAgain(): void {
+    void grid.current?.scrollToOffset({ offset: 0, animated: false });
+    void list.refresh();
+  }
+
   const controls = (
     <View style={[styles.controls, !header && styles.inset]}>
       <SearchBar
         searched={words}
         onSearch={setWords}
-        onRepeat={() => void list.refresh()}
+        onRepeat={searchAgain}
         beside={<FiltersButton filters={filters} onPress={onFilter} />}
       />
       <ChipRow

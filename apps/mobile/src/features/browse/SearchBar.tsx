@@ -1,7 +1,7 @@
 import { limits } from '@hand-me-down/contract';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { ChipGroup, IconButton, space, TextField } from '@/ui';
+import { ChipGroup, IconButton, space, TextField, useZoomed } from '@/ui';
 import { forgetSearches, rememberSearch, useRecentSearches } from './recent-searches';
 
 const TYPING_PAUSE_MS = 180;
@@ -41,6 +41,7 @@ export function SearchBar(props: Props): ReactElement {
   const [typed, setTyped] = useState(searched);
   // Not undone by leaving the field, which would move the screen under a finger on its way down.
   const [used, setUsed] = useState(false);
+  const zoomed = useZoomed();
   const words = typed.trim();
   useEffect(() => {
     const timer = setTimeout(() => onSearch(words), words ? TYPING_PAUSE_MS : 0);
@@ -61,8 +62,8 @@ export function SearchBar(props: Props): ReactElement {
 
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.fill}>
+      <View style={zoomed ? styles.stack : styles.row}>
+        <View style={zoomed ? styles.whole : styles.fill}>
           <TextField
             label="Search"
             hideLabel
@@ -100,5 +101,7 @@ export function SearchBar(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stack: { alignItems: 'flex-start', gap: space.sm },
+  whole: { width: '100%' },
   fill: { flex: 1 },
 });

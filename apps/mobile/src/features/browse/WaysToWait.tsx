@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.sm,
+    gap: space.sm,
     paddingBottom: space.sm,
   },
   words: { flexGrow: 1, flexBasis: 100 },

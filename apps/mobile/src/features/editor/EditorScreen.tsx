@@ -14,7 +14,7 @@ import {
   toast,
   toastError,
   useLargeText,
-  type ScreenScrollRef,
+  type ScrollerRef,
 } from '@/ui';
 import { ItemForm } from './ItemForm';
 import { useEditor } from './use-editor';
@@ -50,11 +50,11 @@ function leaveWithDraft(): void {
 
 export function EditorScreen({ start, onSaved }: Props): ReactElement {
   const online = useIsOnline();
-  const scroller = useRef<ScreenScrollRef>(null);
+  const scroller = useRef<ScrollerRef>(null);
   const editor = useEditor({
     start,
     onSaved,
-    onInvalid: () => scroller.current?.scrollTo({ y: 0 }),
+    onInvalid: () => scroller.current?.scrollTo({ y: 0, animated: false }),
   });
   const words = wording[start.published ? 'edit' : 'give'];
 

@@ -2,13 +2,14 @@ import { limits } from '@hand-me-down/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DraftPhoto } from '@/features/drafts';
-import { FieldNote, showMenu, space, type IconName, type MenuAction } from '@/ui';
+import { FieldNote, showMenu, space, useZoomed, type IconName, type MenuAction } from '@/ui';
 import { PhotoSources } from './PhotoSources';
 import { PhotoTile } from './PhotoTile';
 import type { Editor } from './use-editor';
 
 export function PhotoField({ editor }: { editor: Editor }): ReactElement {
   const { photos } = editor.draft;
+  const cell = [styles.cell, useZoomed() && styles.alone];
 
   const without = (photo: DraftPhoto): DraftPhoto[] => photos.filter(({ id }) => id !== photo.id);
   const remove = (photo: DraftPhoto): void => editor.change({ photos: without(photo) });
@@ -32,7 +33,7 @@ export function PhotoField({ editor }: { editor: Editor }): ReactElement {
     <View style={styles.field}>
       <View style={styles.grid}>
         {photos.map((photo, index) => (
-          <View key={photo.id} style={styles.cell}>
+          <View key={photo.id} style={cell}>
             <PhotoTile
               photo={photo}
               position={index + 1}
@@ -45,7 +46,7 @@ export function PhotoField({ editor }: { editor: Editor }): ReactElement {
           </View>
         ))}
         {photos.length < limits.photosPerItem && (
-          <View style={[styles.cell, photos.length === 0 && styles.whole]}>
+          <View style={[cell, photos.length === 0 && styles.whole]}>
             <PhotoSources editor={editor} />
           </View>
         )}
@@ -62,5 +63,6 @@ const styles = StyleSheet.create({
   field: { gap: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', maxWidth: 154, padding: space.xs },
+  alone: { width: '100%' },
   whole: { width: '100%', maxWidth: '100%' },
 });

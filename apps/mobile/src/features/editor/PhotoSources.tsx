@@ -53,6 +53,7 @@ const useStyles = makeStyles((colours) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: space.xs,
     borderRadius: radius.md,
     borderWidth: 2,
     borderStyle: 'dashed',

@@ -53,7 +53,7 @@ const useStyles = makeStyles((colours) => ({
   solid: {
     borderBottomWidth: 1,
     borderBottomColor: colours.line,
-    backgroundColor: colours.surface,
+    backgroundColor: colours.background,
   },
   // Keeps the clock readable over any photo.
   statusBar: { backgroundColor: `${colours.surface}B3` },

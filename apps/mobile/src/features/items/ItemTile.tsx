@@ -76,6 +76,7 @@ const useStyles = makeStyles((colours) => ({
     padding: space.sm,
   },
   label: {
+    maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.md,

@@ -1,10 +1,10 @@
 import { isLiveItem, type Item } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { mediaUrl, timeAgo, useIsOnline } from '@/core';
 import { AppealButton } from '@/features/reports';
-import { Button, ListRow, space, Thumbnail } from '@/ui';
+import { Button, ListRow, space, Thumbnail, useLargeText } from '@/ui';
 import { askedLabel } from './labels';
 import { useRelist } from './owner-actions';
 
@@ -15,7 +15,7 @@ function summary({ status, request_count, created_at }: Item): string {
     : `Listed ${timeAgo(created_at)}`;
 }
 
-function RelistButton({ item }: { item: Item }): ReactElement {
+function RelistButton({ item, style }: { item: Item; style: ViewStyle }): ReactElement {
   const online = useIsOnline();
   const relist = useRelist(item.id);
   return (
@@ -27,6 +27,7 @@ function RelistButton({ item }: { item: Item }): ReactElement {
       busy={relist.busy}
       disabled={!online}
       onPress={relist.run}
+      style={style}
     />
   );
 }
@@ -35,9 +36,11 @@ function RelistButton({ item }: { item: Item }): ReactElement {
 export function MyItemRow({ item }: { item: Item }): ReactElement {
   const paused = item.status === 'paused';
   const hidden = item.status === 'hidden';
+  const stacked = useLargeText();
+  const buttonStyle = stacked ? styles.below : styles.beside;
   return (
-    <View style={[styles.row, (paused || hidden) && styles.withButton]}>
-      <View style={styles.fill}>
+    <View style={!stacked && styles.row}>
+      <View style={!stacked && styles.fill}>
         <ListRow
           title={item.title}
           subtitle={summary(item)}
@@ -46,9 +49,14 @@ export function MyItemRow({ item }: { item: Item }): ReactElement {
           onPress={() => router.push(`/item/${item.id}`)}
         />
       </View>
-      {paused && <RelistButton item={item} />}
+      {paused && <RelistButton item={item} style={buttonStyle} />}
       {hidden && (
-        <AppealButton subject={{ kind: 'item', id: item.id }} title={item.title} compact />
+        <AppealButton
+          subject={{ kind: 'item', id: item.id }}
+          title={item.title}
+          compact
+          style={buttonStyle}
+        />
       )}
     </View>
   );
@@ -56,6 +64,7 @@ export function MyItemRow({ item }: { item: Item }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  withButton: { paddingRight: space.md },
+  beside: { marginRight: space.md },
+  below: { margin: space.md, marginTop: 0 },
   fill: { flex: 1 },
 });

@@ -29,13 +29,15 @@ export function DistrictPicker({ search, onSuggestion }: Props): ReactElement {
           {search.suggestions.map(({ code }) => (
             <ListRow
               key={code}
-              icon="location-outline"
               title={districtLabel(code)}
-              trailing={
-                code === search.match?.code && (
+              leading={
+                code === search.match?.code ? (
                   <Icon name="checkmark-circle" colour="primary" label="Selected" />
+                ) : (
+                  <Icon name="location-outline" colour="primary" />
                 )
               }
+              trailing={null}
               onPress={() => onSuggestion(code)}
             />
           ))}

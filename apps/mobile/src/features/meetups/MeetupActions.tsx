@@ -18,9 +18,8 @@ function Join({ meetup: { id, host } }: Props): ReactElement {
 
   async function join(): Promise<void> {
     const agreed = await confirm({
-      title: `${host.display_name} will see your name`,
-      message:
-        'The host sees who is going, and can open your card. Other parents see only a count.',
+      title: 'The host will see your name',
+      message: `${host.display_name} sees who is going, and can open your card. Other parents see only a count.`,
       confirmLabel: 'Count me in',
       cancelLabel: 'Not now',
     });

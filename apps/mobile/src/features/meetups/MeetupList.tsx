@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { api, queryKeys, useIsOnline, usePagedList } from '@/core';
-import { Button, ChipRow, EmptyState, OfflineNotice, PagedList, size, space } from '@/ui';
+import { Button, ChipRow, EmptyState, OfflineNotice, PagedList, space, useCardColumns } from '@/ui';
 import { MeetupCard } from './MeetupCard';
 
 interface Props {
@@ -23,7 +23,7 @@ const host = (): void => router.push('/meetup/new');
 
 export function MeetupList({ district, radius, header, onWiden }: Props): ReactElement {
   const online = useIsOnline();
-  const { width, fontScale } = useWindowDimensions();
+  const columns = useCardColumns();
   const [mine, setMine] = useState(false);
   const reach = { from_district: district, radius_miles: radius ?? undefined };
   const list = usePagedList([...queryKeys.meetupLists, mine ? 'mine' : reach], (cursor, signal) =>
@@ -39,7 +39,7 @@ export function MeetupList({ district, radius, header, onWiden }: Props): ReactE
         <ChipRow label="Show" options={views} value={mine} onChange={setMine} />
         <Button label="Host" aria-label="Host a meet-up" icon="add" compact onPress={host} />
       </View>
-      {!online && (
+      {!online && list.status === 'ready' && (
         <View style={styles.offline}>
           <OfflineNotice detail="these may have changed" />
         </View>
@@ -66,7 +66,7 @@ export function MeetupList({ district, radius, header, onWiden }: Props): ReactE
       list={list}
       header={controls}
       empty={empty}
-      columns={width / fontScale > size.column ? 2 : 1}
+      columns={columns}
       estimatedRowHeight={140}
       renderRow={(meetup) => <MeetupCard meetup={meetup} />}
     />

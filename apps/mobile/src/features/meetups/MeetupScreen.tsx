@@ -103,8 +103,8 @@ export function MeetupScreen(): ReactElement {
         </Text>
         {badge && <Badge {...badge} />}
       </Beside>
-      {meetup.details ? <Text selectable>{meetup.details}</Text> : null}
       <Facts meetup={meetup} />
+      {meetup.details ? <Text selectable>{meetup.details}</Text> : null}
       {hosting ? isOn(meetup) && <Guests meetup={meetup} /> : <Host meetup={meetup} />}
     </Screen>
   );

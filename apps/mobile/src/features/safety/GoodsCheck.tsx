@@ -1,6 +1,6 @@
 import { goodsRulesFor, historyStatement, type ListingText } from '@hand-me-down/contract';
 import type { ReactElement } from 'react';
-import { Icon, makeStyles, radius, space, Text, Touchable } from '@/ui';
+import { Beside, Icon, makeStyles, radius, space, Text, Touchable } from '@/ui';
 import { GoodsCard } from './GoodsCard';
 
 interface Props {
@@ -24,14 +24,17 @@ export function GoodsCheck({ listing, onConfirm }: Props): ReactElement {
               onPress={() => onConfirm(!confirmed)}
               style={styles.statement}
             >
-              <Icon
-                name={confirmed ? 'checkbox' : 'square-outline'}
-                size={26}
-                colour={confirmed ? 'primary' : 'fieldBorder'}
-              />
-              <Text variant="label" style={styles.fill}>
-                {historyStatement}
-              </Text>
+              <Beside
+                picture={
+                  <Icon
+                    name={confirmed ? 'checkbox' : 'square-outline'}
+                    size={26}
+                    colour={confirmed ? 'primary' : 'fieldBorder'}
+                  />
+                }
+              >
+                <Text variant="label">{historyStatement}</Text>
+              </Beside>
             </Touchable>
           )}
         </GoodsCard>
@@ -42,12 +45,8 @@ export function GoodsCheck({ listing, onConfirm }: Props): ReactElement {
 
 const useStyles = makeStyles((colours) => ({
   statement: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
     padding: space.md,
     borderRadius: radius.sm,
     backgroundColor: colours.surface,
   },
-  fill: { flex: 1 },
 }));

@@ -1,6 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, radius, space, Text, tones, useColours, type IconName, type Tone } from '@/ui';
+import {
+  Icon,
+  radius,
+  space,
+  Text,
+  tones,
+  useColours,
+  useLargeText,
+  type IconName,
+  type Tone,
+} from '@/ui';
 
 interface Props {
   tone: Tone;
@@ -13,15 +23,16 @@ interface Props {
 
 export function SafetyCard({ tone, icon, heading, message, children }: Props): ReactElement {
   const { ground, ink } = tones[tone];
+  const stacked = useLargeText();
   return (
     <View
       role="status"
       aria-live="polite"
       style={[styles.card, { backgroundColor: useColours()[ground] }]}
     >
-      <View style={styles.row}>
+      <View style={!stacked && styles.row}>
         <Icon name={icon} size={22} colour={ink} />
-        <View style={styles.words}>
+        <View style={[styles.words, !stacked && styles.fill]}>
           <Text variant="strong" colour={ink}>
             {heading}
           </Text>
@@ -36,5 +47,6 @@ export function SafetyCard({ tone, icon, heading, message, children }: Props): R
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md, borderRadius: radius.md },
   row: { flexDirection: 'row', gap: space.sm },
-  words: { flex: 1, gap: 2 },
+  words: { gap: 2 },
+  fill: { flex: 1 },
 });

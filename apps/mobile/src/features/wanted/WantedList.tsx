@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { api, queryKeys, useIsOnline, usePagedList } from '@/core';
 import { useRefreshOnFocus } from '@/features/items';
-import { Button, EmptyState, OfflineNotice, PagedList, space, Text } from '@/ui';
+import { Button, EmptyState, OfflineNotice, PagedList, space, Text, useCardColumns } from '@/ui';
 import { startAsking } from './queries';
 import { WantedCard } from './WantedCard';
 
@@ -16,6 +16,7 @@ interface Props {
 
 export function WantedList({ search, header, onWiden }: Props): ReactElement {
   const online = useIsOnline();
+  const columns = useCardColumns();
   useRefreshOnFocus(queryKeys.wantedLists);
   const list = usePagedList(
     [...queryKeys.wantedLists, search],
@@ -51,6 +52,7 @@ export function WantedList({ search, header, onWiden }: Props): ReactElement {
       list={list}
       header={top}
       empty={empty}
+      columns={columns}
       estimatedRowHeight={100}
       renderRow={(post) => <WantedCard post={post} />}
     />
