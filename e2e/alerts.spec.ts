@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { limits } from '@hand-me-down/contract';
-import { expect, expectAccessible, test } from './support';
+import { checkState, expect, test } from './support';
 import { applyFilter, button, openTab, tile } from './support/listing';
 
 test('an empty search becomes an alert, which tells of a match and can be deleted', async ({
@@ -12,7 +12,7 @@ test('an empty search becomes an alert, which tells of a match and can be delete
   await applyFilter(page, '5 miles');
   await button(page, 'Tell me when one is listed').click();
   await expect(page.getByRole('dialog').getByText('Within 5 mi of LS6')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'alert-sheet');
   await button(page, 'Save alert').click();
   await expect(button(page, 'Alert saved')).toBeVisible();
 
@@ -25,14 +25,16 @@ test('an empty search becomes an alert, which tells of a match and can be delete
   await button(page, 'Back').click();
   await openTab(page, 'Profile');
   await button(page, 'Alerts').click();
-  await expectAccessible(page);
+  await checkState(page, 'alerts-list');
   await page.getByRole('button', { name: /^“buggy”/ }).click();
   await expect(tile(page, 'Green pushchair')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'alert-results');
   await button(page, 'Back').click();
   await button(page, 'Delete alert: “buggy”').click();
+  await checkState(page, 'alerts-delete-confirmation');
   await button(page, 'Delete alert').click();
   await expect(page.getByText('No alerts yet')).toBeVisible();
+  await checkState(page, 'alerts-empty');
 });
 
 test('an alert grows with the child', async ({ signUp, server }) => {
@@ -66,6 +68,7 @@ test('an empty town offers an alert, and the limit leads to the list', async ({ 
   await button(page, 'Tell me when something appears').click();
   await button(page, 'Save alert').click();
   await expect(page.getByRole('alert')).toContainText(`up to ${limits.alerts} alerts`);
+  await checkState(page, 'alert-sheet-limit');
   await button(page, 'See alerts').click();
   await button(page, 'Delete alert: “shoes size 19”').click();
   await button(page, 'Delete alert').click();

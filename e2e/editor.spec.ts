@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { expect, expectAccessible, picture, test, type Parent } from './support';
+import { checkState, expect, picture, test, type Parent } from './support';
 import { addPhotos, button, openTab, pickFiles } from './support/listing';
 
 const red = () => picture({ colour: '#F00' });
@@ -88,6 +88,7 @@ test('a file that is no photo is named as such, and a fifth photo is left out', 
   await expect(page.getByText('There was room for only 3 of those photos')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Remove photo/ })).toHaveCount(4);
   await expect(button(page, 'Add photo')).toBeHidden();
+  await checkState(page, 'give-four-photos');
 });
 
 test('a failed upload is retried alone, and the item waits for it', async ({ signUp }) => {
@@ -105,7 +106,7 @@ test('a failed upload is retried alone, and the item waits for it', async ({ sig
   await expect(page.getByText(error.message)).toBeVisible();
   await expect(page.getByLabel('Photo 1 uploaded')).toBeVisible();
   expect((await priya.api.listMyItems()).items).toEqual([]);
-  await expectAccessible(page);
+  await checkState(page, 'give-upload-failed');
 
   await button(page, 'Retry photo 2').click();
   await expect(page.getByLabel('Photo 2 uploaded')).toBeVisible();
@@ -172,7 +173,7 @@ test('editing changes the words and the photos, skipping a used number', async (
   await button(page, 'Remove photo 1').click();
   await addPhotos(page, await blue());
   await button(page, 'Photo 2: move or remove').click();
-  await expectAccessible(page);
+  await checkState(page, 'edit-photo-menu');
   await button(page, 'Make this the cover').click();
   await button(page, 'Save changes').click();
 
@@ -190,6 +191,7 @@ test('a draft saved offline keeps its photo across a restart', async ({ signUp }
   await page.getByLabel('Title').fill('Moses basket');
   await expect(page.getByText('Offline – save a draft')).toBeVisible();
   await expect(button(page, 'Publish')).toBeDisabled();
+  await checkState(page, 'give-offline');
   await button(page, 'Save draft').click();
   await expect(page.getByText('Draft saved in My items')).toBeVisible();
   // The address changes a moment after the screen does.
@@ -198,7 +200,7 @@ test('a draft saved offline keeps its photo across a restart', async ({ signUp }
   await network.restore();
   await page.reload();
   await openTab(page, 'Profile');
-  await expectAccessible(page);
+  await checkState(page, 'my-items-draft');
   await page.getByRole('button', { name: /^Moses basket/ }).click();
   await button(page, 'Publish').click();
   await expect(page.getByRole('heading', { name: 'Moses basket' })).toBeVisible();
@@ -213,6 +215,7 @@ test('a reload keeps what was typed, and closing asks before dropping it', async
   await expect(page.getByLabel('Title')).toHaveValue('Moses basket');
 
   await button(page, 'Close').click();
+  await checkState(page, 'give-leave-menu');
   await button(page, 'Discard').click();
   await openTab(page, 'Profile');
   await expect(page.getByText('Nothing listed yet')).toBeVisible();

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support';
+import { checkState, expect, test } from './support';
 import { applyFilter, button, tile } from './support/listing';
 
 test('results stay up while the next load, and a slow answer never replaces a newer one', async ({
@@ -31,11 +31,12 @@ test('recent searches are kept, can be run again, and can be cleared', async ({ 
     await page.getByRole('searchbox').fill(words);
     await page.getByRole('searchbox').press('Enter');
   }
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('[\\"scooter'));
   await page.reload();
   await page.getByRole('searchbox').click();
   const recent = page.getByRole('group', { name: 'Recent searches' });
   await expect(recent.getByRole('button')).toHaveText([/scooter/, /cot/, /Clear/]);
-  await expectAccessible(page);
+  await checkState(page, 'browse-recent-searches', () => page.getByRole('searchbox').focus());
 
   await button(page, 'cot').click();
   await expect(page.getByRole('link')).toHaveText([/Travel cot/]);
@@ -68,13 +69,13 @@ test('each detail shows on cards and filters them, and each filter comes off in 
   await sheet.getByRole('radio', { name: 'Size 9', exact: true }).click();
   await sheet.getByRole('radio', { name: 'Good or better' }).click();
   await sheet.getByRole('switch', { name: 'Can drop off' }).click();
-  await expectAccessible(page);
+  await checkState(page, 'filters-sheet-chosen');
   await button(page, 'Apply').click();
   await expect(page.getByRole('link')).toHaveText([
     /Wellies.*Like new · Can\sdrop\soff.*3–4 years.*Size 9/,
   ]);
   await expect(button(page, 'Filters, 4 on')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'browse-filtered');
 
   for (const [filter, returns] of [
     ['2–5 years', 'Sandals'],
@@ -109,7 +110,7 @@ test('a corrected search says so, and offers the original', async ({ signUp }) =
   await page.getByRole('searchbox').fill('scoter');
   await expect(page.getByText('Showing results for scooter')).toBeVisible();
   await expect(tile(page, 'Red scooter')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'browse-corrected');
 
   await button(page, 'Alert me').click();
   await expect(page.getByRole('dialog').getByText('“scooter”')).toBeVisible();
@@ -129,7 +130,8 @@ test('an empty result says where the nearest match is, and widens in one tap', a
   await page.getByRole('searchbox').fill('scooter');
   await expect(page.getByText('No items match – try a wider distance.')).toBeVisible();
   await expect(page.getByText(/The nearest match is in S10 \w+, 3\d miles away/)).toBeVisible();
-  await expectAccessible(page);
+  await expect(button(page, 'Ask parents nearby')).toBeVisible();
+  await checkState(page, 'browse-nearest-match');
 
   await button(page, 'Widen to 50 miles').click();
   await expect(tile(page, 'Red scooter')).toBeVisible();

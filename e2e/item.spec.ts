@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support';
+import { checkState, expect, expectAccessible, test } from './support';
 import { button, openTab, tile } from './support/listing';
 
 test('an item shows its facts, and its photos open full screen', async ({ signUp }) => {
@@ -24,7 +24,7 @@ test('an item shows its facts, and its photos open full screen', async ({ signUp
     await expect(page.getByText(fact, { exact: true })).toBeVisible();
   }
   await expect(page.getByText(/^Listed on \d+ \w+ \d{4}$/)).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'item-available');
 
   await button(page, 'View photo 2 full screen').click();
   const viewer = page.getByRole('dialog');
@@ -32,7 +32,7 @@ test('an item shows its facts, and its photos open full screen', async ({ signUp
     ratio: 0.9,
   });
   await expect(viewer.getByLabel('Showing photo 2 of 3')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'item-gallery');
   await viewer.getByRole('button', { name: 'Close' }).click();
   await expect(viewer).toBeHidden();
 });
@@ -89,9 +89,11 @@ test('only the chosen parent sees who an item is reserved for', async ({ signUp 
 
   const { page: chosen } = await sam.open(`/item/${params.id}`);
   await expect(chosen.getByText('Reserved for you')).toBeVisible();
+  await checkState(chosen, 'item-reserved-for-me');
   const { page: other } = await jo.open(`/item/${params.id}`);
   await expect(button(other, 'Reserved')).toBeDisabled();
   await expect(other.getByText(/Sam|for you/)).toBeHidden();
+  await checkState(other, 'item-reserved-for-another');
 });
 
 test('deleting asks first, and a link to the item then says that it has gone', async ({
@@ -102,7 +104,7 @@ test('deleting asks first, and a link to the item then says that it has gone', a
   const { page } = await priya.open();
   await tile(page, 'Red scooter').click();
   await button(page, 'Delete').click();
-  await expectAccessible(page);
+  await checkState(page, 'item-delete-confirmation');
   await button(page, 'Cancel').click();
   expect((await priya.api.getItem({ params: { id } })).status).toBe('available');
 
@@ -114,7 +116,7 @@ test('deleting asks first, and a link to the item then says that it has gone', a
     await page.goto(`/item/${link}`);
     await expect(page.getByText('No longer available')).toBeVisible();
   }
-  await expectAccessible(page);
+  await checkState(page, 'item-gone');
 });
 
 test('the giver’s row gives their district, count and joining, and opens their card', async ({
@@ -175,6 +177,7 @@ test('a browser’s own share sheet is used, and the link is shown if it refuses
   await expect.poll(() => shared).toEqual([{ text: 'Red scooter, free on Hand-Me-Down', url }]);
   await button(page, 'Share').click();
   await expect(page.getByRole('dialog').getByText(url)).toBeVisible();
+  await checkState(page, 'item-share-refused');
 });
 
 test('an owner sees that an item was hidden, and appeals', async ({ signUp, server }) => {
@@ -184,14 +187,18 @@ test('an owner sees that an item was hidden, and appeals', async ({ signUp, serv
   const { page } = await priya.open('/profile');
   await expect(page.getByRole('heading', { name: 'Hidden by a moderator' })).toBeVisible();
   await expect(button(page, 'Appeal about Red scooter')).toBeVisible();
+  await checkState(page, 'my-items-hidden', () =>
+    button(page, 'Appeal about Red scooter').scrollIntoViewIfNeeded(),
+  );
   await page.getByRole('button', { name: /^Red scooter/ }).click();
   await expect(page.getByText('A moderator has hidden this item')).toBeVisible();
   await expect(button(page, 'Share')).toBeHidden();
+  await checkState(page, 'item-hidden-owner');
 
   await button(page, 'Appeal about Red scooter').click();
   await button(page, 'Send appeal').click();
   await expect(page.getByRole('alert')).toContainText('Enter a message');
-  await expectAccessible(page);
+  await checkState(page, 'item-appeal-invalid');
   await page.getByLabel('Why should it be shown?').fill('It was my son’s.');
   await button(page, 'Close').click();
   await button(page, 'Appeal about Red scooter').click();

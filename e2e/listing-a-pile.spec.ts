@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './support';
+import { checkState, expect, test } from './support';
 import { addPhotos, button } from './support/listing';
 
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
@@ -39,7 +39,7 @@ test('the title suggests details, and never overrides a choice', async ({ signUp
     await expect(chip).toBeInViewport();
   }
   await expect(page.getByText('suggested from your title')).toHaveCount(3);
-  await expectAccessible(page);
+  await checkState(page, 'give-suggestions');
 
   await radio(page, 'Other').click();
   await box(page, '4–5 years').click();
@@ -71,13 +71,14 @@ test('Add another keeps category, age and district, unless the title says otherw
   await box(page, 'Like new').click();
   await button(page, 'Change location').click();
   await page.getByLabel('Postcode district').fill('LS15');
-  await expectAccessible(page);
+  await checkState(page, 'give-district-sheet');
   await page.getByRole('dialog').getByText(/^LS15/).first().click();
   await publish(page);
-  await expectAccessible(page);
+  await checkState(page, 'item-just-published');
 
   await button(page, 'Add another').click();
   await expect(page.getByText('Age · kept from your last item')).toBeVisible();
+  await checkState(page, 'give-another');
   await page.getByLabel('Title').fill('Mixed bag');
   await publish(page);
   await button(page, 'Add another').click();

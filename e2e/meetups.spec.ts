@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { fromUkClock, toUkClock, ukTimeLabel } from '@hand-me-down/contract';
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test, type Parent } from './support';
+import { checkState, expect, expectAccessible, test, type Parent } from './support';
 import { button, openTab } from './support/listing';
 import type { TestServer } from './support/server';
 
@@ -34,10 +34,10 @@ test('the app says what hosting needs, then posts a meet-up in UK time', async (
   const { page } = await priya.open();
   await openTab(page, 'Meet-ups');
   await expect(page.getByText('No meet-ups nearby yet')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'meetups-empty');
   await button(page, 'Host a meet-up').click();
   await expect(row(page, 'Complete one hand-over')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'host-needs');
 
   await handOver(sam, priya);
   await row(page, 'Confirm your email').click();
@@ -49,6 +49,7 @@ test('the app says what hosting needs, then posts a meet-up in UK time', async (
   await page.getByLabel('Title').fill('Shitty swap');
   await button(page, 'Post meet-up').click();
   await expect(page.getByText('Enter a public place')).toBeVisible();
+  await checkState(page, 'host-invalid');
   await page.getByLabel('Public venue').fill('Headingley Library');
   await button(page, 'Post meet-up').click();
   await expect(page.getByText(/please leave out/)).toBeVisible();
@@ -57,9 +58,9 @@ test('the app says what hosting needs, then posts a meet-up in UK time', async (
   await expect(page.getByText(/looks like a phone number/)).toBeVisible();
   await row(page, 'Day and time').click();
   await page.getByRole('radio', { name: '14:00' }).click();
-  await expectAccessible(page);
+  await checkState(page, 'host-time-sheet');
   await page.getByRole('button', { name: /^Use / }).click();
-  await expectAccessible(page);
+  await checkState(page, 'host-contact-warning');
 
   await page.reload();
   await expect(page.getByLabel('Title')).toHaveValue('Swap morning');
@@ -87,14 +88,15 @@ test('a parent finds one, goes, and adds it to a calendar; only the host sees wh
   const { page } = await sam.open();
   await openTab(page, 'Meet-ups');
   await expect(row(page, 'Headingley Library')).toHaveText([/Park play date/, /Swap morning/]);
-  await expectAccessible(page);
+  await checkState(page, 'meetups-list');
   await row(page, 'Swap morning').click();
   await button(page, 'I’m going').click();
-  await expect(page.getByText('Priya will see your name')).toBeVisible();
+  await expect(page.getByText('Priya sees who is going')).toBeVisible();
+  await checkState(page, 'meetup-join-confirmation');
   await button(page, 'Count me in').click();
   await expect(onTop(page, '2 parents going')).toBeVisible();
   await expect(page.getByText('Chloe')).toHaveCount(0);
-  await expectAccessible(page);
+  await checkState(page, 'meetup-going');
 
   const download = page.waitForEvent('download');
   await row(page, 'Add to calendar').click();
@@ -104,9 +106,10 @@ test('a parent finds one, goes, and adds it to a calendar; only the host sees wh
 
   const host = (await priya.open(`/meetup/${meetup.id}`)).page;
   for (const name of ['Chloe', 'Sam']) await expect(row(host, name)).toBeVisible();
-  await expectAccessible(host);
+  await checkState(host, 'meetup-hosting');
   await host.goto('/meetup/new');
   await expect(host.getByText('You can host 3 meet-ups at a time')).toBeVisible();
+  await checkState(host, 'host-diary-full');
 
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'Mine' }).click();
@@ -116,6 +119,7 @@ test('a parent finds one, goes, and adds it to a calendar; only the host sees wh
   await expect(button(page, 'I’m going')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByText('Nothing in your diary')).toBeVisible();
+  await checkState(page, 'meetups-mine-empty');
 });
 
 test('those going are reminded once, and hear of a change and a cancellation', async ({
@@ -132,6 +136,7 @@ test('those going are reminded once, and hear of a change and a cancellation', a
 
   await button(host, 'Edit').click();
   await host.getByLabel('Public venue').fill('Woodhouse Moor');
+  await checkState(host, 'meetup-edit');
   await row(host, 'Day and time').click();
   await host.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').nth(3).click();
   await host.getByRole('radio', { name: /^11:/ }).click();
@@ -143,9 +148,11 @@ test('those going are reminded once, and hear of a change and a cancellation', a
   const when = ukTimeLabel(fromUkClock({ date, time: '11:30' }));
 
   await button(host, 'Cancel meet-up').click();
+  await checkState(host, 'meetup-cancel-confirmation');
   await button(host, 'Yes, cancel it').click();
   await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
   await expect(button(page, 'Not going')).toHaveCount(0);
+  await checkState(page, 'meetup-cancelled');
 
   await page.goto('/updates');
   await expect(page.getByText(/^Reminder: .* at Headingley Library/)).toHaveCount(1);
@@ -169,14 +176,16 @@ test('reported and hidden, it is off for those going, and its host can appeal', 
 
   await server.sql(`SELECT moderation.hide(subject_kind, subject_id, reason) FROM reports`);
   await expect(page.getByText('This meet-up has been cancelled or taken down.')).toBeVisible();
+  await checkState(page, 'meetup-gone');
   await page.goto('/updates');
   await expect(page.getByText('Meet-up cancelled')).toBeVisible();
 
   const host = (await priya.open(`/meetup/${meetup.id}`)).page;
   await expect(host.getByText('Hidden by a moderator')).toBeVisible();
+  await checkState(host, 'meetup-hidden');
   await row(host, 'Appeal about').click();
   await host.getByLabel('Why should it be shown?').fill('It is a library');
-  await expectAccessible(host);
+  await checkState(host, 'meetup-appeal');
   await button(host, 'Send appeal').click();
   await expect(host.getByText('Appeal sent')).toBeVisible();
   expect(await server.sql('SELECT appeal_kind FROM feedback')).toEqual([{ appeal_kind: 'meetup' }]);

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support';
+import { checkState, expect, expectAccessible, test } from './support';
 import { chatLog, confirm, say, send, startChat } from './support/chat';
 import { addPhotos, button } from './support/listing';
 
@@ -11,7 +11,7 @@ test('a medicine is refused as it is typed, and nothing typed is lost', async ({
   await button(page, 'Publish').click();
   await expect(page.getByRole('alert')).toContainText('Medicines can’t be listed');
   await expect(page.getByLabel('Title')).toHaveValue('Unopened Calpol');
-  await expectAccessible(page);
+  await checkState(page, 'give-medicine-refused');
 
   await page.getByLabel('Title').fill('Toy doctor’s kit with medicine bottle');
   await expect(page.getByText('Medicines can’t be listed')).toHaveCount(0);
@@ -28,7 +28,7 @@ test('a giver confirms a car seat’s history, and the seeker is told', async ({
   await expect(giver.getByRole('alert')).toContainText('Confirm the car seat’s history');
   await giver.getByRole('checkbox', { name: /I know its whole history/ }).check();
   await expect(giver.getByRole('alert')).toHaveCount(0);
-  await expectAccessible(giver);
+  await checkState(giver, 'give-car-seat');
   await button(giver, 'Publish').click();
 
   const mine = async () => (await priya.api.listMyItems({ query: {} })).items;
@@ -47,7 +47,7 @@ test('giver and seeker each get their own advice', async ({ signUp }) => {
   const { page } = await (await signUp('Sam')).open(`/item/${item.id}`);
   await expect(page.getByText('A clear, flat cot is safest')).toBeVisible();
   await expect(page.getByText('A new mattress is safest')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'item-safety-advice');
 });
 
 test('swearing is refused by its field, while a phone number only warns', async ({ signUp }) => {
@@ -79,7 +79,7 @@ test('a possible recall links to GOV.UK', async ({ signUp, server }) => {
   const sam = await signUp('Sam');
   const { page } = await sam.open(`/item/${item.id}`);
   await expect(page.getByText('Possible recall')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'item-recall');
 
   // Whoever took it can still reach the notice once the listing is deleted.
   const params = { id: item.id };
@@ -88,7 +88,7 @@ test('a possible recall links to GOV.UK', async ({ signUp, server }) => {
   await priya.api.deleteItem({ params });
   await page.reload();
   await expect(page.getByText('No longer available')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'item-deleted-recall');
   // Answered in the browser, so that the test never reaches GOV.UK.
   await page.context().route(url, (route) => route.fulfill({ body: 'The notice' }));
   const opened = page.context().waitForEvent('page');

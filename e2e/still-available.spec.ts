@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support';
+import { checkState, expect, test } from './support';
 import { button, openTab, tile } from './support/listing';
 import type { TestServer } from './support/server';
 
@@ -24,7 +24,7 @@ test('one checklist gives, deletes and keeps everything that is due', async ({
   await expect(page.getByText('Are 4 items still available?')).toBeVisible();
   await button(page, 'Check now').click();
   await expect(button(page, 'Keep all 4 listed')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'still-available-list');
 
   const sheet = page.getByRole('dialog');
   await button(page, 'Delete Kite').click();
@@ -34,6 +34,7 @@ test('one checklist gives, deletes and keeps everything that is due', async ({
   await sheet.getByRole('button', { name: 'Mark given' }).click();
   await button(page, 'Keep all 2 listed').click();
   await expect(page.getByText('All up to date')).toBeVisible();
+  await checkState(page, 'still-available-empty');
   await button(page, 'Done').click();
   await expect(page.getByRole('heading', { name: 'Given' })).toBeVisible();
   await expect(button(page, 'Check now')).toBeHidden();
@@ -67,20 +68,22 @@ test('an unanswered listing pauses for everyone, and one tap relists it', async 
   await tile(liker, 'Kite').click();
   await expect(liker.getByText('Paused until its giver says')).toBeVisible();
   await expect(button(liker, 'Paused')).toBeDisabled();
+  await checkState(liker, 'item-paused-seeker');
 
   const { page } = await priya.open(`/item/${drum.id}`);
   await expect(page.getByText('Paused, so it isn’t in search')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'item-paused-owner');
   await button(page, 'Relist').click();
   await expect(button(page, 'Mark given')).toBeVisible();
   await button(page, 'Back').click();
   await openTab(page, 'Profile');
   await expect(page.getByRole('heading', { name: 'Paused' })).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'my-items-paused');
   await button(page, 'Relist Kite').click();
   await expect(page.getByRole('heading', { name: 'Paused' })).toBeHidden();
 
   const { page: requester } = await sam.open();
   await tile(requester, 'Kite').click();
   await expect(button(requester, 'Ask again')).toBeVisible();
+  await checkState(requester, 'item-ask-again');
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test, type Parent } from './support';
+import { checkState, expect, expectAccessible, test, type Parent } from './support';
 import { addPhotos, button, openTab } from './support/listing';
 
 const row = (page: Page, name: string) => page.getByRole('button', { name });
@@ -16,13 +16,14 @@ test('asking shows what is on offer, keeps what was typed, and hears of new matc
   const { page } = await sam.open();
   await openTab(page, 'Wanted');
   await expect(page.getByText('Nobody nearby is asking yet')).toBeVisible();
+  await checkState(page, 'wanted-empty');
   await button(page, 'Ask for something').click();
   await page.getByLabel('What do you need?').fill('Scooter');
   await page.getByLabel('Details (optional)').fill('Not a shit one');
   await expect(row(page, 'Old scooter')).toBeVisible();
   await button(page, 'Post').click();
   await expect(page.getByText('please leave out')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'ask-invalid');
 
   await page.getByLabel('Details (optional)').fill('Any colour');
   await button(page, 'Close').click();
@@ -32,7 +33,7 @@ test('asking shows what is on offer, keeps what was typed, and hears of new matc
   await button(page, 'Post').click();
   await expect(page.getByText('we’ll tell you when one is listed within 10 mi')).toBeVisible();
   await expect(row(page, 'Old scooter')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'want-open-author');
 
   await priya.listItem({ title: 'New scooter' });
   await expect(page.getByText('A match for your wanted post')).toBeVisible();
@@ -40,6 +41,7 @@ test('asking shows what is on offer, keeps what was typed, and hears of new matc
 
   await button(page, 'I’ve got one now').click();
   await expect(page.getByText('You found one, so this is closed.')).toBeVisible();
+  await checkState(page, 'want-found');
   await button(page, 'Back').click();
   await expect(page.getByText('Nobody nearby is asking yet')).toBeVisible();
 });
@@ -54,7 +56,7 @@ test('“I have one” fills in a listing, and leads on to the ordinary request 
   const { page } = await priya.open();
   await openTab(page, 'Wanted');
   await expect(row(page, 'Sledge')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'wanted-list');
   await page.getByRole('searchbox').fill('cot');
   await expect(row(page, 'Sledge')).toBeHidden();
   await row(page, 'travel cot').click();
@@ -63,10 +65,12 @@ test('“I have one” fills in a listing, and leads on to the ordinary request 
   await button(page, 'List it now').click();
   await expect(page.getByLabel('Title')).toHaveValue('Travel cot');
   await expect(page.getByText('We’ll offer this to Sam')).toBeVisible();
+  await checkState(page, 'give-for-wanted');
   await addPhotos(page);
   await button(page, 'Publish').click();
 
   await expect(heading(asker, 'Offered to you')).toBeVisible();
+  await checkState(asker, 'want-with-offer');
   await asker.getByRole('button', { name: /^Travel cot/ }).click();
   await button(asker, 'Request').click();
   await asker.getByRole('dialog').getByRole('button', { name: /^Send/ }).click();
@@ -88,16 +92,16 @@ test('a giver is told who wants what they type, and can offer something already 
   const { page } = await priya.open(`/want/${post.id}`);
   await button(page, 'I have one').click();
   await row(page, 'Wooden trolley').click();
-  await expectAccessible(page);
+  await checkState(page, 'want-offer-chosen');
   await button(page, 'Offer to Sam').click();
   await expect(heading(page, 'You offered')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'want-offered');
   expect((await sam.api.listNotices()).items).toMatchObject([{ kind: 'wanted_offer' }]);
 
   await page.goto('/give');
   await page.getByLabel('Title').fill('Green pushchair');
   await expect(page.getByText('A parent nearby wants this')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'give-wanted-nearby');
   await page.getByLabel('Title').fill('Green wellies');
   await expect(page.getByText('A parent nearby wants this')).toBeHidden();
 });
@@ -143,17 +147,22 @@ test('a post expires and is posted again; a hidden one offers an appeal', async 
   await server.runJob('expire-wanted-posts');
   const { page } = await sam.open('/updates');
   await row(page, 'Still looking?').click();
+  await expect(button(page, 'Post again')).toBeVisible();
+  await checkState(page, 'want-expired');
   await button(page, 'Post again').click();
   await expect(button(page, 'I’ve got one now')).toBeVisible();
 
   await server.sql(`SELECT moderation.hide('wanted', $1, 'Looks like a shop')`, [post.id]);
   await expect(button(page, 'Appeal about Travel cot')).toBeVisible();
+  await checkState(page, 'want-hidden');
   await page.goto('/profile');
   await button(page, 'My wanted posts').click();
   await row(page, 'Travel cot').click();
   await button(page, 'More options').click();
+  await checkState(page, 'want-menu');
   await button(page, 'Delete').click();
+  await checkState(page, 'want-delete-confirmation');
   await button(page, 'Delete post').click();
   await expect(page.getByText('You haven’t asked for anything')).toBeVisible();
-  await expectAccessible(page);
+  await checkState(page, 'my-wanted-empty');
 });
