@@ -12,6 +12,7 @@ test('the pages that the server draws itself', async ({ page, signUp }) => {
   for (const [state, path, title] of [
     ['item-long', `/share/${item.id}`, item.title],
     ['item-gone', `/share/${randomUUID()}`, 'No longer available'],
+    ['bad-link', `/share/${item.id.slice(0, 20)}`, 'That link doesn’t work'],
     ['wanted', `/share/wanted/${post.id}`, 'Wanted: Travel cot'],
     ['terms-long', '/terms', 'Terms of use'],
     ['privacy-long', '/privacy', 'Privacy notice'],

@@ -2,6 +2,8 @@ import { limits, Refusal } from '@hand-me-down/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { MediaFailure } from '../adapters/media-store';
 import { isOutage } from '../db/outage';
+import type { RawAnswer } from './handlers';
+import { html, page, waysIn } from './page';
 
 /** Up to here an oversized body is read and dropped, or the sender would never see the refusal. */
 const DRAINED_BYTES = 10 * limits.photoBytes;
@@ -35,7 +37,16 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   return new Refusal('internal', 'Something went wrong on our side. Please try again.');
 }
 
-/** Gives every failure the contract's one shape. */
+function refusalPage({ code, message }: Refusal): RawAnswer {
+  const isBadLink = code === 'invalid_input';
+  return page({
+    title: isBadLink ? 'That link doesn’t work' : 'That didn’t load',
+    body: html`<p>${isBadLink ? 'It may be old, or missing a part.' : message}</p>
+      ${waysIn('/')}`,
+  });
+}
+
+/** Gives every failure the contract's one shape, or a page if a browser is opening a link. */
 export function answerError(
   error: FastifyError,
   request: FastifyRequest,
@@ -44,5 +55,9 @@ export function answerError(
   const refusal = toRefusal(error, request);
   if (Number(request.headers['content-length']) <= DRAINED_BYTES) reply.removeHeader('connection');
   if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
-  void reply.code(refusal.status).type('application/json').send(refusal.toBody());
+  reply.code(refusal.status);
+  if (request.headers.accept?.startsWith('text/html')) {
+    const { headers = {}, body } = refusalPage(refusal);
+    void reply.type('text/html').headers(headers).send(body);
+  } else void reply.type('application/json').send(refusal.toBody());
 }

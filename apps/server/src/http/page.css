@@ -73,6 +73,10 @@ h2 {
   font-weight: 800;
 }
 
+ul {
+  padding-left: 20px;
+}
+
 img {
   width: 100%;
   max-height: 55dvh;
@@ -111,6 +115,7 @@ a {
   color: var(--on-primary);
   font: inherit;
   font-weight: 700;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }

@@ -66,6 +66,14 @@ export function page({ title, head, body, status }: Page): RawAnswer {
   };
 }
 
+/** Leads to one of the app's routes, on the web or in the installed app. */
+export function waysIn(route: string, label = 'Go to Hand-Me-Down'): Html {
+  return html`<div class="actions">
+    <a class="button" href="${route}">${label}</a>
+    <a class="button plain" href="handmedown:/${route}">Open in the app</a>
+  </div>`;
+}
+
 export function redirect(location: string, headers: Record<string, string> = {}): RawAnswer {
   return { status: 303, headers: { location, ...headers } };
 }

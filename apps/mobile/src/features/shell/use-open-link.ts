@@ -7,7 +7,7 @@ import { openLink } from '@/ui';
 /** The screen that a path, a web address or a `handmedown://` link leads to, if worth waiting for. */
 function targetOf(link: string): string | null {
   return (
-    /\/((item|want|chat|meetup|parent|saved-searches)\/[\w/-]+|updates|still-available|settings\/delete-account)/.exec(
+    /\/((item|want|chat|meetup|parent|saved-searches)\/[\w/-]+|updates|still-available|settings\/(delete-account|notifications))/.exec(
       link,
     )?.[0] ?? null
   );

@@ -1,6 +1,6 @@
 import { endpoints } from '@hand-me-down/contract';
 import type { RawAnswer } from '../../http/handlers';
-import { html, page } from '../../http/page';
+import { html, page, waysIn } from '../../http/page';
 
 export function confirmPage(name: string, state: string, cancelUrl: string): RawAnswer {
   return page({
@@ -24,7 +24,8 @@ export function expiredPage(): RawAnswer {
     status: 400,
     title: 'This sign-in has expired',
     body: html`<p>Go back to Hand-Me-Down and tap “Continue with Facebook” again.</p>
-      <p class="muted">A sign-in works once, for ten minutes, in the browser where it began.</p>`,
+      <p class="muted">A sign-in works once, for ten minutes, in the browser where it began.</p>
+      ${waysIn('/')}`,
   });
 }
 
@@ -32,7 +33,8 @@ export function notConfiguredPage(): RawAnswer {
   return page({
     status: 404,
     title: 'Facebook sign-in isn’t set up here',
-    body: html`<p>Go back to Hand-Me-Down and use your email instead.</p>`,
+    body: html`<p>Go back to Hand-Me-Down and use your email instead.</p>
+      ${waysIn('/')}`,
   });
 }
 

@@ -2,7 +2,7 @@ import { endpoints, type AppNotification } from '@hand-me-down/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import type { RawAnswer } from '../../http/handlers';
-import { html, page } from '../../http/page';
+import { html, page, waysIn } from '../../http/page';
 
 const MOST_LINES = 20;
 
@@ -77,6 +77,7 @@ export async function unsubscribe(ctx: Context, token: string): Promise<RawAnswe
     .execute();
   return page({
     title: 'The emails have stopped',
-    body: html`<p>You can turn them on again in the app’s notification settings.</p>`,
+    body: html`<p>You can turn them on again in the app’s notification settings.</p>
+      ${waysIn('/settings/notifications', 'Notification settings')}`,
   });
 }

@@ -1,7 +1,7 @@
 import { districtLabel, isLiveItem } from '@hand-me-down/contract';
 import type { Context } from '../../context';
 import type { RawAnswer } from '../../http/handlers';
-import { html, page } from '../../http/page';
+import { html, page, waysIn } from '../../http/page';
 import { viewable } from '../access';
 
 interface Shared {
@@ -29,10 +29,7 @@ export function sharePage(
       ${photo.map((url) => html`<meta property="og:image" content="${ctx.publicUrl() + url}" />`)}`,
     body: html`<p class="muted">${summary}</p>
       ${photo.map((url) => html`<img src="${url}" alt="Photo of ${title}" />`)}
-      <div class="actions">
-        <a class="button" href="${route}">See it on Hand-Me-Down</a>
-        <a class="button plain" href="handmedown:/${route}">Open in the app</a>
-      </div>`,
+      ${waysIn(route, 'See it on Hand-Me-Down')}`,
   });
 }
 
@@ -41,7 +38,7 @@ export function gonePage(): RawAnswer {
     status: 404,
     title: 'No longer available',
     body: html`<p>This has gone, but parents near you may have something like it.</p>
-      <div class="actions"><a class="button" href="/">See what’s nearby</a></div>`,
+      ${waysIn('/', 'See what’s nearby')}`,
   });
 }
 
