@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { checkState, expect, test } from './support';
 import { ask, chatLog, confirm, openChatWith, startChat } from './support/chat';
+import { checkDialogs } from './support/dialogs';
 import { agree, inHours, TIME_PASSES } from './support/pickups';
 
 const button = (page: Page, name: string | RegExp) =>
@@ -133,6 +134,7 @@ test('one choice, one pickup and one “All collected” cover linked requests',
   const { page } = await priya.open(path);
   await expect(button(page, 'Also asked for Toy drum')).toBeVisible();
   await button(page, 'Choose this parent').click();
+  await expect(page.getByText('Sam also asked for Toy drum.')).toBeVisible();
   await confirm(page, 'Reserve both');
   await expect(page.getByText('Reserved for Sam')).toBeVisible();
 
@@ -213,6 +215,11 @@ test('a lapsed request can be asked again, but not for a paused listing', async 
   await page.reload();
   await expect(page.getByText('Request lapsed')).toBeVisible();
   await checkState(page, 'chat-lapsed');
+  const error = { code: 'request_limit', message: 'You can have up to 10 open requests.' };
+  await page.route('**/reopen', (route) => route.fulfill({ status: 409, json: { error } }), {
+    times: 1,
+  });
+  await checkDialogs(page, { 'chat-too-many-requests': ['Ask again'] });
   await button(page, 'Ask again').click();
   await expect(page.getByText('Requested', { exact: true })).toBeVisible();
 });

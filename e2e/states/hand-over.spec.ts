@@ -30,6 +30,7 @@ test('the owner’s side of a hand-over, with the longest words', async ({ signU
     'requests-reserve-all': ['Choose this parent'],
   });
   await owner.api.chooseRequest({ params: { id: request.id }, body: { with_linked: true } });
+  await button(page, 'Mark given').waitFor();
   await checkDialogs(page, { 'requests-unreserve-question': [/^More for /, 'Un-reserve'] });
   await network.cut();
   await expect(shown(page, /^Offline/)).toBeVisible();
@@ -123,6 +124,23 @@ test('Mark given, before it knows who asked', async ({ signUp }) => {
   failing.resolve();
   await expect(shown(page, error.message)).toBeVisible();
   await checkState(page, 'mark-given-error');
+});
+
+test('a chat whose history has yet to come, and a pickup time that has passed', async ({
+  signUp,
+}) => {
+  const { priya, sam, id, path } = await startChat(signUp);
+  await say(priya, id, 'Any time after four');
+  const { page } = await sam.open('about:blank');
+  await page.clock.setSystemTime('2027-03-01T20:00:00Z');
+  await page.route('**/conversations/*/messages*', () => undefined);
+  await page.goto(path);
+  await button(page, 'Earlier messages').waitFor();
+  await checkState(page, 'chat-history-loading');
+  await press(page, 'Arrange a pickup');
+  await page.getByRole('radio', { name: /^Today/ }).click();
+  await expect(shown(page, 'That time has passed.')).toBeVisible();
+  await checkState(page, 'pickup-sheet-past');
 });
 
 test('with large text, the item’s card folds away and leaves the messages room', async ({

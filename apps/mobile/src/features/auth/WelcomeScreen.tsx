@@ -4,20 +4,26 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSession } from '@/core';
 import { Button, Illustration, Notice, Screen, space, Text, useLargeText } from '@/ui';
 import { FacebookButton } from './FacebookButton';
+import { useFacebookNote } from './facebook-sign-in';
 import { LegalLinks } from './LegalLinks';
+
+/** Any shorter, and the pictures and a notice together would push the buttons out of sight. */
+const SHORT_SCREEN = 700;
 
 export function WelcomeScreen(): ReactElement {
   const expired = useSession((state) => state.expired);
   const largeText = useLargeText();
+  const hasNotice = useFacebookNote() !== null || expired;
+  const isCrowded = useWindowDimensions().height < SHORT_SCREEN && hasNotice;
   return (
     <Screen scroll>
       <View style={styles.story}>
-        {!largeText && <Outgrown />}
+        {!largeText && !isCrowded && <Outgrown />}
         <View style={styles.words}>
           <Text variant="heading" colour="primary" centred>
             Hand-Me-Down
           </Text>
-          <Text role="heading" variant="title" centred style={styles.headline}>
+          <Text role="heading" variant="title" centred style={!largeText && styles.headline}>
             Outgrown here,{'\n'}loved next door
           </Text>
           <Text colour="muted" centred>
@@ -55,7 +61,7 @@ const pictures = [
 
 function Outgrown(): ReactElement {
   const window = useWindowDimensions();
-  const width = Math.min(window.width - 2 * space.xl, window.height * 0.4, 380);
+  const width = Math.min(window.width - 2 * space.xl, window.height * 0.36, 380);
   return (
     <View style={{ width, height: width * 0.8 }}>
       {pictures.map(({ name, left, top, size }) => (
@@ -68,7 +74,13 @@ function Outgrown(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  story: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xl },
+  story: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xl,
+    paddingTop: space.sm,
+  },
   words: { maxWidth: 340, gap: space.sm },
   headline: { fontSize: 32, lineHeight: 38 },
   actions: { width: '100%', maxWidth: 400, alignSelf: 'center', gap: space.md },

@@ -17,7 +17,7 @@ interface Props {
 
 /** The other parent, the item, and the hand-over's next step. */
 export function ChatHeader({ arrangement, safetyActions, onRemove }: Props): ReactElement {
-  const { conversation, linked } = arrangement;
+  const { conversation, linked, proposed } = arrangement;
   const { item, other, read_only } = conversation;
   const name = other.display_name;
   const [giving, setGiving] = useState(false);
@@ -56,7 +56,10 @@ export function ChatHeader({ arrangement, safetyActions, onRemove }: Props): Rea
           rows={rows}
           onPress={isViewable(item) ? () => router.push(`/item/${item.id}`) : undefined}
         >
-          {next && <Button {...next} icon={undefined} compact />}
+          {/* A proposed time is the main thing to answer. */}
+          {next && (
+            <Button {...next} icon={undefined} variant={proposed ? 'soft' : 'primary'} compact />
+          )}
         </RequestCard>
       </PinnedCard>
       <MarkGivenSheet item={item} visible={giving} onClose={() => setGiving(false)} />

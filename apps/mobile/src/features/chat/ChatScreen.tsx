@@ -6,7 +6,7 @@ import { useIsOnline } from '@/core';
 import { PickupSheet, useArrangement } from '@/features/pickups';
 import { useSafetyMenu } from '@/features/reports';
 import { Unloaded } from '@/features/unloaded';
-import { Notice, OfflineNotice, Screen, space } from '@/ui';
+import { Notice, OfflineNotice, Screen, space, useLargeText } from '@/ui';
 import { ChatHeader } from './ChatHeader';
 import { ClosedChat } from './ClosedChat';
 import { Composer } from './Composer';
@@ -31,6 +31,8 @@ export function ChatScreen(): ReactElement {
 function OpenChat({ conversation }: { conversation: Conversation }): ReactElement {
   const { id, other, read_only, blocked_by_me } = conversation;
   const online = useIsOnline();
+  // The banners are pinned, so their length comes out of the messages’ room.
+  const brief = useLargeText();
   const arrangement = useArrangement(conversation);
   const [removing, setRemoving] = useState(false);
   const safety = useSafetyMenu({
@@ -58,11 +60,15 @@ function OpenChat({ conversation }: { conversation: Conversation }): ReactElemen
             <Notice
               tone="neutral"
               icon="trash-outline"
-              message="Choose a message to remove"
+              message={brief ? 'Remove which?' : 'Choose a message to remove'}
               action={{ label: 'Done', onPress: () => setRemoving(false) }}
             />
           )}
-          {!online && <OfflineNotice detail="messages will send when you’re back" />}
+          {!online && (
+            <OfflineNotice
+              detail={brief ? 'will send later' : 'messages will send when you’re back'}
+            />
+          )}
         </View>
       )}
       <PickupSheet arrangement={arrangement} />

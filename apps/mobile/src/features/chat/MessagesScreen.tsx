@@ -23,7 +23,7 @@ export function MessagesScreen(): ReactElement {
     <View style={styles.header}>
       {!online && list.status === 'ready' && <OfflineNotice detail="showing your saved chats" />}
       {all.items.length > 0 && (
-        <ChipRow label="Show" options={filters} value={filtered} onChange={setFiltered} />
+        <ChipRow scroll label="Show" options={filters} value={filtered} onChange={setFiltered} />
       )}
       {!filtered && <UpdatesRow />}
     </View>

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReportMenu } from '@/features/reports';
-import { shareLink } from '@/features/sharing';
+import { shareItem } from '@/features/sharing';
 import { goBack, IconButton, makeStyles, size, space, usePageTitle } from '@/ui';
 
 export const BAR_HEIGHT = size.target + 2 * space.sm;
@@ -26,8 +26,7 @@ export function ItemBar({ item, overPhoto }: Props): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   usePageTitle(item.title);
-  const share = (): void =>
-    void shareLink({ text: `${item.title}, free on Hand-Me-Down`, path: `/share/${item.id}` });
+  const share = (): void => shareItem(item);
   return (
     <View pointerEvents="box-none" style={[styles.bar, !overPhoto && styles.solid]}>
       <View pointerEvents="none" style={[styles.statusBar, { height: top }]} />

@@ -4,10 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { avatarUrl, useIsOnline } from '@/core';
 import { ThanksNote } from '@/features/thanks';
-import { Avatar, Button, Notice, OfflineNotice, space, Text } from '@/ui';
+import { Avatar, Button, Notice, OfflineNotice, radius, Skeleton, space, Text } from '@/ui';
 
 /** Few enough that the listings begin on the first screen. */
 const THANKS_AT_FIRST = 2;
+
+const PORTRAIT = 96;
 
 function givenLabel(count: number): string {
   if (count === 0) return 'Nothing given yet';
@@ -24,7 +26,7 @@ export function AboutParent({ parent, isMe }: { parent: ParentCard; isMe: boolea
         <Notice tone="good" icon="eye-outline" message="This is what other parents see." />
       )}
       <View style={styles.portrait}>
-        <Avatar name={name} uri={avatarUrl(parent)} size={96} />
+        <Avatar name={name} uri={avatarUrl(parent)} size={PORTRAIT} />
         <Text variant="title" centred style={styles.name}>
           {name}
         </Text>
@@ -36,6 +38,16 @@ export function AboutParent({ parent, isMe }: { parent: ParentCard; isMe: boolea
       <Text role="heading" aria-level={2} variant="heading">
         Giving away
       </Text>
+    </View>
+  );
+}
+
+export function ParentSkeleton(): ReactElement {
+  return (
+    <View style={[styles.portrait, styles.skeleton]}>
+      <Skeleton width={PORTRAIT} height={PORTRAIT} borderRadius={radius.round} />
+      <Skeleton width="35%" height={26} />
+      <Skeleton width="65%" height={16} />
     </View>
   );
 }
@@ -61,6 +73,7 @@ function ThanksReceived({ thanks }: { thanks: Thanks[] }): ReactElement {
 const styles = StyleSheet.create({
   about: { gap: space.xl, paddingTop: space.sm, paddingBottom: space.sm },
   portrait: { alignItems: 'center' },
+  skeleton: { gap: space.md },
   name: { maxWidth: '100%', marginTop: space.md },
   thanks: { gap: space.sm },
 });

@@ -7,7 +7,7 @@ import { ItemGrid } from '@/features/items';
 import { ReportMenu } from '@/features/reports';
 import { Unloaded } from '@/features/unloaded';
 import { Header, Screen, Text } from '@/ui';
-import { AboutParent } from './AboutParent';
+import { AboutParent, ParentSkeleton } from './AboutParent';
 
 export function ParentScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -22,6 +22,7 @@ export function ParentScreen(): ReactElement {
     <Unloaded
       query={card}
       title="Parent"
+      skeleton={<ParentSkeleton />}
       goneTitle="This parent’s card isn’t available"
       onward={{ label: 'See what’s nearby', onPress: () => router.dismissTo('/') }}
     />

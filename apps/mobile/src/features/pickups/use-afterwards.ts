@@ -42,7 +42,7 @@ export function useAfterwards({ conversation, items }: Arrangement): Afterwards 
       const confirmed = await confirm({
         title: `${other.display_name} didn’t turn up?`,
         message: [...outcomes, `${other.display_name} will be told, and can’t ask again.`].join(
-          ' ',
+          '\n\n',
         ),
         confirmLabel: 'Didn’t turn up',
         destructive: true,

@@ -52,7 +52,7 @@ function AboutMe(): ReactElement {
           action={{ label: 'Contact', onPress: openHelp }}
         />
       )}
-      <UnconfirmedEmail />
+      {online && <UnconfirmedEmail />}
       <Touchable onPress={() => router.push(`/parent/${profile.id}`)}>
         <Card style={!largeText && styles.card}>
           <Avatar name={profile.display_name} uri={avatarUrl(profile)} size={64} />
@@ -77,7 +77,7 @@ function AboutMe(): ReactElement {
 
 function Settings(): ReactElement {
   return (
-    <Card list>
+    <Card list style={styles.settings}>
       <ListRow title="Edit profile" icon="person-outline" onPress={openSettings} />
       <ListRow title="Feedback and help" icon="help-circle-outline" onPress={openHelp} />
       <ListRow
@@ -93,5 +93,6 @@ function Settings(): ReactElement {
 const styles = StyleSheet.create({
   about: { gap: space.md, paddingBottom: space.sm },
   card: { flexDirection: 'row', alignItems: 'center', gap: space.lg, padding: space.lg },
+  settings: { marginTop: space.lg },
   words: { flex: 1 },
 });

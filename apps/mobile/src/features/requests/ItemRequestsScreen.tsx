@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { api, mediaUrl, queryKeys, useIsOnline } from '@/core';
+import { shareItem } from '@/features/sharing';
 import {
   Beside,
   EmptyState,
@@ -72,6 +73,11 @@ export function ItemRequestsScreen(): ReactElement {
             illustration="letter"
             title="No requests yet"
             message="We’ll let you know as soon as a parent asks."
+            action={
+              item?.status === 'available'
+                ? { label: 'Share it', onPress: () => shareItem(item) }
+                : undefined
+            }
           />
         }
       />

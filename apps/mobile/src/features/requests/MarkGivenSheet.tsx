@@ -1,6 +1,7 @@
 import { liveRequestStatuses, type ItemBrief } from '@hand-me-down/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { api, avatarUrl, failureMessage } from '@/core';
 import {
   Avatar,
@@ -12,6 +13,7 @@ import {
   Sheet,
   Text,
   toast,
+  useLargeText,
 } from '@/ui';
 import { refreshHandOver, useItemRequests } from './queries';
 
@@ -32,6 +34,7 @@ function whoWillBeTold(count: number): string {
 
 function OpenMarkGivenSheet({ item, onClose }: Omit<Props, 'visible'>): ReactElement {
   const requests = useItemRequests(item.id);
+  const largeText = useLargeText();
   /** A request's id, or null for someone who did not ask. */
   const [picked, setPicked] = useState<string | null>();
   const give = useMutation({
@@ -53,7 +56,9 @@ function OpenMarkGivenSheet({ item, onClose }: Omit<Props, 'visible'>): ReactEle
     return (
       <Sheet title="Mark given" onClose={onClose}>
         {requests.status === 'loading' ? (
-          <RowSkeleton />
+          <View role="progressbar" aria-label="Loading">
+            <RowSkeleton />
+          </View>
         ) : (
           <ErrorState message={requests.error} onRetry={() => void requests.refresh()} />
         )}
@@ -68,7 +73,9 @@ function OpenMarkGivenSheet({ item, onClose }: Omit<Props, 'visible'>): ReactEle
   const options = live.map(({ id, requester }) => ({
     value: id,
     label: requester.display_name,
-    picture: <Avatar name={requester.display_name} uri={avatarUrl(requester)} size={32} />,
+    picture: !largeText && (
+      <Avatar name={requester.display_name} uri={avatarUrl(requester)} size={32} />
+    ),
   }));
   const question = chosen ? `Given to ${chosen.requester.display_name}?` : 'Has it gone?';
 
@@ -90,7 +97,11 @@ function OpenMarkGivenSheet({ item, onClose }: Omit<Props, 'visible'>): ReactEle
           label="Who got it?"
           options={[
             ...options,
-            { value: null, label: 'Someone else', picture: <Avatar name="?" size={32} /> },
+            {
+              value: null,
+              label: 'Someone else',
+              picture: !largeText && <Avatar name="?" size={32} />,
+            },
           ]}
           value={picked}
           onChange={setPicked}

@@ -1,6 +1,6 @@
 import type { NotificationSettings } from '@hand-me-down/contract';
 import { useEffect, useState, type ReactElement } from 'react';
-import { api, setProfile, useInForeground, useProfile } from '@/core';
+import { api, setProfile, useInForeground, useIsOnline, useProfile } from '@/core';
 import { registerDevice } from '@/features/notifications';
 import {
   askNotificationPermission,
@@ -8,7 +8,7 @@ import {
   type NotificationPermission,
 } from '@/platform/notifications';
 import { openSettings } from '@/platform/system-settings';
-import { Card, Header, Notice, Screen, SwitchRow, Text } from '@/ui';
+import { Card, Header, Notice, OfflineNotice, Screen, SwitchRow, Text } from '@/ui';
 import { useAction } from './use-action';
 
 const kinds = [
@@ -27,6 +27,7 @@ const kinds = [
 ] as const;
 
 export function NotificationsScreen(): ReactElement {
+  const online = useIsOnline();
   const saved = useProfile().notifications;
   const save = useAction((notifications: NotificationSettings) =>
     api.updateMe({ body: { notifications } }).then(setProfile),
@@ -34,6 +35,7 @@ export function NotificationsScreen(): ReactElement {
   const shown = save.isPending ? save.variables : saved;
   return (
     <Screen scroll header={<Header title="Notifications" />}>
+      {!online && <OfflineNotice detail="changes need a connection" />}
       <PermissionNotice />
       <Card list>
         {kinds.map(({ kind, ...words }) => (

@@ -1,1 +1,1 @@
-export { shareLink } from './share-link';
+export { shareItem, shareLink } from './share-link';

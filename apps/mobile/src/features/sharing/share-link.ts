@@ -16,3 +16,7 @@ export async function shareLink({ text, path }: { text: string; path: string }):
     });
   }
 }
+
+export function shareItem({ id, title }: { id: string; title: string }): void {
+  void shareLink({ text: `${title}, free on Hand-Me-Down`, path: `/share/${id}` });
+}
