@@ -58,9 +58,9 @@ export function maskUnviewable<Row extends { viewable: unknown }>(row: Row): Row
 }
 
 export function toItemBrief(
-  item: Pick<ItemRow, 'id' | 'title' | 'status' | 'photo_paths'>,
+  item: Pick<ItemRow, 'id' | 'title' | 'status'>,
+  cover: string | null | undefined,
 ): ItemBrief {
-  const [cover] = item.photo_paths;
   return {
     id: item.id,
     title: item.title,

@@ -89,12 +89,11 @@ function selectLines(
 function toConversation(line: Line): Conversation {
   const { title, status, photo_paths, viewable, is_owner, blocked, ...rest } = line;
   const { request, other, unread_count, needs_answer, blocked_by_me, ...last_message } = rest;
+  const item = maskUnviewable({ id: request.item_id, title, status, photo_paths, viewable });
   return {
     id: request.conversation_id,
     role: is_owner ? 'owner' : 'requester',
-    item: toItemBrief(
-      maskUnviewable({ id: request.item_id, title, status, photo_paths, viewable }),
-    ),
+    item: toItemBrief(item, item.photo_paths[0]),
     other,
     request,
     last_message,

@@ -10,6 +10,7 @@ export { ageColumns, ageOf } from './age';
 export { giveItem, itemContent } from './closing';
 export {
   cardColumns,
+  coverPhoto,
   likedBy,
   selectItems,
   toItem,

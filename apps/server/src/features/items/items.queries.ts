@@ -27,13 +27,26 @@ import {
 import { recallsJson } from '../recalls';
 import { ageOf } from './age';
 
-const notOnCards = ['description', 'given_at', 'history_confirmed', 'lat', 'lng'] as const;
+const notOnCards = [
+  'description',
+  'given_at',
+  'history_confirmed',
+  'lat',
+  'lng',
+  'photo_paths',
+] as const;
 
 export const cardColumns = itemColumns.filter(
   (column) => !notOnCards.some((name) => column === `items.${name}`),
 );
 
-export type CardRow = Omit<ItemRow, (typeof notOnCards)[number]> & { liked: boolean };
+/** A card shows one photo, and text is quicker to read than an array. */
+export const coverPhoto = sql<string | null>`items.photo_paths[1]`;
+
+export type CardRow = Omit<ItemRow, (typeof notOnCards)[number]> & {
+  cover: string | null;
+  liked: boolean;
+};
 
 interface DetailRow extends ItemRow {
   liked: boolean;
@@ -56,7 +69,7 @@ export function likedBy(viewerId: SqlId): RawBuilder<boolean> {
 export function toItemCard(row: CardRow, viewer: Viewer): ItemCard {
   const place = row.district_code ? getDistrict(row.district_code) : undefined;
   return {
-    ...toItemBrief(row),
+    ...toItemBrief(row, row.cover),
     category_id: row.category_id,
     age: ageOf(row),
     shoe_size: row.shoe_size,
@@ -75,7 +88,7 @@ export function toItemCard(row: CardRow, viewer: Viewer): ItemCard {
 
 export function toItem(unmasked: DetailRow, viewer: Viewer): Item {
   const row = maskUnviewable(unmasked);
-  const card = toItemCard(row, viewer);
+  const card = toItemCard({ ...row, cover: row.photo_paths[0] ?? null }, viewer);
   return {
     ...card,
     description: row.description,

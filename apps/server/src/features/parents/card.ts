@@ -10,7 +10,7 @@ import {
   parentVisible,
   type Viewer,
 } from '../access';
-import { cardColumns, likedBy, toItemCard } from '../items';
+import { cardColumns, coverPhoto, likedBy, toItemCard } from '../items';
 import { thanksJson } from './thanks';
 
 const viewing = { viewer: 'uuid', id: 'uuid' } as const;
@@ -40,7 +40,7 @@ const liveListings = pagedStatement(
   (db, { viewer, id }) =>
     db
       .selectFrom('items')
-      .select(cardColumns)
+      .select([...cardColumns, coverPhoto.as('cover')])
       .select(likedBy(viewer).as('liked'))
       .where('owner_id', '=', id)
       .where(itemIsLive)

@@ -111,7 +111,7 @@ export async function getHandOver(
   return {
     linked: linked
       .filter((one) => one !== own)
-      .map(({ request, item }) => ({ request, item: toItemBrief(item) })),
+      .map(({ request, item }) => ({ request, item: toItemBrief(item, item.photo_paths[0]) })),
     agreed: shown.find(({ status }) => status === 'agreed' && isCovered) ?? null,
     proposed: shown.find(({ status, at }) => status === 'proposed' && new Date(at) > now) ?? null,
     can_propose: canMeetOver(own),

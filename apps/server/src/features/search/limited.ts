@@ -1,6 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import { discoverable } from '../access';
-import { cardColumns, likedBy } from '../items';
+import { cardColumns, coverPhoto, likedBy } from '../items';
 import { matchesSearch } from './condition';
 import { parseSearch, type PlacedFilters } from './language/parse';
 import type { Match, Position } from './planning/read-slice';
@@ -14,7 +14,7 @@ export function findLimited(
 ): Promise<Match[]> {
   return db
     .selectFrom('items')
-    .select(cardColumns)
+    .select([...cardColumns, coverPhoto.as('cover')])
     .select([
       likedBy(viewerId).as('liked'),
       sql<boolean>`true`.as('in_title'),

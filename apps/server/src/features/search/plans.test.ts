@@ -7,7 +7,7 @@ import { startWorld } from '../../../test/world';
 import { HOUR } from '../../adapters/clock';
 import { discoverable, stubFields } from '../access';
 import { matchesSearch, matchesStoredSearch, refreshSearchWords, understandSearch } from '.';
-import { splitWords } from './language/words';
+import { LITTLE_WORDS, splitWords } from './language/words';
 import { commonWords, rememberCommonWords } from './planning/common-words';
 import { offersFor, type Demand } from './planning/plan';
 import type { Match } from './planning/read-slice';
@@ -110,13 +110,13 @@ describe.each([
     () =>
       Promise.all([
         world.sql('UPDATE search_census SET listings = 1000000, per_day = 20000'),
-        world.sql('UPDATE search_words SET listings = 1 + abs(hashtext(word)) % 300000'),
+        world.sql('UPDATE search_words SET titled = abs(hashtext(word)) % 300000, described = 0'),
       ]),
   ],
   [
     'when words have been listed since the counts were remembered',
     async () => {
-      const late = `word IN ('scooters', 'jacket', 'highchair', '#age?') OR word = 'cot' AND NOT in_title`;
+      const late = `word IN ('scooters', 'jacket', 'highchair', '#age?')`;
       await world.sql(`DELETE FROM search_words WHERE ${late}`);
       await rememberCommonWords(db);
       await refreshSearchWords(db);
@@ -205,7 +205,7 @@ test('Postgres and the server split any text into the same words', async () => {
       );
       expect(found.map(({ lexeme }) => lexeme)).toEqual(splitWords(title));
     }),
-    seeded(8, 400),
+    { ...seeded(8, 400), examples: [[[...LITTLE_WORDS, 'pram'].join(' ')]] },
   );
 });
 

@@ -59,9 +59,7 @@ async function holders(hunt: Hunt, word: string, most: number): Promise<number> 
 }
 
 function listingsByWord({ counts }: KnownWords): Map<string, number> {
-  return new Map(
-    [...counts].map(([word, { title = 0, description = 0 }]) => [word, title + description]),
-  );
+  return new Map([...counts].map(([word, { titled, described }]) => [word, titled + described]));
 }
 
 async function isUnfinished(hunt: Hunt, word: string): Promise<boolean> {

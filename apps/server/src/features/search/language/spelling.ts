@@ -20,7 +20,24 @@ const targetsBySlip = rollup(
   (pairs) => pairs.map(({ word }) => word),
   ({ slip }) => slip,
 );
-const targetsByInitial = group(targets, (word) => word[0]);
+
+/** Which letters a word has, as a bit for each. */
+const lettersOf = (word: string): number =>
+  [...word].reduce((bits, letter) => bits | (1 << (letter.charCodeAt(0) % 32)), 0);
+const withoutOne = (letters: number): number => letters & (letters - 1);
+
+const targetsByInitial = group(
+  targets.map((word) => ({ word, letters: lettersOf(word) })),
+  ({ word }) => word[0],
+);
+
+/** Two slips can take away no more than two letters, which rules out most words at once. */
+function perhapsTwoSlipsFrom(typed: string): string[] {
+  const held = lettersOf(typed);
+  return (targetsByInitial.get(typed[0]) ?? [])
+    .filter(({ letters }) => withoutOne(withoutOne(letters & ~held)) === 0)
+    .map(({ word }) => word);
+}
 
 export const isRealWord = (word: string): boolean => vocabulary.words.has(word) || isEnglish(word);
 
@@ -43,8 +60,6 @@ function withinSlips(a: string, b: string, slips: number, i = 0, j = 0): boolean
   );
 }
 
-const lettersOf = (word: string): string => [...new Set(word)].sort().join('');
-
 /** Lower is likelier. Swapped or doubled letters are the commonest slips, a wrong first the rarest. */
 function unlikeliness(typed: string, word: string): number {
   return (
@@ -61,7 +76,7 @@ export function spellingsLike(typed: string, listed: Map<string, number>): strin
     withinSlips(typed, word, typed.length >= LONG_WORD && typed[0] === word[0] ? 2 : 1);
   const candidates = [
     ...slipsOf(typed).flatMap((slip) => targetsBySlip.get(slip) ?? []),
-    ...(typed.length >= LONG_WORD ? (targetsByInitial.get(typed[0]) ?? []) : []),
+    ...(typed.length >= LONG_WORD ? perhapsTwoSlipsFrom(typed) : []),
     ...listed.keys(),
   ];
   const near = new Set(candidates.filter(isNear));

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { categoryIds } from '@hand-me-down/contract';
 import { StartupError } from '../../../startup-error';
 import { anyOf, simplified, type Term, type Wording } from './terms';
-import { plurals, splitWords } from './words';
+import { LITTLE_WORDS, plurals, splitWords } from './words';
 
 /** A word that says whom a thing is for. It excludes only listings that say otherwise. */
 export type Hint = { under: number } | { name: string; not: string };
@@ -96,7 +96,8 @@ export function buildVocabulary(goods: string, fillerText: string): Vocabulary {
     names: [
       ...new Set(lines.flatMap(({ names }) => names.map((name) => splitWords(name).join('')))),
     ],
-    words: new Set(),
+    // So that a slip in "condition" is corrected too.
+    words: new Set([...LITTLE_WORDS].filter((word) => word.length > 4)),
   };
   const wordings = new Map<string, Wording[]>();
   for (const name of lines.flatMap(({ names, narrower }) => [...names, ...narrower])) {

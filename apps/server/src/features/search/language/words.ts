@@ -1,7 +1,9 @@
 // Splitting text into words. Its twin is listing_words, in the search migration.
 
-const LITTLE_WORDS = new Set(
-  'a an and are as at but for from has in is it my of or the to with'.split(' '),
+/** So many listings say these that they are neither stored nor searched for. */
+export const LITTLE_WORDS = new Set(
+  `a also an and any are as at been but condition for from good has have her his in is it my of only or
+  our please some still that the their these this those to used very we with you your`.split(/\s+/),
 );
 const WORD = /\d+(?:\.\d+)?|[a-z\u00f8-\u1fff\u3040-\ud7ff]+/g;
 const LONGEST_WORD = 30;

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { HOUR } from '../../../adapters/clock';
 import type { Context } from '../../../context';
 import type { Db } from '../../../db/tables';
@@ -15,11 +16,11 @@ const memories = new WeakMap<Db, KnownWords>();
 export async function rememberCommonWords(db: Db): Promise<void> {
   const rows = await db
     .selectFrom('search_words')
-    .select(['word', 'in_title', 'listings'])
-    .orderBy('listings', 'desc')
+    .select(['word', 'titled', 'described'])
+    .orderBy(sql`titled + described`, 'desc')
     .limit(MOST_REMEMBERED)
     .execute();
-  const counts = countsOf(rows.map(({ word, in_title, listings }) => [word, in_title, listings]));
+  const counts = countsOf(rows.map(({ word, titled, described }) => [word, titled, described]));
   memories.set(db, { ...(await lookUp(db, [])), counts, isComplete: false });
 }
 
@@ -44,9 +45,9 @@ export function commonWords(db: Db, now: Date): KnownWords | undefined {
   return { ...known, census: { ...known.census, newest } };
 }
 
-/** Whether every term has a wording that is common in titles, which is enough to plan by. */
+/** Whether every term has a wording that is common, which is enough to plan by. */
 export function canPlanBy({ counts }: KnownWords, terms: Term[]): boolean {
   return terms.every((term) =>
-    term.some(({ words }) => words.every((word) => word.some((w) => counts.get(w)?.title))),
+    term.some(({ words }) => words.every((word) => word.some((w) => counts.has(w)))),
   );
 }

@@ -24,15 +24,13 @@ export interface Stem {
 /** Every match has one of these stems, or else one of the strays. */
 export interface Clue {
   stems: Stem[];
-  /** Stems too rare to have a count. Few listings have them, if any. */
-  strays: Stem[];
+  /** Words too rare to have a count. Few listings have them, if any. */
+  strays: string[];
   share: number;
 }
 
 /** What the known words say about a search, within one field. */
 export interface Estimate {
-  /** The search's terms, without the wordings that no listing has. */
-  terms: Term[];
   /** Rarest first. Most scooters are in Toys, so beside words a category is no clue at first. */
   clues: Clue[];
   /** With the category, for when matches prove scarcer than the words suggest. */
@@ -65,14 +63,14 @@ export function filterTerms({ category_id, shoe_size, age, typed_age }: ParsedSe
   ].filter((term) => term !== undefined);
 }
 
+const isFacet = (word: string): boolean => word.startsWith('#');
+
 function stemsOf(word: string, field: Field, { counts, census }: KnownWords): Stem[] {
-  const { title, description } = counts.get(word) ?? {};
-  const stems: Stem[] = [];
-  if (title !== undefined) stems.push({ word, field: 't', share: (title || 1) / census.counted });
-  if (description !== undefined && field === 'anywhere') {
-    stems.push({ word, field: 'd', share: (description || 1) / census.counted });
-  }
-  return stems;
+  const count = counts.get(word);
+  if (!count) return [];
+  const titled: Stem = { word, field: 't', share: (count.titled || 1) / census.counted };
+  if (field === 'title' || isFacet(word)) return [titled];
+  return [titled, { word, field: 'd', share: (count.described || 1) / census.counted }];
 }
 
 /** The likely share of listings that have all of these clues, given rarest first. */
@@ -80,29 +78,23 @@ export function together(clues: Clue[]): number {
   return clues.reduce((all, { share }, index) => all * share ** (BACK_OFF ** index), 1);
 }
 
-function straysOf(word: string, field: Field, { counts, isComplete }: KnownWords): Stem[] {
-  if (isComplete) return [];
-  const { title, description } = counts.get(word) ?? {};
-  const strays: Stem[] = title === undefined ? [{ word, field: 't', share: 0 }] : [];
-  if (description === undefined && field === 'anywhere')
-    strays.push({ word, field: 'd', share: 0 });
-  return strays;
-}
-
 /** A word's spellings that a listing may have, with any prefix turned into its completions. */
-function listedSpellings(word: Spellings, field: Field, known: KnownWords): Spellings {
-  if (!known.isComplete) return word;
+function listedSpellings(
+  word: Spellings,
+  { isComplete, counts, completions }: KnownWords,
+): Spellings {
+  if (!isComplete) return word;
   return word.flatMap((spelling) => {
-    const words = isPrefix(spelling) ? known.completions.get(spelling) : [spelling];
-    return words?.filter((each) => stemsOf(each, field, known).length > 0) ?? spelling;
+    if (isPrefix(spelling)) return completions.get(spelling) ?? spelling;
+    return counts.has(spelling) ? spelling : [];
   });
 }
 
 /** Leaves out wordings that no listing has. */
-function prune(term: Term, field: Field, known: KnownWords): Term {
+function prune(term: Term, known: KnownWords): Term {
   return simplified(
     term.map(({ words, adjacent }) => ({
-      words: words.map((word) => listedSpellings(word, field, known)),
+      words: words.map((word) => listedSpellings(word, known)),
       adjacent,
     })),
   );
@@ -121,28 +113,39 @@ function clueFor(term: Term, field: Field, known: KnownWords): Clue {
   const words = [...new Set(rarest)];
   return {
     stems: words.some(isPrefix) ? [] : words.flatMap((word) => stemsOf(word, field, known)),
-    strays: words.flatMap((word) => straysOf(word, field, known)),
+    strays: known.isComplete ? [] : words.filter((word) => !known.counts.has(word)),
     share: Math.min(1, shareOfWord(words, field, known)),
   };
 }
 
 const hasStems = ({ stems }: Clue): boolean => stems.length > 0;
 
-/** Null when no listing can match. */
-export function estimate(search: ParsedSearch, field: Field, known: KnownWords): Estimate | null {
-  const terms = search.terms.map((term) => prune(term, field, known));
-  const implied = filterTerms(search).map((term) => prune(term, 'anywhere', known));
-  if ([...terms, ...implied].some((term) => term.length === 0)) return null;
+/** The terms of a search, and those that its filters imply, without wordings that no listing has. */
+interface Listed {
+  terms: Term[];
+  implied: Term[];
+}
 
-  const clues = [
-    ...terms.map((term) => clueFor(term, field, known)),
-    ...implied.map((term) => clueFor(term, 'anywhere', known)),
-  ].sort((a, b) => a.share - b.share);
+/** Null when no listing can match. */
+export function listedTerms(search: ParsedSearch, known: KnownWords): Listed | null {
+  const terms = search.terms.map((term) => prune(term, known));
+  const implied = filterTerms(search).map((term) => prune(term, known));
+  return [...terms, ...implied].some((term) => term.length === 0) ? null : { terms, implied };
+}
+
+export function estimate(
+  search: ParsedSearch,
+  { terms, implied }: Listed,
+  field: Field,
+  known: KnownWords,
+): Estimate {
+  const clues = [...terms, ...implied]
+    .map((term) => clueFor(term, field, known))
+    .sort((a, b) => a.share - b.share);
   const category = `#${search.category_id}`;
   const others = clues.filter(({ stems }) => stems[0]?.word !== category);
   const telling = terms.length > 0 && others.length > 0 ? others : clues;
   return {
-    terms,
     clues: telling.filter(hasStems),
     allClues: clues.filter(hasStems),
     share: together(telling),

@@ -1,21 +1,23 @@
 import { sql } from 'kysely';
-import { runPrepared } from '../../../db/prepared';
+import { preparedSelect } from '../../../db/prepared';
+import { only } from '../../../db/statement';
 import type { Db } from '../../../db/tables';
+import { slipsOf } from '../language/spelling';
 import { isPrefix, spellingsIn, type Term } from '../language/terms';
 
 /** A prefix with more completions than this is left as a prefix. */
 const MOST_COMPLETIONS = 400;
 
-/** Only estimates. */
+/** Only estimates: a word may be in a field whose count is 0. */
 interface Counts {
-  title?: number;
-  description?: number;
+  titled: number;
+  described: number;
 }
 
 /** What the database holds, as far as one search has asked. */
 export interface KnownWords {
   counts: Map<string, Counts>;
-  /** Whether a missing count means that no live listing has the word there, and not just few. */
+  /** Whether a missing count means that no live listing has the word, and not just few. */
   isComplete: boolean;
   /** Null where there are too many to list. */
   completions: Map<string, string[] | null>;
@@ -31,7 +33,7 @@ export interface Census {
   newest: number;
 }
 
-type CountRow = [word: string, inTitle: boolean, listings: number];
+type CountRow = [word: string, titled: number, described: number];
 
 interface Answer {
   counted: number;
@@ -55,17 +57,33 @@ function censusOf({ counted, perDay, indexed, newest }: Answer): Census {
 
 export function countsOf(rows: CountRow[], known?: KnownWords): KnownWords['counts'] {
   const counts = new Map(known?.counts);
-  for (const [word, inTitle, listings] of rows) {
-    const { title, description } = counts.get(word) ?? {};
-    counts.set(
-      word,
-      inTitle
-        ? { title: Math.max(listings, title ?? 0), description }
-        : { title, description: Math.max(listings, description ?? 0) },
-    );
-  }
+  for (const [word, titled, described] of rows) counts.set(word, { titled, described });
   return counts;
 }
+
+/** All that a search needs before it chooses a plan, in one row. */
+const readWords = preparedSelect<Record<'words' | 'prefixes' | 'slips', string[]>, Answer>(
+  (param) => sql`
+    SELECT listings AS counted, per_day AS "perDay",
+      (SELECT reltuples FROM pg_class WHERE oid = 'items_by_time'::regclass) AS indexed,
+      (SELECT max(created_at) FROM items WHERE status IN ('available', 'reserved')) AS newest,
+      to_json(ARRAY(
+        SELECT json_build_array(word, titled, described) FROM (
+          SELECT word, titled, described FROM search_words
+          WHERE word = ANY (${param('text[]', ({ words }) => words)})
+          UNION ALL
+          SELECT word, titled, described FROM search_words
+          WHERE word_slips(word) && ${param('text[]', ({ slips }) => slips)}
+          UNION ALL
+          SELECT completion.* FROM unnest(${param('text[]', ({ prefixes }) => prefixes)}) AS prefix, LATERAL (
+            SELECT word, titled, described FROM search_words
+            WHERE word >= prefix AND word < prefix || chr(65535)
+            ORDER BY word LIMIT ${sql.lit(MOST_COMPLETIONS)}
+          ) AS completion
+        ) AS found
+      )) AS rows
+    FROM search_census LIMIT 1`,
+);
 
 /** Looks up these terms' words, and those one slip from a `doubtful` word, adding to `known`. */
 export async function lookUp(
@@ -77,13 +95,8 @@ export async function lookUp(
   if (known && spellings.length + doubtful.length === 0) return known;
 
   const prefixes = spellings.filter(isPrefix).map((prefix) => prefix.slice(0, -1));
-  const rows = await runPrepared(db, 'SELECT look_up_words($1, $2, $3, $4) AS answer', [
-    spellings,
-    prefixes,
-    MOST_COMPLETIONS,
-    doubtful,
-  ]);
-  const [{ answer }] = rows as [{ answer: Answer }];
+  const slips = doubtful.flatMap(slipsOf);
+  const answer = only(await readWords(db, { words: spellings, prefixes, slips }));
 
   const counts = countsOf(answer.rows, known);
   const completions = new Map(known?.completions);
@@ -103,14 +116,15 @@ export async function refreshSearchWords(db: Db): Promise<void> {
   await sql`
     WITH live AS NOT MATERIALIZED (SELECT * FROM items WHERE status IN ('available', 'reserved')),
     held AS (
-      SELECT lexeme COLLATE "C" AS word, weights[1] = 'A' AS in_title, count(*) AS listings
-      FROM live, unnest(live.words) GROUP BY 1, 2
+      SELECT lexeme COLLATE "C" AS word,
+        count(*) FILTER (WHERE weights[1] = 'A') AS titled,
+        count(*) FILTER (WHERE weights[1] <> 'A') AS described
+      FROM live, unnest(live.words) GROUP BY 1
     ),
     removed AS (DELETE FROM search_words RETURNING *),
     unheld AS (
-      SELECT word, in_title, max(coalesce(retired_at, now())) AS retired_at FROM removed
-      WHERE NOT EXISTS (SELECT FROM held WHERE (word, in_title) = (removed.word, removed.in_title))
-      GROUP BY 1, 2
+      SELECT word, max(coalesce(retired_at, now())) AS retired_at FROM removed
+      WHERE NOT EXISTS (SELECT FROM held WHERE word = removed.word) GROUP BY 1
     ),
     census AS (
       UPDATE search_census SET (listings, per_day) = (
@@ -118,9 +132,9 @@ export async function refreshSearchWords(db: Db): Promise<void> {
       )
     )
     INSERT INTO search_words
-    SELECT word, in_title, listings, NULL FROM held
+    SELECT word, titled, described, NULL FROM held
     UNION ALL
-    SELECT word, in_title, 0, retired_at FROM unheld WHERE retired_at > now() - interval '12 hours'
+    SELECT word, 0, 0, retired_at FROM unheld WHERE retired_at > now() - interval '12 hours'
   `.execute(db);
   await sql`VACUUM ANALYZE search_words`.execute(db);
 }

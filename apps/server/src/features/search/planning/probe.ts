@@ -1,13 +1,13 @@
 import { group, max, min, sum } from 'd3-array';
 import { DAY, HOUR } from '../../../adapters/clock';
-import { together, type Clue, type Stem } from './estimate';
+import { together, type Clue } from './estimate';
 import { isEverywhere, type Place, type Ring } from './geography';
 import type { Census } from './known-words';
 
-// Probes of the index of words by place: which keys to ask for, and what that would cost.
+// Probes of the index of words by place: what each would ask for, and what that would cost.
 
 /** One scan of the index: everywhere, or a postcode area, or only some of its districts. */
-interface Scan {
+export interface Scan {
   area?: Place;
   districts?: Place[];
   /** The likely share of listings that it covers. */
@@ -29,18 +29,18 @@ const EVERYWHERE: Scan = { share: 1 };
 
 /** Microseconds, fitted to timings of many plans on the benchmark’s data. Only their ratios matter. */
 export const COST = {
-  row: 3.2,
+  row: 2.6,
   /** A row met while walking a btree, which is cheaper than one fetched by a bitmap. */
   walkedRow: 2,
   district: 7,
   scan: 1,
-  key: 3.4,
+  key: 3.8,
   /** Reading past a listing in an exact key's list. */
-  posting: 0.007,
+  posting: 0.004,
   /** The same under a prefix, whose lists are first gathered into a bitmap. */
-  prefixPosting: 0.25,
+  prefixPosting: 0.43,
   /** Testing a listing against each key. */
-  test: 0.0075,
+  test: 0.008,
 };
 
 export const coversEverywhere = ({ scans }: Probe): boolean => scans[0] === EVERYWHERE;
@@ -57,17 +57,17 @@ function pricing(clues: Clue[], days: number[], census: Census): (scan: Scan) =>
   const titled = sum(stems, ({ field, share }) => (field === 't' ? share : 0));
   const described = sum(stems, ({ share }) => share) - titled;
   const daily = days.map(() => census.perDay / census.listings);
-  const dated = days.length > 0 ? Math.min(1, sum(daily)) : 1;
+  const dated = sum(daily);
   const tested = testedShare([...clues.map((clue) => clue.stems.map(({ share }) => share)), daily]);
-  const matching = together(clues) * dated;
+  const matching = together(clues) * Math.min(1, dated || 1);
 
-  return ({ area, districts, share }) => {
-    const keys = stems.length * (districts?.length ?? 1) + days.length;
+  return ({ area, districts = [], share }) => {
+    const keys = stems.length + days.length + districts.length;
     const reading =
-      titled * COST.posting + described * (districts ? COST.posting : COST.prefixPosting);
-    const eachListing = reading + tested * keys * COST.test + matching * COST.row;
-    const dating = days.length * census.perDay * (area?.share ?? 1) * COST.posting;
-    return COST.scan + keys * COST.key + dating + share * census.listings * eachListing;
+      (titled + dated) * COST.posting + described * (area ? COST.posting : COST.prefixPosting);
+    const scanned = (area?.share ?? 1) * (reading + tested * keys * COST.test);
+    const kept = share * ((districts.length > 0 ? COST.posting : 0) + matching * COST.row);
+    return COST.scan + keys * COST.key + (scanned + kept) * census.listings;
   };
 }
 
@@ -114,26 +114,4 @@ export function probesFor(
     }
   }
   return probes;
-}
-
-/** The keys are those that `search_keys` makes, in the search migration. */
-function wideKey(word: string, { area }: Scan): string {
-  return area ? `'${word}@${area.code}'` : `'${word}'`;
-}
-
-function keysOf({ word, field }: Stem, scan: Scan): string[] {
-  const start = `${word}/${field}/${scan.area ? `${scan.area.code}/` : ''}`;
-  if (scan.districts) return scan.districts.map(({ code }) => `'${start}${code}'`);
-  return [field === 't' ? wideKey(word, scan) : `'${start}':*`];
-}
-
-/** A tsquery for each scan. Between them they find every match, and some other listings. */
-export function keysFor({ scans, clues, days }: Probe): string[] {
-  const planned = scans.map((scan) => {
-    const needs = clues.map(({ stems }) => stems.flatMap((stem) => keysOf(stem, scan)));
-    if (days.length > 0) needs.push(days.map((day) => wideKey(`@${day}`, scan)));
-    return needs.map((keys) => `(${keys.join('|')})`).join('&');
-  });
-  const strays = clues.flatMap((clue) => clue.strays).flatMap((stem) => keysOf(stem, EVERYWHERE));
-  return strays.length > 0 ? [...planned, strays.join('|')] : planned;
 }

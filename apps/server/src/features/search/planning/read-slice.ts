@@ -1,13 +1,14 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { prepared, type Param, type Prepared } from '../../../db/prepared';
+import { preparedSelect, type Param, type Prepared } from '../../../db/prepared';
 import type { Db } from '../../../db/tables';
 import { discoverable } from '../../access';
-import { cardColumns, likedBy, type CardRow } from '../../items';
+import { cardColumns, coverPhoto, likedBy, type CardRow } from '../../items';
 import { isUsual, matchesSearchParam } from '../condition';
 import type { ParsedSearch } from '../language/parse';
 import { distanceFrom, isEverywhere } from './geography';
+import { keysFor } from './keys';
 import type { Plan, Slice } from './plan';
-import { keysFor, type Probe } from './probe';
+import type { Probe } from './probe';
 
 /** Where a listing comes in the results. `distance` is 0 when the newest come first. */
 export interface Position {
@@ -40,15 +41,11 @@ function timestamp(time: number): string {
   return Number.isFinite(time) ? new Date(time).toISOString() : String(time);
 }
 
-const ROW = sql.raw(cardColumns.join());
-/** A card shows one photo, and JSON is quicker to read than an array. */
-const CARD = sql.raw(
-  cardColumns.join().replace('items.photo_paths', 'to_json(items.photo_paths[1:1]) AS photo_paths'),
-);
+const ROW = sql`${sql.raw(cardColumns.join())}, ${coverPhoto} AS cover`;
 
 /** SQL about the row named `items`, which every plan shares. They differ in how they come by the rows. */
 interface Parts {
-  card: RawBuilder<unknown>;
+  liked: RawBuilder<unknown>;
   position: RawBuilder<unknown>;
   inTime: RawBuilder<SqlBool>;
   matches: RawBuilder<SqlBool>;
@@ -80,7 +77,7 @@ function partsOf<Query extends SliceQuery>(param: Param<Query>, usual: boolean):
   }
 
   return {
-    card: sql`${CARD}, ${likedBy(viewer)} AS liked`,
+    liked: sql`${likedBy(viewer)} AS liked`,
     position: sql`${inTitle} AS in_title, ${distance} AS distance`,
     inTime: sql`${INDEXED}
       AND items.created_at >= ${param('timestamptz', (q) => timestamp(q.slice.since))}
@@ -99,15 +96,15 @@ const allTests = ({ inTime, matches, visible }: Parts): RawBuilder<SqlBool> =>
 function statement<Query extends SliceQuery>(
   build: (parts: Parts, param: Param<Query>) => RawBuilder<Match>,
 ): Prepared<Query, Match> {
-  const short = prepared<Query, Match>((param) => build(partsOf(param, true), param));
-  const full = prepared<Query, Match>((param) => build(partsOf(param, false), param));
+  const short = preparedSelect<Query, Match>((param) => build(partsOf(param, true), param));
+  const full = preparedSelect<Query, Match>((param) => build(partsOf(param, false), param));
   return (db, query) => (!query.after && isUsual(query.search) ? short : full)(db, query);
 }
 
 const byTime = (order: RawBuilder<unknown>): Prepared<SliceQuery, Match> =>
   statement(
     (parts) => sql`
-      SELECT ${parts.card}, ${parts.position} FROM items WHERE ${allTests(parts)}
+      SELECT ${ROW}, ${parts.liked}, ${parts.position} FROM items WHERE ${allTests(parts)}
       ORDER BY ${order} LIMIT ${parts.wanted}`,
   );
 
@@ -119,7 +116,7 @@ const byDistrict = statement<SliceQuery>((parts, param) => {
   // A district's newest are its best, unless title matches have to be picked out from the rest.
   const each = param('int', (q) => (typeof q.inTitle === 'string' ? null : q.wanted));
   return sql`
-    SELECT ${parts.card}, in_title, distance FROM (
+    SELECT items.*, ${parts.liked} FROM (
       SELECT ${ROW}, ${parts.position} FROM unnest(${codes}) AS ring (code), LATERAL (
         SELECT * FROM items WHERE items.district_code = ring.code AND ${allTests(parts)}
         ORDER BY ${NEWEST} LIMIT ${each}
@@ -131,12 +128,12 @@ const byDistrict = statement<SliceQuery>((parts, param) => {
 
 // Each OFFSET 0 stops Postgres from folding the outer conditions in. So only the keys choose the
 // index, and only rows that come early enough for the page are checked for who may see them.
-// The scan for strays can find a listing a second time.
+// A stray's scan can find a listing a second time.
 const byWords = statement<SliceQuery & { probe: Probe }>(
-  ({ card, position, inTime, matches, visible, wanted }, param) => sql`
-    SELECT ${card}, in_title, distance FROM (
+  ({ liked, position, inTime, matches, visible, wanted }, param) => sql`
+    SELECT items.*, ${liked} FROM (
       SELECT DISTINCT ON (in_title, distance, items.created_at, items.id) ${ROW}, ${position}
-      FROM unnest(${param('tsquery[]', (q) => keysFor(q.probe))}) AS scan (keys), LATERAL (
+      FROM unnest(${keysFor(param)}) AS scan (keys), LATERAL (
         SELECT * FROM items
         WHERE ${INDEXED} AND search_keys(words, district_code, created_at) @@ scan.keys OFFSET 0
       ) AS items

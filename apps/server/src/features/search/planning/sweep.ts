@@ -23,10 +23,9 @@ export interface Hunt {
 type Want = Pick<SliceQuery, 'newestFirst' | 'after' | 'wanted'>;
 
 /** A slice is sized for more matches than are wanted, since a second query costs more than they do. */
-const MARGIN = 1.6;
-const SPARE = 3;
-/** With no more likely matches than this, one query reads and sorts them all. */
-const FEW = 120;
+const withMargin = (wanted: number): number => 1.6 * wanted + 3;
+/** Where titles may not fill the page, one query reads and sorts up to this many likely matches. */
+const FEW = 250;
 
 function groundOf({ from, search, now }: Hunt): Ground {
   return {
@@ -68,7 +67,7 @@ async function sweep(hunt: Hunt, group: Group, start: Ground, want: Want): Promi
   while (ground && found.length < want.wanted) {
     const clues = share < group.share / 4 ? group.allClues : group.clues;
     const query = { ...group, ...want, clues, share, wanted: want.wanted - found.length };
-    const size = Math.max((MARGIN * query.wanted + SPARE) / share / census.listings, covered / 2);
+    const size = Math.max(withMargin(query.wanted) / share / census.listings, covered / 2);
     const needed = cut.next(ground, size, census);
     const plan = planFor(hunt, query, needed, query);
     const slice = cut.stretch(ground, needed, plan);
@@ -89,13 +88,16 @@ export async function findMatches(hunt: Hunt, want: Want): Promise<Match[]> {
   const { after, wanted } = want;
 
   const { census } = hunt.known;
-  const slice = outwards.next(ground, FEW / all.share / census.listings, census);
-  if (title && rest && !after && !outwards.rest(ground, slice)) {
+  const holding = (matches: number, { share }: Group): Slice =>
+    outwards.next(ground, matches / share / census.listings, census);
+  const isAll = (slice: Slice): boolean => !outwards.rest(ground, slice);
+  if (rest && !after && isAll(holding(withMargin(wanted), title)) && isAll(holding(FEW, all))) {
+    const slice = holding(FEW, all);
     return read(hunt, { ...all, ...want }, slice, planFor(hunt, all, slice, want));
   }
 
   const pastTitles = after?.in_title === false;
-  const titles = title && !pastTitles ? await sweep(hunt, title, ground, want) : [];
+  const titles = pastTitles ? [] : await sweep(hunt, title, ground, want);
   if (!rest || titles.length === wanted) return titles;
   const more = { ...want, after: pastTitles ? after : undefined, wanted: wanted - titles.length };
   return [...titles, ...(await sweep(hunt, rest, ground, more))];
