@@ -80,4 +80,6 @@ test('an empty town offers an alert, and the limit leads to the list', async ({ 
   await expect(button(page, 'Alert saved')).toBeVisible();
   await (await signUp('Priya')).listItem({ title: 'First thing' });
   await expect(page.getByText('First thing · <1 mi')).toBeVisible();
+  await button(page, 'Dismiss').click();
+  expect(await page.getByText('First thing · <1 mi').count()).toBe(0);
 });

@@ -159,6 +159,9 @@ test('giving something', async ({ signUp }) => {
   await checkState(page, 'give-uploading-with-warnings');
 
   await page.goto('/profile');
+  await checkState(page, 'my-items-draft', () =>
+    button(page, /^Discard draft/).scrollIntoViewIfNeeded(),
+  );
   await press(page, /^Discard draft/);
   await checkState(page, 'draft-discard-confirmation');
 });

@@ -42,10 +42,10 @@ test('wanted posts', async ({ signUp }) => {
   await press(page, /change distance/);
   await checkState(page, 'filters-sheet-distance');
   await press(page, 'Close');
-  await field(page, 'Search').fill('pram');
+  await page.getByRole('searchbox').fill('pram');
   await expect(shown(page, 'Nobody has asked for that')).toBeVisible();
   await checkState(page, 'wanted-no-match');
-  await field(page, 'Search').fill('woden');
+  await page.getByRole('searchbox').fill('woden');
   await expect(shown(page, 'Showing results for')).toBeVisible();
   await checkState(page, 'wanted-corrected');
   await press(page, 'Clear search');

@@ -37,7 +37,6 @@ interface Props extends Omit<ScrollViewProps, 'onScroll'> {
 export function Scroller({ ref, onLayout, ...props }: Props): ReactElement {
   const ownRef = useRef<ScrollerRef>(null);
   const scroller = ref ?? ownRef;
-  const content = useRef<ViewRef>(null);
   const sight = useRef({ top: 0, height: 0 });
   const revealing = useRef(false);
 
@@ -47,8 +46,9 @@ export function Scroller({ ref, onLayout, ...props }: Props): ReactElement {
     revealing.current = true;
     requestAnimationFrame(() => {
       revealing.current = false;
-      if (!content.current) return;
-      view.measureLayout(content.current, (_x, y, _width, height) => {
+      const content = scroller.current?.getInnerViewRef();
+      if (!content) return;
+      view.measureLayout(content, (_x, y, _width, height) => {
         const lowest = y + height + space.sm - sight.current.height;
         const { top } = sight.current;
         if (top > y || top < lowest) {
@@ -62,9 +62,8 @@ export function Scroller({ ref, onLayout, ...props }: Props): ReactElement {
     <Reveal value={reveal}>
       <ScrollView
         ref={scroller}
-        innerViewRef={content}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={100}
+        scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => (sight.current.top = nativeEvent.contentOffset.y)}
         onLayout={(event) => {
           sight.current.height = event.nativeEvent.layout.height;

@@ -16,14 +16,19 @@ import {
   space,
   Text,
   Touchable,
+  useZoomed,
 } from '@/ui';
 import { nameOf, termsOf } from './labels';
 import { ALERTS_PATH, deleteAlert, useAlerts } from './queries';
 
 function AlertRow({ alert }: { alert: Alert }): ReactElement {
+  const stacked = useZoomed();
   return (
-    <Card style={styles.card}>
-      <Touchable onPress={() => router.push(`${ALERTS_PATH}/${alert.id}`)} style={styles.words}>
+    <Card style={!stacked && styles.row}>
+      <Touchable
+        onPress={() => router.push(`${ALERTS_PATH}/${alert.id}`)}
+        style={[styles.words, !stacked && styles.fill]}
+      >
         <Text variant="strong">{nameOf(alert.search)}</Text>
         <Text variant="small" colour="muted">
           {termsOf(alert.search)}
@@ -75,6 +80,7 @@ export function AlertsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.md },
-  card: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, gap: 2, justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { gap: 2, justifyContent: 'center' },
+  fill: { flex: 1 },
 });

@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, confirm, IconButton, ListRow, space } from '@/ui';
+import { Card, confirm, IconButton, ListRow, space, useZoomed } from '@/ui';
 import { draftHref, type Draft } from './draft';
 import { discardDraft } from './draft-store';
 import { DraftThumbnail } from './DraftThumbnail';
 
 export function DraftRow({ draft }: { draft: Draft }): ReactElement {
   const title = draft.title.trim() || 'Unnamed item';
+  const stacked = useZoomed();
 
   async function discard(): Promise<void> {
     const sure = await confirm({
@@ -23,8 +24,8 @@ export function DraftRow({ draft }: { draft: Draft }): ReactElement {
 
   return (
     <Card list>
-      <View style={styles.row}>
-        <View style={styles.fill}>
+      <View style={!stacked && styles.row}>
+        <View style={!stacked && styles.fill}>
           <ListRow
             title={title}
             subtitle={draft.published ? 'Changes not saved yet' : 'Not published yet'}

@@ -9,7 +9,7 @@ import type { Editor } from './use-editor';
 
 export function PhotoField({ editor }: { editor: Editor }): ReactElement {
   const { photos } = editor.draft;
-  const cell = [styles.cell, useZoomed() && styles.alone];
+  const cell = [styles.cell, useZoomed() && styles.whole];
 
   const without = (photo: DraftPhoto): DraftPhoto[] => photos.filter(({ id }) => id !== photo.id);
   const remove = (photo: DraftPhoto): void => editor.change({ photos: without(photo) });
@@ -63,6 +63,5 @@ const styles = StyleSheet.create({
   field: { gap: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', maxWidth: 154, padding: space.xs },
-  alone: { width: '100%' },
   whole: { width: '100%', maxWidth: '100%' },
 });
