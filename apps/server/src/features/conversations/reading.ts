@@ -111,16 +111,18 @@ export function markRead(
 }
 
 /**
- * For a locked chat whose steps both parents followed in another. Words or a photo that a parent
- * has not seen stay unread, with all that follows them.
+ * For a locked chat whose steps both parents followed in another. The request's note counts as a
+ * step. Later words or photos that a parent has not seen stay unread, with all that follows them.
  */
 export async function markStepsRead(tx: Tx, conversationId: string): Promise<void> {
   const { rows } = await sql<{ user_id: string; seq: number }>`
     SELECT user_id, coalesce(min(messages.seq) - 1, last_seq) AS seq
     FROM inbox
     JOIN conversations ON conversations.id = inbox.conversation_id
+    JOIN requests ON requests.id = conversations.request_id
     LEFT JOIN messages ON messages.conversation_id = conversations.id AND messages.seq > read_seq
       AND kind IN ('text', 'photo') AND sender_id IS DISTINCT FROM user_id
+      AND messages.seq IS DISTINCT FROM note_seq
     WHERE inbox.conversation_id = ${conversationId}
     GROUP BY user_id, last_seq
   `.execute(tx.db);

@@ -222,7 +222,7 @@ test('linked requests share one choice, one pickup and one “All collected”',
 
 test('a joint hand-over leaves unread only its own chat, and words that nobody saw', async () => {
   const { priya, sam, chat } = await requested();
-  const prams = await sam.request(await priya.list('Pram'));
+  const prams = await sam.request(await priya.list('Pram'), 'This too, please');
   const cots = await sam.request(await priya.list('Cot'));
   await priya.api.chooseRequest({ ...byId(chat), body: { with_linked: true } });
   await priya.api.sendMessage({
