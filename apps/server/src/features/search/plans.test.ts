@@ -9,7 +9,7 @@ import { discoverable, stubFields } from '../access';
 import { matchesSearch, matchesStoredSearch, refreshSearchWords, understandSearch } from '.';
 import { LITTLE_WORDS, splitWords } from './language/words';
 import { commonWords, rememberCommonWords } from './planning/common-words';
-import { offersFor, type Demand } from './planning/plan';
+import { plansFor, type Demand } from './planning/plan';
 import type { Match } from './planning/read-slice';
 import { findMatches } from './planning/sweep';
 import { prepare } from './readings';
@@ -145,9 +145,9 @@ describe.each([
   test.each(['time', 'district', 'words'])('so does every page read by %s', async (by) => {
     let used = 0;
     const choose = (demand: Demand) => {
-      const offers = offersFor(demand).filter(({ plan }) => plan.by === by);
-      used += offers.length;
-      return offers[used % offers.length]?.plan ?? ({ by: 'district' } as const);
+      const plans = plansFor(demand).filter((plan) => plan.by === by);
+      used += plans.length;
+      return plans[used % plans.length] ?? ({ by: 'district', cost: 0 } as const);
     };
     await fc.assert(
       fc.asyncProperty(filters, fc.boolean(), async (asked, unfinished) => {

@@ -11,9 +11,10 @@ export interface Slice {
   until: number;
 }
 
-/** Which index reads a slice. Every plan gives the same rows. */
-export type Plan =
-  { by: 'time'; stopsEarly: boolean } | { by: 'district' } | { by: 'words'; probe: Probe };
+/** Which index reads a slice, and the likely cost. Every plan gives the same rows. */
+export type Plan = { cost: number } & (
+  { by: 'time'; stopsEarly: boolean } | { by: 'district' } | { by: 'words'; probe: Probe }
+);
 
 export interface Demand {
   slice: Slice;
@@ -26,42 +27,34 @@ export interface Demand {
   census: Census;
 }
 
-interface Offer {
-  plan: Plan;
-  cost: number;
-}
-
 /** The likely share of listings between two times. */
 export function shareOfTime({ since, until }: Omit<Slice, 'ring'>, census: Census): number {
   const span = Math.max(Math.min(until, census.newest) - since, HOUR);
   return Math.min(1, ((span / DAY) * census.perDay) / census.listings);
 }
 
-function byTime({ slice, inTimeOrder, wanted, share, census }: Demand): Offer {
+function byTime({ slice, inTimeOrder, wanted, share, census }: Demand): Plan {
   const all = census.listings * shareOfTime(slice, census);
   const untilFull = inTimeOrder ? wanted / (share * slice.ring.share) : Infinity;
   const cost = Math.min(all, untilFull) * COST.walkedRow;
-  return { plan: { by: 'time', stopsEarly: inTimeOrder }, cost };
+  return { by: 'time', stopsEarly: inTimeOrder, cost };
 }
 
-function byDistrict({ slice, wanted, share, census }: Demand): Offer {
+function byDistrict({ slice, wanted, share, census }: Demand): Plan {
   const { length } = slice.ring.places;
   const all = census.listings * slice.ring.share * shareOfTime(slice, census);
   const rows = Math.min(all, (length * wanted) / share);
-  return { plan: { by: 'district' }, cost: length * COST.district + rows * COST.walkedRow };
+  return { by: 'district', cost: length * COST.district + rows * COST.walkedRow };
 }
 
-function byWords({ slice, clues, census }: Demand): Offer[] {
-  return probesFor(clues, slice, census).map((probe) => ({
-    plan: { by: 'words', probe },
-    cost: probe.cost,
-  }));
+function byWords({ slice, clues, census }: Demand): Plan[] {
+  return probesFor(clues, slice, census).map((probe) => ({ by: 'words', probe, cost: probe.cost }));
 }
 
-export function offersFor(demand: Demand): Offer[] {
+export function plansFor(demand: Demand): Plan[] {
   return [byTime(demand), byDistrict(demand), ...byWords(demand)];
 }
 
 export function choosePlan(demand: Demand): Plan {
-  return offersFor(demand).reduce((best, offer) => (offer.cost < best.cost ? offer : best)).plan;
+  return plansFor(demand).reduce((best, plan) => (plan.cost < best.cost ? plan : best));
 }

@@ -24,8 +24,8 @@ type Want = Pick<SliceQuery, 'newestFirst' | 'after' | 'wanted'>;
 
 /** A slice is sized for more matches than are wanted, since a second query costs more than they do. */
 const withMargin = (wanted: number): number => 1.6 * wanted + 3;
-/** Where titles may not fill the page, one query reads and sorts up to this many likely matches. */
-const FEW = 250;
+/** Reading both groups at once is worth this much, in microseconds, to save a second query. */
+const QUICK = 1500;
 
 function groundOf({ from, search, now }: Hunt): Ground {
   return {
@@ -87,13 +87,12 @@ export async function findMatches(hunt: Hunt, want: Want): Promise<Match[]> {
   const ground = groundOf(hunt);
   const { after, wanted } = want;
 
+  // Titles may not fill the page even if all the ground is read.
   const { census } = hunt.known;
-  const holding = (matches: number, { share }: Group): Slice =>
-    outwards.next(ground, matches / share / census.listings, census);
-  const isAll = (slice: Slice): boolean => !outwards.rest(ground, slice);
-  if (rest && !after && isAll(holding(withMargin(wanted), title)) && isAll(holding(FEW, all))) {
-    const slice = holding(FEW, all);
-    return read(hunt, { ...all, ...want }, slice, planFor(hunt, all, slice, want));
+  const slice = outwards.next(ground, withMargin(wanted) / title.share / census.listings, census);
+  if (rest && !after && !outwards.rest(ground, slice)) {
+    const plan = planFor(hunt, all, slice, want);
+    if (plan.cost <= QUICK) return read(hunt, { ...all, ...want }, slice, plan);
   }
 
   const pastTitles = after?.in_title === false;
