@@ -1,13 +1,12 @@
 import { unsent } from '@hand-me-down/contract';
 import type { Tx } from '../../db/command';
 import { myConversation } from '../access';
-import type { UserContent } from '../user-content';
+import { MOST_SNAPSHOT_PHOTOS, type UserContent } from '../user-content';
 import { getConversation } from './inbox';
 import { readMessages } from './reading';
 
 /** How much of a reported chat is kept, counting back from its end. */
 const REPORTED_MESSAGES = 200;
-const REPORTED_PHOTOS = 20;
 
 export async function openConversation(
   tx: Tx,
@@ -41,7 +40,9 @@ export const conversationContent = {
         display_name: other.display_name,
         messages,
       },
-      photoPaths: messages.flatMap(({ photo_path }) => photo_path ?? []).slice(-REPORTED_PHOTOS),
+      photoPaths: messages
+        .flatMap(({ photo_path }) => photo_path ?? [])
+        .slice(-MOST_SNAPSHOT_PHOTOS),
     };
   },
 

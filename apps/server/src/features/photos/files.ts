@@ -32,7 +32,17 @@ export async function removePhotoFiles(ctx: Context, paths: string[]): Promise<v
   }
 }
 
-/** For uploads that wrote their files but never committed. A new attempt at the path waits for this. */
+/** Call this before a transaction that may write these files. If it never commits, they are swept. */
+export async function expectFiles(ctx: Context, paths: string[]): Promise<void> {
+  const started_at = ctx.clock.now();
+  await ctx.db
+    .insertInto('upload_attempts')
+    .values(paths.map((path) => ({ path, started_at })))
+    .onConflict((conflict) => conflict.column('path').doUpdateSet({ started_at }))
+    .execute();
+}
+
+/** For whatever wrote its files but never committed. A new attempt at the path waits for this. */
 export function removeOrphanedFiles(ctx: Context): Promise<void> {
   return transact(ctx, async (tx) => {
     const attempts = await tx.db
@@ -42,7 +52,7 @@ export function removeOrphanedFiles(ctx: Context): Promise<void> {
         'path',
         sql<boolean>`EXISTS (
           SELECT FROM photos WHERE photos.path = upload_attempts.path AND state <> 'removed'
-        )`.as('stored'),
+        ) OR path IN (SELECT unnest(photo_paths) FROM reports)`.as('stored'),
       ])
       .execute();
     for (const { path, stored } of attempts) if (!stored) await removeFiles(tx, path);

@@ -5,6 +5,7 @@ import { removePhotoFiles } from './files';
 import { serveMedia } from './media';
 import { sweepUnattachedPhotos } from './photos';
 
+export { expectFiles } from './files';
 export { pictureNotFound } from './media';
 export { attachPhotos, discardPhotos, photoContent } from './photos';
 export { allowOnlyPhotoDecoders } from './picture';

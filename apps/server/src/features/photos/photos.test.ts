@@ -164,3 +164,25 @@ test('the files of an interrupted upload are swept, and those of its retry are n
   expect(paths.map(world.hasFile)).toEqual([false, true]);
   expect(world.hasFile(thumbnailPath(paths[0]))).toBe(false);
 });
+
+test('so are the copies that an interrupted report made', async () => {
+  const { media } = world.context;
+  const [sam, item] = [await world.parent(), await priya.list()];
+  const [lost, retried] = [randomUUID(), randomUUID()];
+  const report = (id: string) =>
+    sam.api.sendReport({ body: { id, reason: 'Selling', item_id: item.id } });
+  const { put } = media;
+  const failing = vi.spyOn(media, 'put').mockImplementation(async (path, bytes) => {
+    await put(path, bytes);
+    throw new MediaFailure('The answer was lost');
+  });
+  for (const id of [lost, retried]) await refusal(report(id));
+  failing.mockRestore();
+  await report(retried);
+  const copies = [lost, retried].map((id) => `reports/${id}/1.jpg`);
+  expect(copies.map(world.hasFile)).toEqual([true, true]);
+
+  world.travel(2 * HOUR);
+  await sweepUnattachedPhotos(world.context);
+  expect(copies.map(world.hasFile)).toEqual([false, true]);
+});

@@ -2,6 +2,7 @@ import { limits, Refusal, thumbnailPath, type Picture } from '@hand-me-down/cont
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/command';
+import { expectFiles } from './files';
 import { processPicture, type ProcessedPicture } from './picture';
 
 interface Upload extends ProcessedPicture {
@@ -15,12 +16,7 @@ export async function receivePhoto(
   { bytes }: Picture,
 ): Promise<Upload> {
   const picture = await processPicture(bytes);
-  const started_at = ctx.clock.now();
-  await ctx.db
-    .insertInto('upload_attempts')
-    .values({ path, started_at })
-    .onConflict((conflict) => conflict.column('path').doUpdateSet({ started_at }))
-    .execute();
+  await expectFiles(ctx, [path]);
   return { ...picture, path };
 }
 

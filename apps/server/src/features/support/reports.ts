@@ -1,4 +1,5 @@
 import { Refusal, reportsDanger, type Body, type ReportSubject } from '@hand-me-down/contract';
+import { range } from 'd3-array';
 import { DAY, shifted } from '../../adapters/clock';
 import type { Caller, Context } from '../../context';
 import { command } from '../../db/command';
@@ -6,8 +7,9 @@ import { conversationContent } from '../conversations';
 import { itemContent } from '../items';
 import { meetupContent } from '../meetups';
 import { thanksContent } from '../parents';
+import { expectFiles } from '../photos';
 import { profileContent } from '../profile';
-import type { UserContent } from '../user-content';
+import { MOST_SNAPSHOT_PHOTOS, type UserContent } from '../user-content';
 import { wantedContent } from '../wanted';
 
 const reportable: Record<ReportSubject['kind'], Required<Pick<UserContent, 'snapshot'>>> = {
@@ -26,10 +28,18 @@ function subjectOf({ subject, item_id, user_id }: Body<'sendReport'>): ReportSub
   throw Refusal.ofField('invalid_input', 'subject', 'Say what you are reporting');
 }
 
-export function sendReport(ctx: Context, caller: Caller, form: Body<'sendReport'>): Promise<void> {
+export async function sendReport(
+  ctx: Context,
+  caller: Caller,
+  form: Body<'sendReport'>,
+): Promise<void> {
   const subject = subjectOf(form);
   const danger = reportsDanger(form.reason);
-  return command(ctx, caller, async (tx) => {
+  // Copies, which `/media` never serves, outlive the listing and its owner's account.
+  const copyPath = (index: number): string => `reports/${form.id}/${index + 1}.jpg`;
+  await expectFiles(ctx, range(MOST_SNAPSHOT_PHOTOS).map(copyPath));
+
+  await command(ctx, caller, async (tx) => {
     // Before the snapshot, since what was reported may have gone out of sight by the time of a retry.
     const earlier = await tx.db
       .selectFrom('reports')
@@ -40,11 +50,7 @@ export function sendReport(ctx: Context, caller: Caller, form: Body<'sendReport'
     if (earlier) return;
 
     const snapshot = await reportable[subject.kind].snapshot(tx, caller.id, subject.id);
-    // Copies, which `/media` never serves, outlive the listing and its owner's account.
-    const copies = snapshot.photoPaths.map((from, i) => ({
-      from,
-      to: `reports/${form.id}/${i + 1}.jpg`,
-    }));
+    const copies = snapshot.photoPaths.map((from, index) => ({ from, to: copyPath(index) }));
     await tx.db
       .insertInto('reports')
       .values({

@@ -10,6 +10,8 @@ export interface Snapshot {
   photoPaths: string[];
 }
 
+export const MOST_SNAPSHOT_PHOTOS = 20;
+
 interface Exported {
   /** Each becomes a JSON file of that name. */
   records: Record<string, unknown>;
