@@ -94,7 +94,7 @@ export async function createExpoNotifier(
     }
   }
 
-  const deliverTogether = gather(0, deliver);
+  const deliverTogether = gather(() => sleep(0), deliver);
 
   return {
     registerDevice: storeDevice(db),

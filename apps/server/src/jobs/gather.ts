@@ -1,14 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
-/** Collects whatever arrives within `waitMs` of the first, and runs it as one batch. */
+/** Collects whatever arrives during a wait, which the first item starts, and runs it as one batch. */
 export function gather<Item>(
-  waitMs: number,
+  wait: () => Promise<unknown>,
   run: (batch: Item[]) => Promise<void> | void,
 ): (item: Item) => Promise<void> {
   let open: { batch: Item[]; done: Promise<void> } | undefined;
 
   async function runAfterWaiting(batch: Item[]): Promise<void> {
-    await sleep(waitMs);
+    await wait();
     open = undefined;
     await run(batch);
   }

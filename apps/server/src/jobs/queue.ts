@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
@@ -78,7 +79,7 @@ export function createJobQueue({ jobPool: pool, embedded }: Database, log: Logge
       if (jobs.length === batchSize) boss.notifyWorker(id);
     });
     const wake = (): void => boss.notifyWorker(id);
-    const wakeSoon = gather<JobName>(GATHER_MS, wake);
+    const wakeSoon = gather<JobName>(() => sleep(GATHER_MS), wake);
     wakers.set(name, batched ? () => void wakeSoon(name) : wake);
   }
 

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { createTurns } from '../db/turns';
+import { gather } from '../jobs/gather';
 import type { Event, OpenTransport } from './bus';
 import { toPayloads } from './payloads';
 
@@ -90,7 +91,6 @@ export function throughPostgres(connectionString: string, log: Logger): OpenTran
     const stopping = new AbortController();
     const inTurn = createTurns();
     let line: Line | undefined;
-    let batch: { events: Event[]; announced: Promise<void> } | undefined;
 
     /** Any failure drops the line, and reconnecting then makes up for what was lost. */
     const onLine = (use: (open: Line) => Promise<void>): Promise<void> =>
@@ -99,17 +99,10 @@ export function throughPostgres(connectionString: string, log: Logger): OpenTran
         if (open) await use(open).catch(() => open.close(false));
       });
 
-    function announce(events: Event[]): Promise<void> {
-      const current: NonNullable<typeof batch> = (batch ??= {
-        events: [],
-        announced: inTurn('line', () => Promise.resolve((batch = undefined))).then(() =>
-          onLine((open) => open.announce(toPayloads(current.events))),
-        ),
-      });
-      current.events.push(...events);
-      return current.announced;
-    }
-
+    const lineIsFree = (): Promise<void> => inTurn('line', () => Promise.resolve());
+    const announce = gather<Event[]>(lineIsFree, (batch) =>
+      onLine((open) => open.announce(toPayloads(batch.flat()))),
+    );
     const callRoll = (): Promise<void> => onLine((open) => open.callRoll());
 
     /** Returns when the line has ended, or this instance is stopping. */

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { batchedNoticeKinds } from '@hand-me-down/contract';
 import type { Context } from '../../context';
 import type { Routes } from '../../http/handlers';
@@ -13,11 +14,14 @@ const GATHER_MS = 25;
 
 /** Every instance hears every event, and tells the apps that are connected to it. */
 export function notifyOpenApps(ctx: Context): (event: Event) => Promise<void> {
-  const tell = gather<Sources>(GATHER_MS, async (batch) => {
-    for (const { userId, notification } of await notificationsOf(ctx.db, merged(batch))) {
-      await ctx.notifier.send(userId, notification);
-    }
-  });
+  const tell = gather<Sources>(
+    () => sleep(GATHER_MS),
+    async (batch) => {
+      for (const { userId, notification } of await notificationsOf(ctx.db, merged(batch))) {
+        await ctx.notifier.send(userId, notification);
+      }
+    },
+  );
   return async (event) => {
     if (!('parents' in event) || !event.parents.some(ctx.sockets.has)) return;
     if (event.type === 'notice') await tell({ noticeIds: [event.noticeId] });
