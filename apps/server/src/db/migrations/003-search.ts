@@ -26,11 +26,15 @@ CREATE TRIGGER item_at_centroid BEFORE INSERT OR UPDATE OF district_code, lat, l
 -- are left to the query, so changing them needs no reindexing. Title words and #facets have weight A.
 -- The splitting has a twin in features/search/language/words.ts, and a test that they agree.
 CREATE FUNCTION listing_words(
-  title text, description text, category text, age_from integer, age_to integer, shoe_size real
+  title text, description text, category text, age_from integer, age_to integer, shoe_size real,
+  condition item_condition DEFAULT NULL, can_drop_off boolean DEFAULT false
 ) RETURNS tsvector LANGUAGE plpgsql IMMUTABLE AS $$
 DECLARE
   fields text[] := ARRAY[title, description];
-  entries text[] := ARRAY['#' || category || ':1A', '#size' || shoe_size || ':1A'];
+  entries text[] := ARRAY[
+    '#' || category || ':1A', '#size' || shoe_size || ':1A', '#' || condition || ':1A',
+    CASE WHEN can_drop_off THEN '#drop_off:1A' END
+  ];
   bands integer[] := '{0,3,6,9,12,18,24,36,48,60,72,84,96,108,120,132,144}';
   place integer := 1;
   folded text;
@@ -74,7 +78,7 @@ BEGIN
 END $$;
 
 ALTER TABLE items ADD words tsvector NOT NULL GENERATED ALWAYS AS (
-  listing_words(title, description, category_id, age_from, age_to, shoe_size)
+  listing_words(title, description, category_id, age_from, age_to, shoe_size, condition, can_drop_off)
 ) STORED;
 
 CREATE FUNCTION postcode_area(district text) RETURNS text LANGUAGE sql IMMUTABLE

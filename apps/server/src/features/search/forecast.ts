@@ -15,8 +15,7 @@ const MOST_READINGS = 100;
 
 /** Whether a search has only one reading, whatever is listed. */
 export function isSettled(filters: PlacedFilters): boolean {
-  const { typos, last } = doubtsIn(filters);
-  return typos.length === 0 && last === undefined;
+  return doubtsIn(filters).doubted.length === 0;
 }
 
 /** The readings that the vocabulary alone allows: as typed, then completed, then corrected. */

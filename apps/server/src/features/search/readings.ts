@@ -118,6 +118,8 @@ interface Doubts {
   typos: string[];
   /** The word that may be unfinished. */
   last?: string;
+  /** All of those. */
+  doubted: string[];
 }
 
 export function doubtsIn(filters: PlacedFilters): Doubts {
@@ -126,7 +128,8 @@ export function doubtsIn(filters: PlacedFilters): Doubts {
   const typos = filters.exact
     ? []
     : [...new Set(loose.filter(mayBeTypo))].slice(0, MOST_CORRECTIONS);
-  return { typos, last: unfinishedCandidate(filters.query ?? '', chunks) };
+  const last = unfinishedCandidate(filters.query ?? '', chunks);
+  return { typos, last, doubted: last === undefined ? typos : [...typos, last] };
 }
 
 /** Guesses at what was meant, best first. The first that finds anything is the one to use. */
@@ -135,8 +138,7 @@ export async function* readingsOf(
   filters: PlacedFilters,
 ): AsyncGenerator<{ reading: Reading; hunt: Hunt }> {
   const doubts = doubtsIn(filters);
-  const { typos, last } = doubts;
-  const doubted = last === undefined ? typos : [...typos, last];
+  const { typos, last, doubted } = doubts;
   if (doubted.length === 0) {
     yield { reading: asTyped, hunt: await prepare(seeker, filters, asTyped) };
     return;

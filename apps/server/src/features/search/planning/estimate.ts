@@ -1,4 +1,10 @@
-import { ageBands, agesOverlap, type AgeRange } from '@hand-me-down/contract';
+import {
+  ageBands,
+  agesOverlap,
+  conditions,
+  type AgeRange,
+  type Condition,
+} from '@hand-me-down/contract';
 import { least, sum } from 'd3-array';
 import { AGE_IN_WORDS, type ParsedSearch } from '../language/parse';
 import {
@@ -53,11 +59,18 @@ function ageFacets(age: AgeRange): Wording {
   return anyOf(bands.map((band) => `#age${band.from}`));
 }
 
+function conditionFacets(worst: Condition): Wording {
+  return anyOf(conditions.slice(0, conditions.indexOf(worst) + 1).map((each) => `#${each}`));
+}
+
 /** Terms that the filters imply. They let the index help; the filters themselves still decide. */
-export function filterTerms({ category_id, shoe_size, age, typed_age }: ParsedSearch): Term[] {
+export function filterTerms(search: ParsedSearch): Term[] {
+  const { category_id, shoe_size, worst_condition, can_drop_off, age, typed_age } = search;
   return [
     category_id && [anyOf([`#${category_id}`])],
     shoe_size === undefined ? undefined : [anyOf([`#size${shoe_size}`])],
+    worst_condition && [conditionFacets(worst_condition)],
+    can_drop_off && [anyOf(['#drop_off'])],
     age && [ageFacets(age)],
     typed_age && [ageFacets(typed_age), anyOf([AGE_IN_WORDS])],
   ].filter((term) => term !== undefined);

@@ -12,7 +12,7 @@ interface Cutter {
   /** The first slice, sized to hold this share of all listings. */
   next: (ground: Ground, share: number, census: Census) => Slice;
   /** Takes in whatever else the plan will read anyway. */
-  stretch: (ground: Ground, slice: Slice, plan: Plan) => Slice;
+  stretch: (ground: Ground, slice: Slice, plan: Plan, census: Census) => Slice;
   /** Null once the slice has reached the end. */
   rest: (ground: Ground, slice: Slice) => Ground | null;
 }
@@ -33,6 +33,9 @@ export const outwards: Cutter = {
     ring.outer < ground.outer ? { ...ground, inner: ring.outer + 1 } : null,
 };
 
+/** A walk that stops once the page is full may overrun by this many slices. Then it is planned afresh. */
+const PATIENCE = 8;
+
 export const backInTime: Cutter = {
   next(ground, share, census) {
     const ring = growRing(ground);
@@ -41,9 +44,13 @@ export const backInTime: Cutter = {
     const isLast = share >= ring.share / 2 || since <= Math.max(ground.since, 0);
     return { ring, since: isLast ? ground.since : since, until: ground.until };
   },
-  stretch(ground, slice, plan) {
+  stretch(ground, slice, plan, census) {
     if (plan.by === 'district' || (plan.by === 'time' && !plan.stopsEarly)) return slice;
-    const [firstDay = -Infinity] = plan.by === 'words' ? plan.probe.days : [];
+    if (plan.by === 'time') {
+      const span = Math.max(0, Math.min(slice.until, census.newest) - slice.since);
+      return { ...slice, since: Math.max(ground.since, slice.since - PATIENCE * span) };
+    }
+    const [firstDay = -Infinity] = plan.probe.days;
     return { ...slice, since: Math.max(ground.since, firstDay * DAY) };
   },
   rest: (ground, { since }) => (since > ground.since ? { ...ground, until: since } : null),

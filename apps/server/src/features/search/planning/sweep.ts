@@ -70,7 +70,7 @@ async function sweep(hunt: Hunt, group: Group, start: Ground, want: Want): Promi
     const size = Math.max(withMargin(query.wanted) / share / census.listings, covered / 2);
     const needed = cut.next(ground, size, census);
     const plan = planFor(hunt, query, needed, query);
-    const slice = cut.stretch(ground, needed, plan);
+    const slice = cut.stretch(ground, needed, plan, census);
     found.push(...(await read(hunt, query, slice, plan)));
     ground = cut.rest(ground, slice);
     covered += size;
