@@ -33,7 +33,7 @@ export async function startChat(signUp: (name: string) => Promise<Parent>) {
 export const chatLog = (page: Page) => page.getByRole('log', { name: 'Messages' });
 export const composer = (page: Page) => page.getByRole('textbox', { name: 'Message', exact: true });
 export const clocks = (page: Page) => page.getByRole('img', { name: 'Waiting to send' });
-export const banner = (page: Page) => page.getByRole('status').getByRole('button');
+export const banner = (page: Page) => page.getByRole('status').getByRole('button').first();
 
 export async function send(page: Page, text: string) {
   await composer(page).fill(text);
