@@ -54,6 +54,11 @@ describe('filters', () => {
     expect(await titles({ age_from: 36, age_to: 48 })).toEqual([]);
   });
 
+  test('a date filter finds nothing when every listing is older', async () => {
+    await given({ title: 'Old book', created_at: ago(10 * DAY) });
+    expect(await titles({ listed_within: '24h', sort: 'newest' })).toEqual([]);
+  });
+
   test('an empty radius says where the nearest match is', async () => {
     await given(
       { title: 'Pram', district_code: 'YO1' },
