@@ -25,6 +25,7 @@ CREATE INDEX wanted_by_author ON wanted_posts (author_id, created_at DESC, id DE
 CREATE INDEX wanted_by_place ON wanted_posts (lat, lng) WHERE status = 'open';
 CREATE INDEX wanted_by_words ON wanted_posts USING gin (words, (ARRAY[postcode_area(district_code)]))
   WITH (fastupdate = off) WHERE status = 'open';
+CREATE INDEX wanted_by_time ON wanted_posts (created_at, id) WHERE status = 'open';
 CREATE INDEX wanted_by_expiry ON wanted_posts (expires_at) WHERE status = 'open';
 
 CREATE TRIGGER wanted_at_centroid BEFORE INSERT OR UPDATE OF district_code, lat, lng ON wanted_posts

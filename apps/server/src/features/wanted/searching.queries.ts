@@ -113,15 +113,34 @@ const byKeys = pageOfPosts((param) =>
 );
 const byPlace = pageOfPosts(inBox);
 
+/** Enough to fill a page for a search that covers a tenth of the country. */
+const LATEST = 300;
+const WIDE_MILES = 50;
+
+const amongLatest = pageOfPosts(
+  (param) => sql`id = ANY (ARRAY(
+    SELECT id FROM wanted_posts
+    WHERE status = 'open' AND created_at <= ${param('timestamptz', ({ after }) => after?.at ?? 'infinity')}
+    ORDER BY created_at DESC, id DESC LIMIT ${sql.lit(LATEST)}
+  ))`,
+);
+
 export async function readPage(db: Db, asked: Asked): Promise<Found[]> {
   const { origin, after, newestFirst } = asked;
   // The keys see to the words.
   const search = { ...asked.search, words: undefined };
   const read = keysOf(search) ? byKeys : byPlace;
-  // Where most posts match, it reads only as far out as the page needs.
-  const isBroad = search.terms.length === 0 && !search.age && !newestFirst;
-  for (const miles of isBroad ? growingRadiuses(origin.code, after?.distance) : []) {
-    if (miles >= (search.area?.miles ?? Infinity)) break;
+  const radius = search.area?.miles ?? Infinity;
+  // Where most posts match, it reads only as far back, or as far out, as the page needs.
+  const isBroad = search.terms.length === 0 && !search.age;
+  if (isBroad && newestFirst && radius >= WIDE_MILES) {
+    const rows = await amongLatest(db, { ...asked, search });
+    if (rows.length === asked.rowsToFetch) return rows;
+  }
+  for (const miles of isBroad && !newestFirst
+    ? growingRadiuses(origin.code, after?.distance)
+    : []) {
+    if (miles >= radius) break;
     const area = { lat: origin.lat, lng: origin.lng, miles };
     const rows = await read(db, { ...asked, search: { ...search, area } });
     if (rows.length === asked.rowsToFetch) return rows;

@@ -27,7 +27,7 @@ const MOST_DAYS = 32;
 const CLOCKS_DIFFER_BY = HOUR;
 const EVERYWHERE: Scan = { share: 1 };
 
-/** Microseconds, fitted to timings of many plans on the benchmark’s data. Only their ratios matter. */
+/** Microseconds, fitted to timings of many plans on the benchmark’s data. */
 export const COST = {
   row: 2.6,
   /** A row met while walking a btree, which is cheaper than one fetched by a bitmap. */
