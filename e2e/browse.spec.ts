@@ -1,5 +1,6 @@
 import type { Route } from '@playwright/test';
 import { checkState, expect, test } from './support';
+import { breakCalls, fault } from './support/faults';
 import { applyFilter, button, tile } from './support/listing';
 
 test('a category and the filters narrow the results, and are remembered', async ({ signUp }) => {
@@ -81,15 +82,14 @@ test('going back from result 45 returns to the same place, and a refresh fetches
   expect(await wanted.boundingBox()).toEqual(place);
   await expect(page.getByRole('searchbox')).toHaveValue('jigsaw');
 
-  const error = { code: 'internal', message: 'Something went wrong on our side.' };
-  await page.route(/cursor=/, (route) => route.fulfill({ status: 500, json: { error } }));
+  await breakCalls(page, /cursor=/);
   await priya.listItem({ title: 'Jigsaw no. 0' });
   await page.getByRole('searchbox').press('Enter');
   await expect(tile(page, 'Jigsaw no. 0 <')).toBeInViewport();
 
   const toTheEnd = () => button(page, 'Show more').scrollIntoViewIfNeeded();
   await toTheEnd();
-  await expect(page.getByText(error.message)).toBeVisible();
+  await expect(page.getByText(fault.message)).toBeVisible();
   await checkState(page, 'browse-more-failed', toTheEnd);
 });
 
@@ -164,9 +164,8 @@ test('a failed search can be tried again, and a lost photo comes back', async ({
   await page.goto('/');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
 
-  const error = { code: 'internal', message: 'Something went wrong on our side.' };
-  await (await search).fulfill({ status: 500, json: { error } });
-  await expect(page.getByText(error.message)).toBeVisible();
+  await (await search).fulfill({ status: 500, json: { error: fault } });
+  await expect(page.getByText(fault.message)).toBeVisible();
 
   await button(page, 'Try again').click();
   await expect(tile(page, 'Red scooter').locator('img')).toHaveJSProperty('naturalWidth', 400);

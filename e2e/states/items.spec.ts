@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { checkState, expect, picture, test } from '../support';
 import { button, field, press, shown } from '../support/controls';
+import { breakCalls, fault } from '../support/faults';
 import { addPhotos, openTab, tile } from '../support/listing';
 import { longText } from '../support/long-text';
 
-const error = { code: 'internal', message: 'Something went wrong on our side.' };
 const longListing = {
   title: longText.title,
   description: longText.description,
@@ -61,13 +61,11 @@ test('a seeker’s Browse, Liked and items', async ({ signUp }) => {
   await expect(tile(page, 'Abacus')).toBeVisible();
   await checkState(page, 'browse-long');
   const failing = Promise.withResolvers<void>();
-  await page.route('**/items/*-*', (route) =>
-    failing.promise.then(() => route.fulfill({ status: 500, json: { error } })),
-  );
+  await breakCalls(page, '**/items/*-*', failing.promise);
   await tile(page, 'Abacus').click();
   await checkState(page, 'item-loading-from-search');
   failing.resolve();
-  await expect(shown(page, error.message)).toBeVisible();
+  await expect(shown(page, fault.message)).toBeVisible();
   await checkState(page, 'item-error-from-search');
   await page.unrouteAll();
   await press(page, 'Try again');
@@ -174,14 +172,12 @@ test('alerts', async ({ signUp }) => {
   });
   const { page, network } = await sam.open('/saved-searches');
   const failing = Promise.withResolvers<void>();
-  await page.route('**/items/search?*', (route) =>
-    failing.promise.then(() => route.fulfill({ status: 500, json: { error } })),
-  );
+  await breakCalls(page, '**/items/search?*', failing.promise);
   await press(page, /^“super/);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await checkState(page, 'alert-results-loading');
   failing.resolve();
-  await expect(shown(page, error.message)).toBeVisible();
+  await expect(shown(page, fault.message)).toBeVisible();
   await checkState(page, 'alert-results-error');
   await page.unrouteAll();
   await press(page, 'Try again');

@@ -1,11 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { checkState, expect, test } from '../support';
 import { shown } from '../support/controls';
+import { openTab } from '../support/listing';
 
 const id = randomUUID();
 const error = { code: 'internal', message: 'Something went wrong. Please try again.' };
 
+/** A hash names one of Browse's segments. */
 const screens = {
+  browse: '/',
+  wanted: '/#Wanted',
+  meetups: '/#Meet-ups',
+  liked: '/liked',
+  item: `/item/${id}`,
+  'still-available': '/still-available',
+  alerts: '/saved-searches',
+  'my-wanted': '/want/mine',
+  want: `/want/${id}`,
+  meetup: `/meetup/${id}`,
+  host: '/meetup/new',
   messages: '/messages',
   chat: `/chat/${id}`,
   updates: '/updates',
@@ -16,7 +29,8 @@ const screens = {
   blocked: '/settings/blocked',
 };
 
-for (const [screen, path] of Object.entries(screens)) {
+for (const [screen, place] of Object.entries(screens)) {
+  const [path, segment] = place.split('#');
   test(`${screen}: loading, failed, and offline with nothing saved`, async ({ signUp }) => {
     const { page, network } = await (await signUp('Sam')).open('about:blank');
     const failing = Promise.withResolvers<void>();
@@ -28,15 +42,16 @@ for (const [screen, path] of Object.entries(screens)) {
     });
 
     await page.goto(path);
+    if (segment) await openTab(page, segment);
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
     await checkState(page, `${screen}-loading`);
 
     failing.resolve();
-    await expect(shown(page, 'That didn’t load')).toBeVisible();
+    await expect(shown(page, 'That didn’t load').last()).toBeVisible();
     await checkState(page, `${screen}-error`);
 
     await network.cut();
-    await expect(shown(page, 'You’re offline')).toBeVisible();
+    await expect(shown(page, 'You’re offline').last()).toBeVisible();
     await checkState(page, `${screen}-offline-unsaved`);
   });
 }

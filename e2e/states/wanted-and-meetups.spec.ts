@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { limits } from '@hand-me-down/contract';
 import { checkState, expect, test } from '../support';
 import { button, field, press, shown } from '../support/controls';
+import { breakCalls, fault } from '../support/faults';
 import { openTab } from '../support/listing';
 import { longText } from '../support/long-text';
 
 const { name, title, description, venue } = longText;
-const error = { code: 'internal', message: 'Something went wrong on our side.' };
 
 test('wanted posts', async ({ signUp }) => {
   const [asker, sam] = await Promise.all([signUp(name), signUp('Sam')]);
@@ -55,10 +55,10 @@ test('wanted posts', async ({ signUp }) => {
   await press(page, 'I have one');
   await expect(shown(page, 'Already listed it?')).toBeVisible();
   await checkState(page, 'want-offer-sheet-long');
-  await page.route('**/offers/*', (route) => route.fulfill({ status: 500, json: { error } }));
+  await breakCalls(page, '**/offers/*');
   await press(page, /^Super/);
   await press(page, `Offer to ${name}`);
-  await expect(shown(page, error.message)).toBeVisible();
+  await expect(shown(page, fault.message)).toBeVisible();
   await checkState(page, 'want-offer-failed-long');
   await press(page, 'Close');
 
@@ -92,7 +92,7 @@ test('meet-ups', async ({ signUp, server }) => {
   await checkState(page, 'meetup-over');
   await press(page, 'Back');
   await openTab(page, 'Meet-ups');
-  await page.route('**/going*', (route) => route.fulfill({ status: 500, json: { error } }));
+  await breakCalls(page, '**/going*');
   await press(page, /^Swap morning/);
   await shown(page, 'The names didn’t load').scrollIntoViewIfNeeded();
   await checkState(page, 'meetup-guests-error');
