@@ -4,7 +4,6 @@ import {
   limits,
   Refusal,
   validate,
-  type Access,
   type Endpoint,
   type EndpointName,
   type Picture,
@@ -12,10 +11,8 @@ import {
 } from '@hand-me-down/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Caller, Context } from '../context';
-import { accountRestricted, signInAgain } from '../db/command';
 import { routes } from '../features';
-import { followUpModeration } from '../features/moderation';
-import { findSession } from '../features/sessions';
+import { authorise, createHeadStart } from './authorise';
 import { busy } from './errors';
 import type { RawAnswer } from './handlers';
 import { networkOf } from './rate-limits';
@@ -23,19 +20,8 @@ import { networkOf } from './rate-limits';
 /** Past this, a new call would only wait and time out, so it is refused at once. */
 const MOST_WAITING_FOR_DB = 500;
 
-async function authorise(
-  ctx: Context,
-  access: Access,
-  authorization = '',
-): Promise<Caller | undefined> {
-  if (access === 'public') return undefined;
-  const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-  const session = token ? await findSession(ctx, token) : undefined;
-  if (!session) throw signInAgain();
-  if (session.moderationPending) await followUpModeration(ctx);
-  if (access === 'good-standing' && session.caller.suspended) throw accountRestricted();
-  return session.caller;
-}
+/** These come several to a second while a parent types. */
+const WITH_HEAD_START: EndpointName[] = ['searchItems', 'searchWanted'];
 
 function read(schema: Schema<object> | undefined, input: unknown, stripUnknown = false): unknown {
   if (!schema) return undefined;
@@ -70,6 +56,26 @@ export function serveEndpoints(app: FastifyInstance, ctx: Context, checkAnswers:
   app.decorateRequest('caller');
 
   function serve(scope: FastifyInstance, name: EndpointName, endpoint: Endpoint): void {
+    const headStart = WITH_HEAD_START.includes(name) && createHeadStart(ctx, endpoint.access);
+
+    async function answerTo(request: FastifyRequest, caller: Caller | undefined): Promise<unknown> {
+      const call = {
+        ctx,
+        headers: request.headers,
+        caller,
+        params: read(endpoint.params, request.params),
+        query: read(endpoint.query, withoutBlanks(request.query), true),
+        body: read(endpoint.body, request.body ?? {}, endpoint.form),
+        picture: endpoint.upload && pictureOf(request),
+      };
+      const source = {
+        network: networkOf(request.ip),
+        parent: caller?.id,
+        email: (call.body as { email?: string } | undefined)?.email,
+      };
+      return ctx.throttle(name, source, () => handlers[name](call));
+    }
+
     scope.route({
       method: endpoint.method,
       url: endpoint.path,
@@ -78,25 +84,14 @@ export function serveEndpoints(app: FastifyInstance, ctx: Context, checkAnswers:
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
         if (ctx.waitingForDb() > MOST_WAITING_FOR_DB) throw busy();
+        if (headStart) return;
         const caller = await authorise(ctx, endpoint.access, request.headers.authorization);
         request.setDecorator('caller', caller);
       },
       handler: async (request, reply) => {
-        const call = {
-          ctx,
-          headers: request.headers,
-          caller: request.getDecorator<Caller | undefined>('caller'),
-          params: read(endpoint.params, request.params),
-          query: read(endpoint.query, withoutBlanks(request.query), true),
-          body: read(endpoint.body, request.body ?? {}, endpoint.form),
-          picture: endpoint.upload && pictureOf(request),
-        };
-        const source = {
-          network: networkOf(request.ip),
-          parent: call.caller?.id,
-          email: (call.body as { email?: string } | undefined)?.email,
-        };
-        const answer = await ctx.throttle(name, source, () => handlers[name](call));
+        const answer = await (headStart
+          ? headStart(request.headers.authorization, (caller) => answerTo(request, caller))
+          : answerTo(request, request.getDecorator('caller')));
         if (endpoint.produces) {
           const { status = 200, headers = {}, body } = answer as RawAnswer;
           return reply.code(status).type(endpoint.produces).headers(headers).send(body);

@@ -10,7 +10,7 @@ export interface RawAnswer {
   body?: string | Buffer | Readable;
 }
 
-/** A validated call. Its access rule has already been checked. */
+/** A validated call. Its access rule has been checked, or will be before a search's answer is used. */
 type Call<E> = Input<E> & { ctx: Context; headers: IncomingHttpHeaders } & (E extends {
     access: 'public';
   }

@@ -33,7 +33,7 @@ export async function startSession(tx: Tx, userId: string): Promise<SignedIn> {
   return { token, profile: await loadProfile(tx.db, userId) };
 }
 
-interface Session {
+export interface Session {
   caller: Caller;
   /** A moderator's change has not been followed up yet. Asked here, it costs no second query. */
   moderationPending: boolean;
