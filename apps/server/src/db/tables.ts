@@ -262,7 +262,13 @@ export interface Tables {
     created_at: Time;
     read_at: OptionalTime;
   };
-  search_words: { word: string; titled: number; described: number; retired_at: OptionalTime };
+  search_words: {
+    word: string;
+    titled: number;
+    described: number;
+    aged: number;
+    retired_at: OptionalTime;
+  };
   moderation_follow_ups: {
     id: Generated<number>;
     action:

@@ -122,9 +122,11 @@ CREATE TABLE search_words (
   -- Rough counts of listings. A word may be in a field whose count is 0.
   titled integer NOT NULL,
   described integer NOT NULL,
+  -- Of those with it in the title, how many have an age.
+  aged integer NOT NULL,
   retired_at timestamptz
 );
-CREATE INDEX search_words_by_word ON search_words (word) INCLUDE (titled, described, retired_at);
+CREATE INDEX search_words_by_word ON search_words (word) INCLUDE (titled, described, aged, retired_at);
 
 -- The word, and the word without each letter in turn. Two words one slip apart share one of these.
 CREATE FUNCTION word_slips(word text) RETURNS text[] LANGUAGE plpgsql IMMUTABLE STRICT AS $$
@@ -134,9 +136,9 @@ END $$;
 
 CREATE INDEX search_words_by_slip ON search_words USING gin (word_slips(word)) WITH (fastupdate = off);
 
--- One row: how many listings were live at the last refresh, and how fast they were arriving.
-CREATE TABLE search_census (listings integer NOT NULL, per_day real NOT NULL);
-INSERT INTO search_census VALUES (0, 0);
+-- One row: how many listings were live at the last refresh, how many had an age, and how fast they came.
+CREATE TABLE search_census (listings integer NOT NULL, aged integer NOT NULL, per_day real NOT NULL);
+INSERT INTO search_census VALUES (0, 0, 0);
 
 -- It keeps its plans, which may have been made when the tables were empty. Most listings have no new
 -- word, and finding that out is quicker than an INSERT that adds nothing.
@@ -151,7 +153,8 @@ BEGIN
     INSERT INTO search_words
     SELECT * FROM (
       SELECT lexeme COLLATE "C" AS word,
-        count(*) FILTER (WHERE weights[1] = 'A'), count(*) FILTER (WHERE weights[1] <> 'A')
+        count(*) FILTER (WHERE weights[1] = 'A'), count(*) FILTER (WHERE weights[1] <> 'A'),
+        count(age_from) FILTER (WHERE weights[1] = 'A')
       FROM changed, unnest(changed.words) WHERE status IN ('available', 'reserved')
       GROUP BY 1 OFFSET 0
     ) AS held

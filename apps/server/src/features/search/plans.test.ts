@@ -109,7 +109,7 @@ describe.each([
     'when the counts are wildly wrong',
     () =>
       Promise.all([
-        world.sql('UPDATE search_census SET listings = 1000000, per_day = 20000'),
+        world.sql('UPDATE search_census SET listings = 1000000, aged = 300, per_day = 20000'),
         world.sql('UPDATE search_words SET titled = abs(hashtext(word)) % 300000, described = 0'),
       ]),
   ],

@@ -139,10 +139,10 @@ export async function* readingsOf(
 ): AsyncGenerator<{ reading: Reading; hunt: Hunt }> {
   const doubts = doubtsIn(filters);
   const { typos, last, doubted } = doubts;
-  if (doubted.length === 0) {
-    yield { reading: asTyped, hunt: await prepare(seeker, filters, asTyped) };
-    return;
-  }
+  // If the query as typed finds anything, that also shows its words to be real and finished.
+  const isFamiliar = typos.length === 0 && doubted.every((word) => seeker.common?.counts.has(word));
+  if (isFamiliar) yield { reading: asTyped, hunt: await prepare(seeker, filters, asTyped) };
+  if (doubted.length === 0) return;
   const first = await survey(seeker, filters, doubts);
 
   async function* attempts(words: string[], isOpen: boolean): ReturnType<typeof readingsOf> {
@@ -155,9 +155,8 @@ export async function* readingsOf(
       yield { reading, hunt: await prepare(seeker, filters, reading, first.known) };
   }
 
-  // If this finds anything, it has also shown that the words are real and finished.
   const seemsRight = doubted.every((word) => seemsMeant(first, word, typos));
-  if (seemsRight) yield* attempt(asTyped);
+  if (seemsRight && !isFamiliar) yield* attempt(asTyped);
 
   const unfinished = last !== undefined && (await isUnfinished(first, last));
   // A half-typed word is completed before it is ever corrected.

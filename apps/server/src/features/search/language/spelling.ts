@@ -23,7 +23,7 @@ const targetsBySlip = rollup(
 
 /** Which letters a word has, as a bit for each. */
 const lettersOf = (word: string): number =>
-  [...word].reduce((bits, letter) => bits | (1 << (letter.charCodeAt(0) % 32)), 0);
+  Array.from(word).reduce((bits, letter) => bits | (1 << (letter.charCodeAt(0) % 32)), 0);
 const withoutOne = (letters: number): number => letters & (letters - 1);
 
 const targetsByInitial = group(

@@ -16,11 +16,13 @@ const memories = new WeakMap<Db, KnownWords>();
 export async function rememberCommonWords(db: Db): Promise<void> {
   const rows = await db
     .selectFrom('search_words')
-    .select(['word', 'titled', 'described'])
+    .select(['word', 'titled', 'described', 'aged'])
     .orderBy(sql`titled + described`, 'desc')
     .limit(MOST_REMEMBERED)
     .execute();
-  const counts = countsOf(rows.map(({ word, titled, described }) => [word, titled, described]));
+  const counts = countsOf(
+    rows.map(({ word, titled, described, aged }) => [word, titled, described, aged]),
+  );
   memories.set(db, { ...(await lookUp(db, [])), counts, isComplete: false });
 }
 

@@ -131,6 +131,20 @@ function clueFor(term: Term, field: Field, known: KnownWords): Clue {
   };
 }
 
+const isAge = ({ stems }: Clue): boolean => stems[0]?.word.startsWith('#age') ?? false;
+
+/** How much likelier than usual these things are to have an age: most coats do, and few cots. */
+function ageOdds(clues: Clue[], { counts, census }: KnownWords): number {
+  const stems = clues.flatMap((clue) => clue.stems);
+  const all = sum(stems, ({ share }) => share);
+  if (all === 0 || census.aged === 0) return 1;
+  const usual = census.aged / census.counted;
+  const aged = sum(stems, ({ word, field, share }) =>
+    field === 't' ? (counts.get(word)?.aged || 1) / census.counted : share * usual,
+  );
+  return aged / all / usual;
+}
+
 const hasStems = ({ stems }: Clue): boolean => stems.length > 0;
 
 /** The terms of a search, and those that its filters imply, without wordings that no listing has. */
@@ -152,9 +166,11 @@ export function estimate(
   field: Field,
   known: KnownWords,
 ): Estimate {
-  const clues = [...terms, ...implied]
+  const named = terms.map((term) => clueFor(term, field, known));
+  const filtered = implied
     .map((term) => clueFor(term, field, known))
-    .sort((a, b) => a.share - b.share);
+    .map((clue) => (isAge(clue) ? { ...clue, share: clue.share * ageOdds(named, known) } : clue));
+  const clues = [...named, ...filtered].sort((a, b) => a.share - b.share);
   const category = `#${search.category_id}`;
   const others = clues.filter(({ stems }) => stems[0]?.word !== category);
   const telling = terms.length > 0 && others.length > 0 ? others : clues;

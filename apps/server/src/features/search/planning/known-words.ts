@@ -12,6 +12,8 @@ const MOST_COMPLETIONS = 400;
 interface Counts {
   titled: number;
   described: number;
+  /** Of the titled, those that have an age. */
+  aged: number;
 }
 
 /** What the database holds, as far as one search has asked. */
@@ -28,15 +30,18 @@ export interface KnownWords {
 export interface Census {
   /** How many listings the counts were taken from. */
   counted: number;
+  /** How many of those had an age. */
+  aged: number;
   listings: number;
   perDay: number;
   newest: number;
 }
 
-type CountRow = [word: string, titled: number, described: number];
+type CountRow = [word: string, titled: number, described: number, aged: number];
 
 interface Answer {
   counted: number;
+  aged: number;
   perDay: number;
   indexed: number;
   newest: string | null;
@@ -45,10 +50,11 @@ interface Answer {
 
 const TYPICAL_DAYS_LISTED = 30;
 
-function censusOf({ counted, perDay, indexed, newest }: Answer): Census {
+function censusOf({ counted, aged, perDay, indexed, newest }: Answer): Census {
   const listings = Math.max(counted, indexed, 1);
   return {
     counted: counted || listings,
+    aged,
     listings,
     perDay: perDay || listings / TYPICAL_DAYS_LISTED,
     newest: newest ? Date.parse(newest) : 0,
@@ -57,26 +63,26 @@ function censusOf({ counted, perDay, indexed, newest }: Answer): Census {
 
 export function countsOf(rows: CountRow[], known?: KnownWords): KnownWords['counts'] {
   const counts = new Map(known?.counts);
-  for (const [word, titled, described] of rows) counts.set(word, { titled, described });
+  for (const [word, titled, described, aged] of rows) counts.set(word, { titled, described, aged });
   return counts;
 }
 
 /** All that a search needs before it chooses a plan, in one row. */
 const readWords = preparedSelect<Record<'words' | 'prefixes' | 'slips', string[]>, Answer>(
   (param) => sql`
-    SELECT listings AS counted, per_day AS "perDay",
+    SELECT listings AS counted, aged, per_day AS "perDay",
       (SELECT reltuples FROM pg_class WHERE oid = 'items_by_time'::regclass) AS indexed,
       (SELECT max(created_at) FROM items WHERE status IN ('available', 'reserved')) AS newest,
       to_json(ARRAY(
-        SELECT json_build_array(word, titled, described) FROM (
-          SELECT word, titled, described FROM search_words
+        SELECT json_build_array(word, titled, described, aged) FROM (
+          SELECT word, titled, described, aged FROM search_words
           WHERE word = ANY (${param('text[]', ({ words }) => words)})
           UNION ALL
-          SELECT word, titled, described FROM search_words
+          SELECT word, titled, described, aged FROM search_words
           WHERE word_slips(word) && ${param('text[]', ({ slips }) => slips)}
           UNION ALL
           SELECT completion.* FROM unnest(${param('text[]', ({ prefixes }) => prefixes)}) AS prefix, LATERAL (
-            SELECT word, titled, described FROM search_words
+            SELECT word, titled, described, aged FROM search_words
             WHERE word >= prefix AND word < prefix || chr(65535)
             ORDER BY word LIMIT ${sql.lit(MOST_COMPLETIONS)}
           ) AS completion
@@ -118,7 +124,8 @@ export async function refreshSearchWords(db: Db): Promise<void> {
     held AS (
       SELECT lexeme COLLATE "C" AS word,
         count(*) FILTER (WHERE weights[1] = 'A') AS titled,
-        count(*) FILTER (WHERE weights[1] <> 'A') AS described
+        count(*) FILTER (WHERE weights[1] <> 'A') AS described,
+        count(age_from) FILTER (WHERE weights[1] = 'A') AS aged
       FROM live, unnest(live.words) GROUP BY 1
     ),
     removed AS (DELETE FROM search_words RETURNING *),
@@ -127,14 +134,15 @@ export async function refreshSearchWords(db: Db): Promise<void> {
       WHERE NOT EXISTS (SELECT FROM held WHERE word = removed.word) GROUP BY 1
     ),
     census AS (
-      UPDATE search_census SET (listings, per_day) = (
-        SELECT count(*), count(*) FILTER (WHERE created_at > now() - interval '7 days') / 7.0 FROM live
+      UPDATE search_census SET (listings, aged, per_day) = (
+        SELECT count(*), count(age_from), count(*) FILTER (WHERE created_at > now() - interval '7 days') / 7.0
+        FROM live
       )
     )
     INSERT INTO search_words
-    SELECT word, titled, described, NULL FROM held
+    SELECT word, titled, described, aged, NULL FROM held
     UNION ALL
-    SELECT word, 0, 0, retired_at FROM unheld WHERE retired_at > now() - interval '12 hours'
+    SELECT word, 0, 0, 0, retired_at FROM unheld WHERE retired_at > now() - interval '12 hours'
   `.execute(db);
   await sql`VACUUM ANALYZE search_words`.execute(db);
 }

@@ -82,7 +82,7 @@ function partsOf<Query extends SliceQuery>(param: Param<Query>, usual: boolean):
     inTime: sql`${INDEXED}
       AND items.created_at >= ${param('timestamptz', (q) => timestamp(q.slice.since))}
       AND items.created_at < ${param('timestamptz', (q) => timestamp(q.slice.until))}`,
-    matches: sql`${inRing} AND ${matchesSearchParam(param, usual)} AND ${usual ? sql`true` : notYetSent()}`,
+    matches: sql`${inRing} AND ${matchesSearchParam(param, usual)} AND ${notYetSent()}`,
     visible: discoverable(viewer, { rowByRow: true }),
     wanted: param('int', (q) => q.wanted),
   };
@@ -92,21 +92,22 @@ function partsOf<Query extends SliceQuery>(param: Param<Query>, usual: boolean):
 const allTests = ({ inTime, matches, visible }: Parts): RawBuilder<SqlBool> =>
   sql`${inTime} AND CASE WHEN ${matches} THEN ${visible} END`;
 
-/** Two prepared statements: a short one for the first page of a usual search, and one for any. */
+/** Two prepared statements: a short one for a usual search, and one for any. */
 function statement<Query extends SliceQuery>(
   build: (parts: Parts, param: Param<Query>) => RawBuilder<Match>,
 ): Prepared<Query, Match> {
   const short = preparedSelect<Query, Match>((param) => build(partsOf(param, true), param));
   const full = preparedSelect<Query, Match>((param) => build(partsOf(param, false), param));
-  return (db, query) => (!query.after && isUsual(query.search) ? short : full)(db, query);
+  return (db, query) => (isUsual(query.search) ? short : full)(db, query);
 }
 
 const byTime = (order: RawBuilder<unknown>): Prepared<SliceQuery, Match> =>
-  statement(
-    (parts) => sql`
+  preparedSelect((param) => {
+    const parts = partsOf(param, false);
+    return sql`
       SELECT ${ROW}, ${parts.liked}, ${parts.position} FROM items WHERE ${allTests(parts)}
-      ORDER BY ${order} LIMIT ${parts.wanted}`,
-  );
+      ORDER BY ${order} LIMIT ${parts.wanted}`;
+  });
 
 const walkBackInTime = byTime(NEWEST);
 const sortAllInTime = byTime(FULL_ORDER);
