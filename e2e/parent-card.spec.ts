@@ -58,6 +58,8 @@ test('the recipient says thanks from the chat, and can take it back', async ({ s
   expect(await onCard()).toMatchObject([{ text: THANKS }]);
 
   await press(page, OPTIONS);
+  await expect(button(page, 'Remove')).toBeVisible();
+  await expect(button(page, 'Report this thank-you')).toBeHidden();
   await confirm(page, 'Remove');
   await expect(page.getByRole('heading', { name: 'Remove this thank-you?' })).toBeVisible();
   await checkState(page, 'thanks-remove-question');

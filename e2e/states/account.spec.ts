@@ -126,11 +126,12 @@ test('Profile and Settings, with the longest words and offline', async ({ signUp
 
 test('a parent’s card, with the longest words and offline', async ({ signUp }) => {
   const [giver, sam] = [await signUp(longText.name), await signUp('Sam')];
+  const thanker = await signUp('Tom');
   for (let n = 1; n <= 3; n++) {
     const item = await giver.listItem();
-    const { id } = await ask(sam, item);
+    const { id } = await ask(thanker, item);
     await giver.api.markGiven({ params: { id: item.id }, body: { request_id: id } });
-    await sam.api.leaveThanks({ params: { id }, body: { text: longWords(200) } });
+    await thanker.api.leaveThanks({ params: { id }, body: { text: longWords(200) } });
   }
   await giver.listItem({ title: longText.title });
   const { page, network } = await sam.open(`/parent/${giver.id}`);

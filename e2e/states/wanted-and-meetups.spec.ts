@@ -112,4 +112,9 @@ test('meet-ups', async ({ signUp, server }) => {
   await press(page, 'Edit');
   await expect(shown(page, 'We kept what you typed')).toBeVisible();
   await checkState(page, 'meetup-edit-long-resumed-offline');
+  await press(page, 'Start again');
+  await expect(shown(page, 'What you typed will be lost.')).toBeVisible();
+  await checkState(page, 'meetup-start-again');
+  await press(page, 'Discard it');
+  await expect(field(page, 'Title')).toHaveValue(/^Swap morning/);
 });

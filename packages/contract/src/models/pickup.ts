@@ -19,6 +19,8 @@ export const thanks = s.object({
   text: s.string(),
   /** The caller wrote it or received it. */
   removable: s.boolean(),
+  /** The caller wrote it. */
+  is_mine: s.boolean(),
 });
 export type Thanks = s.Infer<typeof thanks>;
 

@@ -2,7 +2,7 @@ import { endpoints, type Body, type Meetup } from '@hand-me-down/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useIsOnline } from '@/core';
 import { ContactWarning } from '@/features/safety';
-import { Button, Header, Notice, OfflineNotice, Screen, TextField } from '@/ui';
+import { Button, confirm, Header, Notice, OfflineNotice, Screen, TextField } from '@/ui';
 import { rememberMeetup } from './queries';
 import { keepUnfinished, unfinishedPlan, type Plan } from './unfinished';
 import { WhenAndWhere } from './WhenAndWhere';
@@ -80,10 +80,17 @@ function Fields(props: Props & { onStartAgain: () => void }): ReactElement {
 export function MeetupForm(props: Props): ReactElement {
   const [attempt, setAttempt] = useState(0);
 
-  function startAgain(): void {
+  async function startAgain(): Promise<void> {
+    const confirmed = await confirm({
+      title: 'Start again?',
+      message: 'What you typed will be lost.',
+      confirmLabel: 'Discard it',
+      destructive: true,
+    });
+    if (!confirmed) return;
     keepUnfinished(props.slot, undefined);
     setAttempt(attempt + 1);
   }
 
-  return <Fields key={attempt} {...props} onStartAgain={startAgain} />;
+  return <Fields key={attempt} {...props} onStartAgain={() => void startAgain()} />;
 }

@@ -32,7 +32,7 @@ async function confirmRemove(id: string): Promise<void> {
 }
 
 export function ThanksNote({ thanks }: { thanks: Thanks }): ReactElement {
-  const { id, text, removable } = thanks;
+  const { id, text, removable, is_mine } = thanks;
   const safety = useSafetyMenu({ reportable: [{ kind: 'thanks', id, name: 'this thank-you' }] });
   const remove: MenuAction = {
     label: 'Remove',
@@ -41,7 +41,7 @@ export function ThanksNote({ thanks }: { thanks: Thanks }): ReactElement {
     onPress: () =>
       void confirmRemove(id).catch((failure: unknown) => toastError(failureMessage(failure))),
   };
-  const actions = removable ? [...safety.actions, remove] : safety.actions;
+  const actions = [...(is_mine ? [] : safety.actions), ...(removable ? [remove] : [])];
   const largeText = useLargeText();
 
   return (

@@ -30,7 +30,7 @@ test('a card has counts, thanks and live listings, and no district, author or it
     avatar_path: null,
     joined_at: expect.any(String),
     given_count: 1,
-    thanks: [{ id: expect.any(String), text: 'He loves it', removable: false }],
+    thanks: [{ id: expect.any(String), text: 'He loves it', removable: false, is_mine: false }],
   });
   expect((await chloe.api.listParentItems(byId(priya))).items).toMatchObject([{ id: live.id }]);
 });

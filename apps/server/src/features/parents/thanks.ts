@@ -30,7 +30,8 @@ export function thanksJson(
 ): RawBuilder<Thanks[]> {
   return sql`(
     SELECT coalesce(json_agg(latest), '[]') FROM (
-      SELECT thanks.id, text, ${viewerId} IN (giver_id, author_id) AS removable
+      SELECT thanks.id, text, ${viewerId} IN (giver_id, author_id) AS removable,
+        author_id IS NOT DISTINCT FROM ${viewerId} AS is_mine
       FROM thanks WHERE thanks.giver_id = ${giverId} AND ${match} AND ${shownTo(viewerId, giverId)}
       ORDER BY thanks.created_at DESC LIMIT ${limits.page}
     ) AS latest
