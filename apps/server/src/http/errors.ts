@@ -56,7 +56,8 @@ export function answerError(
   if (Number(request.headers['content-length']) <= DRAINED_BYTES) reply.removeHeader('connection');
   if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
   reply.code(refusal.status);
-  if (request.headers.accept?.startsWith('text/html')) {
+  // Some API clients also ask for text/html, but only a browser asks for this.
+  if (request.headers.accept?.includes('application/xhtml+xml')) {
     const { headers = {}, body } = refusalPage(refusal);
     void reply.type('text/html').headers(headers).send(body);
   } else void reply.type('application/json').send(refusal.toBody());
