@@ -37,6 +37,7 @@ DECLARE
   ];
   bands integer[] := '{0,3,6,9,12,18,24,36,48,60,72,84,96,108,120,132,144}';
   place integer := 1;
+  youngest integer;
   folded text;
   word text;
   words tsvector;
@@ -65,7 +66,9 @@ BEGIN
   END LOOP;
 
   IF age_from IS NOT NULL THEN
-    FOR band IN width_bucket(age_from, bands) .. width_bucket(greatest(age_from, age_to - 1), bands) LOOP
+    -- A child's age, unlike a size, also suits the band that ends where it starts.
+    youngest := greatest(0, age_from - (age_to = age_from OR age_to % 12 = 11)::integer);
+    FOR band IN width_bucket(youngest, bands) .. width_bucket(greatest(age_from, age_to - 1), bands) LOOP
       entries := entries || ('#age' || bands[band] || ':1A');
     END LOOP;
   END IF;

@@ -1,4 +1,4 @@
-import { categoryIds, conditions, districts } from '@hand-me-down/contract';
+import { agesOverlap, categoryIds, conditions, districts } from '@hand-me-down/contract';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
@@ -6,7 +6,14 @@ import { allPages } from '../../../test/parents';
 import { startWorld } from '../../../test/world';
 import { HOUR } from '../../adapters/clock';
 import { discoverable, stubFields } from '../access';
-import { matchesSearch, matchesStoredSearch, refreshSearchWords, understandSearch } from '.';
+import {
+  filterTerms,
+  matchesSearch,
+  matchesStoredSearch,
+  refreshSearchWords,
+  understandSearch,
+} from '.';
+import { spellingsIn } from './language/terms';
 import { LITTLE_WORDS, splitWords } from './language/words';
 import { commonWords, rememberCommonWords } from './planning/common-words';
 import { plansFor, type Demand } from './planning/plan';
@@ -34,7 +41,7 @@ const phrase = (list: string, minLength: number, maxLength: number) =>
     .map((words) => words.join(' '));
 
 const LISTED = `red, blue, scooter, scooters, coat, jacket, pushchair, high chair, highchair, chair,
-  cot, cotton, shoes, size 9, 2-3y, newborn, age 3, zorblat`.replace(/\s+/g, ' ');
+  cot, cotton, shoes, size 9, 2-3y, newborn, age 3, 3-4y, 24 months, zorblat`.replace(/\s+/g, ' ');
 const TYPED = `${LISTED}, buggy, clothes, toys, sco, cott, zor, scoter, baby, free`;
 
 // Crowded towns, districts that share a centroid, and a scattering over the whole country.
@@ -73,7 +80,8 @@ const filters = fc.record({
   sort: maybe(fc.constant('newest' as const), 3),
   category_id: maybe(fc.constantFrom(...categoryIds.slice(0, 3))),
   listed_within: maybe(fc.constantFrom('24h', '7d', '30d')),
-  age_from: maybe(fc.constantFrom(0, 36), 10),
+  age_from: maybe(fc.constantFrom(0, 24), 6),
+  age_to: maybe(fc.constantFrom(24, 36), 4),
   shoe_size: maybe(fc.constant(9), 15),
   condition: maybe(fc.constantFrom(...conditions), 10),
   can_drop_off: maybe(fc.boolean(), 10),
@@ -220,4 +228,23 @@ test('no text makes the ranked search fail', async () => {
     }),
     seeded(9, 150),
   );
+});
+
+test('a listing has the facet of every age that it overlaps', async () => {
+  const months = [0, 1, 2, 3, 6, 11, 12, 18, 23, 24, 30, 35, 36, 47, 48, 143, 144, 150, 216];
+  const ages = months.flatMap((from) =>
+    months.filter((to) => to >= from).map((to) => ({ from, to })),
+  );
+  const listed = await world.sql<{ from: number; to: number; facets: string[] }>(
+    `SELECT *, tsvector_to_array(listing_words('', '', NULL, "from", "to", NULL)) AS facets
+     FROM json_to_recordset($1) AS ages ("from" int, "to" int)`,
+    JSON.stringify(ages),
+  );
+  const missed = ages.flatMap((age) => {
+    const asked = spellingsIn(filterTerms({ terms: [], age }));
+    return listed.filter(
+      (own) => agesOverlap(own, age) && !own.facets.some((f) => asked.includes(f)),
+    );
+  });
+  expect([listed.length, missed]).toEqual([ages.length, []]);
 });

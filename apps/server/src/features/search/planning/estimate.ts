@@ -49,13 +49,11 @@ export interface Estimate {
 const SHORT_PREFIX_SHARE = 0.1;
 /** Words that are searched for together tend to be listed together, so each counts for less. */
 const BACK_OFF = 0.9;
+/** Each of two different ages counts for this much of its share. */
+const MIXED_AGES = 0.05;
 
-/** A listed size has no facet for the band that it only touches, so this takes in the band below. */
 function ageFacets(age: AgeRange): Wording {
-  // Unless it is a size too, when touching is not enough.
-  const bands = ageBands.filter((band) =>
-    band.from > age.from ? band.from <= age.to : agesOverlap(band, age),
-  );
+  const bands = ageBands.filter((band) => agesOverlap(band, age));
   return anyOf(bands.map((band) => `#age${band.from}`));
 }
 
@@ -145,6 +143,10 @@ function ageOdds(clues: Clue[], { counts, census }: KnownWords): number {
   return aged / all / usual;
 }
 
+/** Only a mixed bag suits both the typed age and a filter for another. */
+const asksTwoAges = ({ age, typed_age }: ParsedSearch): boolean =>
+  age !== undefined && typed_age !== undefined && !agesOverlap(age, typed_age);
+
 const hasStems = ({ stems }: Clue): boolean => stems.length > 0;
 
 /** The terms of a search, and those that its filters imply, without wordings that no listing has. */
@@ -167,9 +169,10 @@ export function estimate(
   known: KnownWords,
 ): Estimate {
   const named = terms.map((term) => clueFor(term, field, known));
+  const odds = ageOdds(named, known) * (asksTwoAges(search) ? MIXED_AGES : 1);
   const filtered = implied
     .map((term) => clueFor(term, field, known))
-    .map((clue) => (isAge(clue) ? { ...clue, share: clue.share * ageOdds(named, known) } : clue));
+    .map((clue) => (isAge(clue) ? { ...clue, share: clue.share * odds } : clue));
   const clues = [...named, ...filtered].sort((a, b) => a.share - b.share);
   const category = `#${search.category_id}`;
   const others = clues.filter(({ stems }) => stems[0]?.word !== category);

@@ -1,10 +1,10 @@
 import { HOUR } from '../../../adapters/clock';
 import type { Db } from '../../../db/tables';
 import type { ParsedSearch } from '../language/parse';
-import { CENTIMETRES_PER_MILE, wholeCountry } from './geography';
+import { CENTIMETRES_PER_MILE, growRing, wholeCountry } from './geography';
 import { groupsOf, type Group } from './groups';
 import type { KnownWords } from './known-words';
-import { choosePlan, type Demand, type Plan, type Slice } from './plan';
+import { choosePlan, shareOfTime, type Demand, type Plan, type Slice } from './plan';
 import { readSlice, type Match, type SliceQuery } from './read-slice';
 import { backInTime, outwards, type Ground } from './slices';
 
@@ -56,15 +56,24 @@ async function read(hunt: Hunt, query: Group & Want, slice: Slice, plan: Plan): 
     : [];
 }
 
-/** Reads slice after slice until it has enough, sizing each by what the others have held. */
-async function sweep(hunt: Hunt, group: Group, start: Ground, want: Want): Promise<Match[]> {
+/**
+ * Reads slice after slice until it has enough, sizing each by what the others have held. `searched` is
+ * the share of all listings that is already known to hold no match.
+ */
+async function sweep(
+  hunt: Hunt,
+  group: Group,
+  start: Ground,
+  want: Want,
+  searched = 0,
+): Promise<Match[]> {
   const { census } = hunt.known;
   const cut = want.newestFirst ? backInTime : outwards;
   const found: Match[] = [];
-  let { share } = group;
-  let covered = 0;
+  let covered = searched;
   let ground: Ground | null = groundAfter(start, want);
   while (ground && found.length < want.wanted) {
+    const share = Math.min(group.share, (found.length + 0.5) / (covered * census.listings));
     const clues = share < group.share / 4 ? group.allClues : group.clues;
     const query = { ...group, ...want, clues, share, wanted: want.wanted - found.length };
     const size = Math.max(withMargin(query.wanted) / share / census.listings, covered / 2);
@@ -74,7 +83,6 @@ async function sweep(hunt: Hunt, group: Group, start: Ground, want: Want): Promi
     found.push(...(await read(hunt, query, slice, plan)));
     ground = cut.rest(ground, slice);
     covered += size;
-    share = Math.min(share, (found.length + 0.5) / (covered * census.listings));
   }
   return found;
 }
@@ -109,5 +117,8 @@ export async function findBeyond(hunt: Hunt, wanted: number): Promise<Match[]> {
   const ground = groundOf(hunt);
   const outside = hunt.search.area ? { inner: ground.outer + 1, outer: Infinity } : {};
   const want = { newestFirst: false, after: undefined, wanted };
-  return sweep(hunt, { ...groups.all, inTitle: true }, { ...ground, ...outside }, want);
+  const searched = hunt.search.area
+    ? growRing(ground).share * shareOfTime(ground, hunt.known.census)
+    : 0;
+  return sweep(hunt, { ...groups.all, inTitle: true }, { ...ground, ...outside }, want, searched);
 }
