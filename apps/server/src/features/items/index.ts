@@ -10,6 +10,7 @@ export { ageColumns, ageOf } from './age';
 export { giveItem, itemContent } from './closing';
 export {
   cardColumns,
+  cardFields,
   coverPhoto,
   likedBy,
   selectItems,

@@ -8,7 +8,13 @@ import {
   type Parent,
   type Recall,
 } from '@hand-me-down/contract';
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import {
+  sql,
+  type AliasedRawBuilder,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import { statement, type SqlId } from '../../db/statement';
 import type { Db, Tables } from '../../db/tables';
 import {
@@ -63,6 +69,16 @@ interface DetailRow extends ItemRow {
 /** With OFFSET 0 it asks about each row, and does not first list all that the parent has liked. */
 export function likedBy(viewerId: SqlId): RawBuilder<boolean> {
   return sql`EXISTS (SELECT FROM likes AS mine WHERE mine.user_id = ${viewerId} AND mine.item_id = items.id OFFSET 0)`;
+}
+
+type CardField =
+  | (typeof cardColumns)[number]
+  | AliasedRawBuilder<string | null, 'cover'>
+  | AliasedRawBuilder<boolean, 'liked'>;
+
+/** What to select from `items` for a `CardRow`. */
+export function cardFields(viewerId: SqlId): CardField[] {
+  return [...cardColumns, coverPhoto.as('cover'), likedBy(viewerId).as('liked')];
 }
 
 /** The distance is from `viewer.district_code`. */

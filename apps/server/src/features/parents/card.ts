@@ -10,7 +10,7 @@ import {
   parentVisible,
   type Viewer,
 } from '../access';
-import { cardColumns, coverPhoto, likedBy, toItemCard } from '../items';
+import { cardFields, toItemCard } from '../items';
 import { thanksJson } from './thanks';
 
 const viewing = { viewer: 'uuid', id: 'uuid' } as const;
@@ -40,8 +40,7 @@ const liveListings = pagedStatement(
   (db, { viewer, id }) =>
     db
       .selectFrom('items')
-      .select([...cardColumns, coverPhoto.as('cover')])
-      .select(likedBy(viewer).as('liked'))
+      .select(cardFields(viewer))
       .where('owner_id', '=', id)
       .where(itemIsLive)
       .where(discoverable(viewer, { rowByRow: true })),

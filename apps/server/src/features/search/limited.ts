@@ -1,6 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import { discoverable } from '../access';
-import { cardColumns, coverPhoto, likedBy } from '../items';
+import { cardFields } from '../items';
 import { matchesSearch } from './condition';
 import { parseSearch, type PlacedFilters } from './language/parse';
 import type { Match, Position } from './planning/read-slice';
@@ -14,12 +14,8 @@ export function findLimited(
 ): Promise<Match[]> {
   return db
     .selectFrom('items')
-    .select([...cardColumns, coverPhoto.as('cover')])
-    .select([
-      likedBy(viewerId).as('liked'),
-      sql<boolean>`true`.as('in_title'),
-      sql<number>`0`.as('distance'),
-    ])
+    .select(cardFields(viewerId))
+    .select([sql<boolean>`true`.as('in_title'), sql<number>`0`.as('distance')])
     .where(discoverable(viewerId))
     .where(matchesSearch(parseSearch(filters), now))
     .where('title', 'ilike', `%${query.replace(/[\\%_]/g, '\\$&')}%`)

@@ -9,7 +9,7 @@ import {
 import type { Caller, Context } from '../../context';
 import { statement } from '../../db/statement';
 import type { RawAnswer } from '../../http/handlers';
-import { cardColumns, coverPhoto, likedBy, toItemCard } from '../items';
+import { cardFields, toItemCard } from '../items';
 import { gonePage, sharePage } from '../pages';
 import { searchItems } from '../search';
 import { getPost, isOpenTo, offerShownTo } from './posts.queries';
@@ -21,7 +21,7 @@ const offeredItems = statement({ viewer: 'uuid', post: 'uuid' }, (db, { viewer, 
     .selectFrom('wanted_offers')
     .innerJoin('wanted_posts', 'wanted_posts.id', 'wanted_id')
     .innerJoin('items', 'items.id', 'item_id')
-    .select([...cardColumns, coverPhoto.as('cover'), likedBy(viewer).as('liked')])
+    .select(cardFields(viewer))
     .where('wanted_id', '=', post)
     .where(offerShownTo(viewer))
     .orderBy('wanted_offers.created_at', 'desc')
