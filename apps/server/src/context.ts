@@ -23,6 +23,7 @@ export interface Context {
   log: Logger;
   clock: Clock;
   db: Db;
+  searchDb: Database['searchDb'];
   withoutTimeouts: Database['withoutTimeouts'];
   /** How many calls are queuing for a database connection. */
   waitingForDb: () => number;

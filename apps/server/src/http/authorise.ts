@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { Access } from '@hand-me-down/contract';
 import { LruMap } from 'toad-cache';
@@ -46,6 +47,8 @@ export function createHeadStart(ctx: Context, access: Access): HeadStart {
     callers.delete(key);
     const early = presumed && read(presumed);
     early?.catch(() => undefined);
+    // The read takes longer than the check, so its query should leave first.
+    if (early) await setImmediate();
 
     const { caller, moderationPending } = await checkSession(ctx, access, header);
     callers.set(key, caller);

@@ -25,7 +25,7 @@ import type { Match } from './planning/read-slice';
 import { findBeyond, findMatches } from './planning/sweep';
 import { prepare, readingsOf, type Seeker } from './readings';
 
-type SearchContext = Pick<Context, 'db' | 'clock' | 'log'>;
+type SearchContext = Pick<Context, 'db' | 'searchDb' | 'clock' | 'log'>;
 
 interface Outcome {
   matches: Match[];
@@ -89,7 +89,7 @@ export async function searchItems(
 
   // On one connection, so that a busy pool is queued for once and not before each query.
   const rank = (): Promise<Outcome> =>
-    ctx.db.connection().execute((db) => findRanked({ ...seeker, db }, filters, page));
+    ctx.searchDb.connection().execute((db) => findRanked({ ...seeker, db }, filters, page));
   const fallBack = async (from: Paging['after']): Promise<Outcome> => ({
     reading: null,
     matches: await findLimited(seeker, filters, { ...page, after: from }),
