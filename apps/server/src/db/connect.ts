@@ -111,7 +111,7 @@ export async function connect(settings: Settings, log: Logger): Promise<Database
       await work(kyselyOver(patient)).finally(() => patient.end());
     },
     pool,
-    searchDb: kyselyOver(searchPool),
+    searchDb: embedded ? db : kyselyOver(searchPool),
     jobPool,
     embedded: embedded !== null,
     waiting: () => pool.waitingCount + (embedded ? 0 : searchPool.waitingCount),

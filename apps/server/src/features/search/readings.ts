@@ -24,6 +24,11 @@ import { findBeyond, type Hunt } from './planning/sweep';
 
 export type Seeker = Pick<Hunt, 'db' | 'now' | 'viewerId' | 'from'> & { common?: KnownWords };
 
+export interface Attempt {
+  reading: Reading;
+  hunt: Hunt;
+}
+
 export const MOST_CORRECTIONS = 3;
 const GUESSES_PER_TYPO = 3;
 /** One listing may be misspelt. Two make a word, unless the likely word is this much commoner. */
@@ -132,11 +137,28 @@ export function doubtsIn(filters: PlacedFilters): Doubts {
   return { typos, last, doubted: last === undefined ? typos : [...typos, last] };
 }
 
+/** How a doubtful query will most likely be read, going only by the vocabulary and the common words. */
+export function hunchOf(seeker: Seeker, filters: PlacedFilters): Attempt | undefined {
+  const { common } = seeker;
+  const { typos, last } = doubtsIn(filters);
+  if (!common || typos.length === 0) return undefined;
+  if (last !== undefined && completionsOf(last).length > 0) return undefined;
+
+  const corrections = typos.flatMap((typed) => {
+    const [meant] = spellingsLike(typed, new Map());
+    return meant === undefined ? [] : [{ typed, meant, keep: true }];
+  });
+  const reading = { corrections, unfinished: false };
+  const search = parseSearch(filters, reading);
+  if (!canPlanBy(common, termsToPlan(search))) return undefined;
+  return { reading, hunt: { ...seeker, search, known: common } };
+}
+
 /** Guesses at what was meant, best first. The first that finds anything is the one to use. */
 export async function* readingsOf(
   seeker: Seeker,
   filters: PlacedFilters,
-): AsyncGenerator<{ reading: Reading; hunt: Hunt }> {
+): AsyncGenerator<Attempt> {
   const doubts = doubtsIn(filters);
   const { typos, last, doubted } = doubts;
   // If the query as typed finds anything, that also shows its words to be real and finished.

@@ -10,9 +10,8 @@ import type { Context } from '../../context';
 import { pager } from '../../db/paging';
 import { districtOf, type Viewer } from '../access';
 import { toItemCard } from '../items';
-import { searchKey, type SearchKey } from './cursor';
+import { searchKey } from './cursor';
 import {
-  asTyped,
   correctedQuery,
   parseSearch,
   type ParsedSearch,
@@ -22,22 +21,13 @@ import type { Reading } from './language/read-terms';
 import { findLimited } from './limited';
 import { commonWords } from './planning/common-words';
 import type { Match } from './planning/read-slice';
-import { findBeyond, findMatches } from './planning/sweep';
-import { prepare, readingsOf, type Seeker } from './readings';
+import { findRanked, type Paging, type Ranked } from './ranked';
+import type { Seeker } from './readings';
 
 type SearchContext = Pick<Context, 'db' | 'searchDb' | 'clock' | 'log'>;
 
-interface Outcome {
-  matches: Match[];
-  /** Null for limited results. */
-  reading: Reading | null;
-  nearest?: Match;
-}
-
-interface Paging {
-  after: SearchKey | undefined;
-  wanted: number;
-}
+/** `reading` is null for limited results. */
+type Outcome = Omit<Ranked, 'reading'> & { reading: Reading | null };
 
 export function placeFilters(viewer: Viewer, asked: SearchFilters): PlacedFilters {
   return { ...asked, from_district: districtOf(viewer, asked.from_district, 'from_district') };
@@ -51,21 +41,6 @@ function begin(ctx: SearchContext, viewer: Viewer, asked: SearchFilters): [Seeke
     { db: ctx.db, now, viewerId: viewer.id, from, common: commonWords(ctx.db, now) },
     filters,
   ];
-}
-
-async function findRanked(seeker: Seeker, filters: PlacedFilters, page: Paging): Promise<Outcome> {
-  const want = { ...page, newestFirst: filters.sort === 'newest' };
-  if (page.after?.reading) {
-    const { reading } = page.after;
-    return { reading, matches: await findMatches(await prepare(seeker, filters, reading), want) };
-  }
-  for await (const { reading, hunt } of readingsOf(seeker, filters)) {
-    const matches = await findMatches(hunt, want);
-    if (matches.length > 0) return { reading, matches };
-    const [nearest] = hunt.search.area ? await findBeyond(hunt, 1) : [];
-    if (nearest) return { reading, matches, nearest };
-  }
-  return { reading: asTyped, matches: [] };
 }
 
 function describeNearest(from: string, match: Match | undefined): SearchResults['nearest_match'] {
@@ -87,9 +62,10 @@ export async function searchItems(
   const { after, rowsToFetch, toPage } = pager(searchKey, asked);
   const page = { after, wanted: rowsToFetch };
 
+  const spare = ctx.db === ctx.searchDb ? undefined : ctx.db;
   // On one connection, so that a busy pool is queued for once and not before each query.
   const rank = (): Promise<Outcome> =>
-    ctx.searchDb.connection().execute((db) => findRanked({ ...seeker, db }, filters, page));
+    ctx.searchDb.connection().execute((db) => findRanked({ ...seeker, db }, filters, page, spare));
   const fallBack = async (from: Paging['after']): Promise<Outcome> => ({
     reading: null,
     matches: await findLimited(seeker, filters, { ...page, after: from }),
@@ -125,5 +101,5 @@ export async function understandSearch(
 ): Promise<ParsedSearch> {
   const [seeker, filters] = begin(ctx, viewer, asked);
   const { reading } = await findRanked(seeker, filters, { after: undefined, wanted: 1 });
-  return parseSearch(filters, reading ?? asTyped);
+  return parseSearch(filters, reading);
 }

@@ -9,6 +9,7 @@ import {
   type Condition,
   type SearchFilters,
 } from '@hand-me-down/contract';
+import { LruMap } from 'toad-cache';
 import { readTerms, type Reading } from './read-terms';
 import { phraseOf, toTsquery, type Term } from './terms';
 import { hasWords, replaceWords, splitWords } from './words';
@@ -45,17 +46,31 @@ export const AGE_IN_WORDS = '#age?';
 /** No listing holds this word. */
 const NOTHING: Term = [phraseOf(['#nothing'])];
 
-/** The words of a query apart from its age, and the words that gave the age. */
-export function splitQuery(query: string): { words: string[]; age?: AgeRange; ageWords: string[] } {
+interface SplitQuery {
+  /** Apart from those that gave the age. */
+  words: string[];
+  age?: AgeRange;
+  ageWords: string[];
+}
+
+/** One search splits its query several times. */
+const latestSplits = new LruMap<SplitQuery>(100);
+
+export function splitQuery(query: string): SplitQuery {
+  const known = latestSplits.get(query);
+  if (known) return known;
   const { age, rest, phrases } = splitAge(query);
   const words = splitWords(rest);
   if (words.length > MOST_WORDS) {
     throw Refusal.ofField('invalid_input', 'query', `Search for at most ${MOST_WORDS} words`);
   }
-  return { words, age: age ?? undefined, ageWords: splitWords(phrases[0] ?? '') };
+  const split = { words, age: age ?? undefined, ageWords: splitWords(phrases[0] ?? '') };
+  latestSplits.set(query, split);
+  return split;
 }
 
 export function correctedQuery(query: string, { corrections }: Reading): string {
+  if (corrections.length === 0) return query;
   return replaceWords(query, new Map(corrections.map(({ typed, meant }) => [typed, meant])));
 }
 

@@ -20,7 +20,7 @@ export interface Hunt {
   choose?: (demand: Demand) => Plan;
 }
 
-type Want = Pick<SliceQuery, 'newestFirst' | 'after' | 'wanted'>;
+export type Want = Pick<SliceQuery, 'newestFirst' | 'after' | 'wanted'>;
 
 /** A slice is sized for more matches than are wanted, since a second query costs more than they do. */
 const withMargin = (wanted: number): number => 1.6 * wanted + 3;
