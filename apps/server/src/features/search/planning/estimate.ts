@@ -47,8 +47,6 @@ export interface Estimate {
 
 /** The guess for a prefix too short to list its completions. */
 const SHORT_PREFIX_SHARE = 0.1;
-/** Words that are searched for together tend to be listed together, so each counts for less. */
-const BACK_OFF = 0.9;
 /** Each of two different ages counts for this much of its share. */
 const MIXED_AGES = 0.05;
 
@@ -84,9 +82,9 @@ function stemsOf(word: string, field: Field, { counts, census }: KnownWords): St
   return [titled, { word, field: 'd', share: (count.described || 1) / census.counted }];
 }
 
-/** The likely share of listings that have all of these clues, given rarest first. */
+/** As if they were independent. That errs low, which costs a few more rows and not a second query. */
 export function together(clues: Clue[]): number {
-  return clues.reduce((all, { share }, index) => all * share ** (BACK_OFF ** index), 1);
+  return clues.reduce((all, { share }) => all * share, 1);
 }
 
 /** A word's spellings that a listing may have, with any prefix turned into its completions. */

@@ -100,6 +100,8 @@ const placeAt = (order: Uint16Array, rank: number): DistrictPlace =>
   places[order[rank] ?? 0] as DistrictPlace;
 
 function countWithin(origin: District, distance: number): number {
+  if (distance < OWN_DISTRICT) return 0;
+  if (distance === Infinity) return places.length;
   const order = nearestFirst(origin);
   let low = 0;
   for (let high = order.length; low < high;) {

@@ -91,7 +91,8 @@ async function sweep(
 export async function findMatches(hunt: Hunt, want: Want): Promise<Match[]> {
   const groups = groupsOf(hunt.search, hunt.known);
   if (!groups) return [];
-  const { all, title, rest } = groups;
+  const { rest } = groups;
+  const title = groups.title();
   const ground = groundOf(hunt);
   const { after, wanted } = want;
 
@@ -99,6 +100,7 @@ export async function findMatches(hunt: Hunt, want: Want): Promise<Match[]> {
   const { census } = hunt.known;
   const slice = outwards.next(ground, withMargin(wanted) / title.share / census.listings, census);
   if (rest && !after && !outwards.rest(ground, slice)) {
+    const all = groups.all();
     const plan = planFor(hunt, all, slice, want);
     if (plan.cost <= QUICK) return read(hunt, { ...all, ...want }, slice, plan);
   }
@@ -107,7 +109,7 @@ export async function findMatches(hunt: Hunt, want: Want): Promise<Match[]> {
   const titles = pastTitles ? [] : await sweep(hunt, title, ground, want);
   if (!rest || titles.length === wanted) return titles;
   const more = { ...want, after: pastTitles ? after : undefined, wanted: wanted - titles.length };
-  return [...titles, ...(await sweep(hunt, rest, ground, more))];
+  return [...titles, ...(await sweep(hunt, rest(), ground, more))];
 }
 
 /** The closest matches outside the search's area, or anywhere if it has none, title or not. */
@@ -120,5 +122,5 @@ export async function findBeyond(hunt: Hunt, wanted: number): Promise<Match[]> {
   const searched = hunt.search.area
     ? growRing(ground).share * shareOfTime(ground, hunt.known.census)
     : 0;
-  return sweep(hunt, { ...groups.all, inTitle: true }, { ...ground, ...outside }, want, searched);
+  return sweep(hunt, { ...groups.all(), inTitle: true }, { ...ground, ...outside }, want, searched);
 }
