@@ -128,6 +128,16 @@ describe.runIf(onPostgres)('with two instances', () => {
     expect((await sam.api.getMe()).id).toBe(sam.id);
   });
 
+  test('one whose searches are stuck still answers other calls', async () => {
+    const sam = await world.parent();
+    const release = await holdUp('likes');
+    const searches = Array.from({ length: 20 }, () => sam.api.searchItems());
+    await eventually(() => world.context.waitingForDb() >= 10);
+    expect((await sam.api.getMe()).id).toBe(sam.id);
+    await release();
+    expect((await Promise.all(searches)).some(({ limited }) => limited)).toBe(false);
+  });
+
   test('one that is stopping finishes its calls first', async () => {
     const server = await startServer(readSettings({ ...storage, PORT: '0', LOG_LEVEL: 'error' }));
     const sam = await signUpParent(server.url);
