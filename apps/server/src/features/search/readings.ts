@@ -155,10 +155,7 @@ export function hunchOf(seeker: Seeker, filters: PlacedFilters): Attempt | undef
 }
 
 /** Guesses at what was meant, best first. The first that finds anything is the one to use. */
-export async function* readingsOf(
-  seeker: Seeker,
-  filters: PlacedFilters,
-): AsyncGenerator<Attempt> {
+export async function* readingsOf(seeker: Seeker, filters: PlacedFilters): AsyncGenerator<Attempt> {
   const doubts = doubtsIn(filters);
   const { typos, last, doubted } = doubts;
   // If the query as typed finds anything, that also shows its words to be real and finished.

@@ -24,7 +24,7 @@ import type { Match } from './planning/read-slice';
 import { findRanked, type Paging, type Ranked } from './ranked';
 import type { Seeker } from './readings';
 
-type SearchContext = Pick<Context, 'db' | 'searchDb' | 'clock' | 'log'>;
+type SearchContext = Pick<Context, 'db' | 'clock'>;
 
 /** `reading` is null for limited results. */
 type Outcome = Omit<Ranked, 'reading'> & { reading: Reading | null };
@@ -54,7 +54,7 @@ function describeNearest(from: string, match: Match | undefined): SearchResults[
 }
 
 export async function searchItems(
-  ctx: SearchContext,
+  ctx: SearchContext & Pick<Context, 'searchDb' | 'log'>,
   viewer: Viewer,
   asked: SearchFilters & PageQuery,
 ): Promise<SearchResults> {
@@ -62,6 +62,7 @@ export async function searchItems(
   const { after, rowsToFetch, toPage } = pager(searchKey, asked);
   const page = { after, wanted: rowsToFetch };
 
+  // The embedded database has only the one connection.
   const spare = ctx.db === ctx.searchDb ? undefined : ctx.db;
   // On one connection, so that a busy pool is queued for once and not before each query.
   const rank = (): Promise<Outcome> =>
