@@ -125,27 +125,36 @@ const amongLatest = pageOfPosts(
   ))`,
 );
 
-export async function readPage(db: Db, asked: Asked): Promise<Found[]> {
-  const { origin, after, newestFirst } = asked;
+const readAll = (db: Db, asked: Asked): Promise<Found[]> =>
+  (keysOf(asked.search) ? byKeys : byPlace)(db, asked);
+
+const radiusOf = ({ search }: Asked): number => search.area?.miles ?? Infinity;
+
+/** Undefined unless the latest posts alone fill the page. */
+async function readLatest(db: Db, asked: Asked): Promise<Found[] | undefined> {
+  if (radiusOf(asked) < WIDE_MILES) return undefined;
+  const rows = await amongLatest(db, asked);
+  return rows.length === asked.rowsToFetch ? rows : undefined;
+}
+
+/** Undefined unless some smaller radius fills the page. */
+async function readNearest(db: Db, asked: Asked): Promise<Found[] | undefined> {
+  const { code, lat, lng } = asked.origin;
+  for (const miles of growingRadiuses(code, asked.after?.distance)) {
+    if (miles >= radiusOf(asked)) break;
+    const search = { ...asked.search, area: { lat, lng, miles } };
+    const rows = await readAll(db, { ...asked, search });
+    if (rows.length === asked.rowsToFetch) return rows;
+  }
+  return undefined;
+}
+
+export async function readPage(db: Db, { search, ...rest }: Asked): Promise<Found[]> {
   // The keys see to the words.
-  const search = { ...asked.search, words: undefined };
-  const read = keysOf(search) ? byKeys : byPlace;
-  const radius = search.area?.miles ?? Infinity;
-  // Where most posts match, it reads only as far back, or as far out, as the page needs.
-  const isBroad = search.terms.length === 0 && !search.age;
-  if (isBroad && newestFirst && radius >= WIDE_MILES) {
-    const rows = await amongLatest(db, { ...asked, search });
-    if (rows.length === asked.rowsToFetch) return rows;
-  }
-  for (const miles of isBroad && !newestFirst
-    ? growingRadiuses(origin.code, after?.distance)
-    : []) {
-    if (miles >= radius) break;
-    const area = { lat: origin.lat, lng: origin.lng, miles };
-    const rows = await read(db, { ...asked, search: { ...search, area } });
-    if (rows.length === asked.rowsToFetch) return rows;
-  }
-  return read(db, { ...asked, search });
+  const asked = { ...rest, search: { ...search, words: undefined } };
+  const mostPostsMatch = search.terms.length === 0 && !search.age;
+  const readSome = asked.newestFirst ? readLatest : readNearest;
+  return (mostPostsMatch ? await readSome(db, asked) : undefined) ?? readAll(db, asked);
 }
 
 const indexedReadings = statement(

@@ -87,6 +87,30 @@ test('posts are searched like items, and paged', async () => {
   }
 });
 
+test('a wide, newest-first list goes on past hundreds of later posts from elsewhere', async () => {
+  await want(sam, 'Cot');
+  await want(sam, 'Pram');
+  const distant = await want(await world.parent(), 'Bike', { district_code: 'SW1A' });
+  const columns =
+    'author_id, title, category_id, district_code, lat, lng, radius_miles, expires_at';
+  await world.sql(
+    `INSERT INTO wanted_posts (id, created_at, ${columns})
+     SELECT gen_random_uuid(), created_at, ${columns} FROM wanted_posts, generate_series(1, 400)
+     WHERE id = $1`,
+    distant.id,
+  );
+  await want(sam, 'Sling');
+  const newest = (radius_miles?: number, limit = 1) =>
+    allPages((cursor) =>
+      priya.api.searchWanted({ query: { sort: 'newest', radius_miles, limit, cursor } }),
+    );
+
+  expect(titles(await newest(50))).toEqual(['Sling', 'Pram', 'Cot']);
+  const everywhere = await newest(undefined, 100);
+  expect(new Set(everywhere.map(({ id }) => id)).size).toBe(404);
+  expect(titles(everywhere).slice(-3)).toEqual(['Bike', 'Pram', 'Cot']);
+});
+
 test('its author sees what is listed nearby and hears of new matches, as does their giver', async () => {
   await priya.list('Old scooter');
   await priya.list('Distant scooter', { district_code: 'SW1A' });
