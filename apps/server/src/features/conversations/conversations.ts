@@ -1,7 +1,7 @@
 import { unsent } from '@hand-me-down/contract';
 import type { Tx } from '../../db/command';
 import { myConversation } from '../access';
-import { MOST_SNAPSHOT_PHOTOS, type UserContent } from '../user-content';
+import type { UserContent } from '../user-content';
 import { getConversation } from './inbox';
 import { readMessages } from './reading';
 
@@ -26,7 +26,10 @@ export async function openConversation(
   return id;
 }
 
+const MOST_SNAPSHOT_PHOTOS = 20;
+
 export const conversationContent = {
+  snapshotPhotos: MOST_SNAPSHOT_PHOTOS,
   async snapshot(tx, reporterId, id) {
     const { item, other } = await getConversation(tx.db, tx.now, reporterId, id);
     const chat = await myConversation(tx.db, reporterId, id);

@@ -1,5 +1,6 @@
 import {
   isLiveItem,
+  limits,
   liveRequestStatuses,
   Refusal,
   type Item,
@@ -103,6 +104,7 @@ export function deleteItem(ctx: Context, caller: Caller, id: string): Promise<It
 }
 
 export const itemContent = {
+  snapshotPhotos: limits.photosPerItem,
   async snapshot(tx, reporterId, id) {
     const item = await viewableItem(tx.db, reporterId, id, { lock: true });
     const { title, description, category_id, district_code, status } = item;

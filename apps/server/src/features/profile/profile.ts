@@ -69,6 +69,7 @@ export const profileContent = {
     },
   }),
 
+  snapshotPhotos: 1,
   async snapshot(tx, _reporterId, id) {
     const { display_name, avatar_path } = await existingParent(tx.db, id, { keep: true });
     return { userId: id, content: { display_name }, photoPaths: avatar_path ? [avatar_path] : [] };

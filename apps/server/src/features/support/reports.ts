@@ -9,10 +9,12 @@ import { meetupContent } from '../meetups';
 import { thanksContent } from '../parents';
 import { expectFiles } from '../photos';
 import { profileContent } from '../profile';
-import { MOST_SNAPSHOT_PHOTOS, type UserContent } from '../user-content';
+import type { UserContent } from '../user-content';
 import { wantedContent } from '../wanted';
 
-const reportable: Record<ReportSubject['kind'], Required<Pick<UserContent, 'snapshot'>>> = {
+type Reportable = UserContent & Required<Pick<UserContent, 'snapshot'>>;
+
+const reportable: Record<ReportSubject['kind'], Reportable> = {
   item: itemContent,
   user: profileContent,
   thanks: thanksContent,
@@ -37,7 +39,8 @@ export async function sendReport(
   const danger = reportsDanger(form.reason);
   // Copies, which `/media` never serves, outlive the listing and its owner's account.
   const copyPath = (index: number): string => `reports/${form.id}/${index + 1}.jpg`;
-  await expectFiles(ctx, range(MOST_SNAPSHOT_PHOTOS).map(copyPath));
+  const { snapshot: takeSnapshot, snapshotPhotos } = reportable[subject.kind];
+  if (snapshotPhotos) await expectFiles(ctx, range(snapshotPhotos).map(copyPath));
 
   await command(ctx, caller, async (tx) => {
     // Before the snapshot, since what was reported may have gone out of sight by the time of a retry.
@@ -49,7 +52,7 @@ export async function sendReport(
       .executeTakeFirst();
     if (earlier) return;
 
-    const snapshot = await reportable[subject.kind].snapshot(tx, caller.id, subject.id);
+    const snapshot = await takeSnapshot(tx, caller.id, subject.id);
     const copies = snapshot.photoPaths.map((from, index) => ({ from, to: copyPath(index) }));
     await tx.db
       .insertInto('reports')

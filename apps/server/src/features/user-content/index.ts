@@ -10,8 +10,6 @@ export interface Snapshot {
   photoPaths: string[];
 }
 
-export const MOST_SNAPSHOT_PHOTOS = 20;
-
 interface Exported {
   /** Each becomes a JSON file of that name. */
   records: Record<string, unknown>;
@@ -25,6 +23,8 @@ interface Exported {
 export interface UserContent {
   /** Refuses where the reporter may not see the thing. */
   snapshot?: (tx: Tx, reporterId: string, id: string) => Promise<Snapshot>;
+  /** The most photos that a snapshot can have, if any. */
+  snapshotPhotos?: number;
   export: (db: Db, userId: string) => Promise<Exported>;
   /** Runs before a profile is deleted, for whatever its foreign keys do not settle. */
   erase?: (tx: Tx, userId: string) => Promise<void>;
