@@ -16,6 +16,8 @@ export interface PagedList<P extends Page<{ id: string }>> {
   pages: P[];
   /** Anything but `ready` means that there is nothing to show. */
   status: 'loading' | 'offline' | 'error' | 'ready';
+  /** What is showing was saved earlier, and cannot be refreshed just now. */
+  isOfflineCopy: boolean;
   error: string | null;
   hasMore: boolean;
   loadingMore: boolean;
@@ -62,6 +64,7 @@ export function usePagedList<P extends Page<{ id: string }>>(
     items,
     pages: pages ?? [],
     status: pages ? 'ready' : waiting,
+    isOfflineCopy: !online && pages !== undefined,
     error: query.error && failureMessage(query.error),
     hasMore: query.hasNextPage,
     loadingMore: query.isFetchingNextPage && !query.isPaused,

@@ -2,7 +2,7 @@ import { limits, type Alert } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { queryKeys, useIsOnline } from '@/core';
+import { queryKeys } from '@/core';
 import { useRefreshOnFocus } from '@/features/items';
 import {
   Badge,
@@ -48,10 +48,9 @@ function AlertRow({ alert }: { alert: Alert }): ReactElement {
 export function AlertsScreen(): ReactElement {
   useRefreshOnFocus(queryKeys.alerts);
   const list = useAlerts();
-  const online = useIsOnline();
   const header = (
     <View style={styles.header}>
-      {!online && list.status === 'ready' && <OfflineNotice detail="your alerts are still on" />}
+      {list.isOfflineCopy && <OfflineNotice detail="your alerts are still on" />}
       {list.items.length > 0 && (
         <Text colour="muted">
           {`We tell you as soon as a match is listed, and keep your phone quiet from 9\u00A0pm to 7\u00A0am. You’re using ${list.items.length} of ${limits.alerts}.`}

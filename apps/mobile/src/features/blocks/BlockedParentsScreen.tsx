@@ -1,7 +1,7 @@
 import type { Parent } from '@hand-me-down/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { api, avatarUrl, queryKeys, useIsOnline, usePagedList } from '@/core';
+import { api, avatarUrl, queryKeys, usePagedList } from '@/core';
 import {
   Avatar,
   Button,
@@ -18,15 +18,12 @@ import {
 import { unblock, type Blockable } from './block';
 
 export function BlockedParentsScreen(): ReactElement {
-  const online = useIsOnline();
   const blocked = usePagedList(queryKeys.blocks, (cursor, signal) =>
     api.listBlockedUsers({ query: { cursor }, signal }),
   );
   const header = (
     <View style={styles.header}>
-      {!online && blocked.status === 'ready' && (
-        <OfflineNotice detail="unblocking needs a connection" />
-      )}
+      {blocked.isOfflineCopy && <OfflineNotice detail="unblocking needs a connection" />}
       {blocked.items.length > 0 && (
         <Text colour="muted">You and these parents can’t see each other’s items, or message.</Text>
       )}

@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '@/core';
 import { UpdatesRow } from '@/features/updates';
 import { ChipRow, EmptyState, Header, OfflineNotice, PagedList, Screen, space } from '@/ui';
 import { ConversationRow } from './ConversationRow';
 import { useConversations, useNeedingAnswer } from './queries';
 
 export function MessagesScreen(): ReactElement {
-  const online = useIsOnline();
   const all = useConversations();
   const waiting = useNeedingAnswer();
   const [filtered, setFiltered] = useState(false);
@@ -21,7 +19,7 @@ export function MessagesScreen(): ReactElement {
   ];
   const header = (
     <View style={styles.header}>
-      {!online && list.status === 'ready' && <OfflineNotice detail="showing your saved chats" />}
+      {list.isOfflineCopy && <OfflineNotice detail="showing your saved chats" />}
       {all.items.length > 0 && (
         <ChipRow scroll label="Show" options={filters} value={filtered} onChange={setFiltered} />
       )}

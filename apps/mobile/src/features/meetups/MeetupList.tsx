@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { api, queryKeys, useIsOnline, usePagedList } from '@/core';
+import { api, queryKeys, usePagedList } from '@/core';
 import { Button, ChipRow, EmptyState, OfflineNotice, PagedList, space, useCardColumns } from '@/ui';
 import { MeetupCard } from './MeetupCard';
 
@@ -22,7 +22,6 @@ const views = [
 const host = (): void => router.push('/meetup/new');
 
 export function MeetupList({ district, radius, header, onWiden }: Props): ReactElement {
-  const online = useIsOnline();
   const columns = useCardColumns();
   const [mine, setMine] = useState(false);
   const reach = { from_district: district, radius_miles: radius ?? undefined };
@@ -39,7 +38,7 @@ export function MeetupList({ district, radius, header, onWiden }: Props): ReactE
         <ChipRow label="Show" options={views} value={mine} onChange={setMine} />
         <Button label="Host" aria-label="Host a meet-up" icon="add" compact onPress={host} />
       </View>
-      {!online && list.status === 'ready' && (
+      {list.isOfflineCopy && (
         <View style={styles.offline}>
           <OfflineNotice detail="these may have changed" />
         </View>

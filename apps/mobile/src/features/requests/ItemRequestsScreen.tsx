@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { api, mediaUrl, queryKeys, useIsOnline } from '@/core';
+import { api, mediaUrl, queryKeys } from '@/core';
 import { shareItem } from '@/features/sharing';
 import {
   Beside,
@@ -30,7 +30,6 @@ const advice = {
 
 export function ItemRequestsScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const online = useIsOnline();
   const requests = useItemRequests(id);
   const { data: item } = useQuery({
     queryKey: queryKeys.item(id),
@@ -40,9 +39,7 @@ export function ItemRequestsScreen(): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      {!online && requests.status === 'ready' && (
-        <OfflineNotice detail="you can choose when you’re back" />
-      )}
+      {requests.isOfflineCopy && <OfflineNotice detail="you can choose when you’re back" />}
       {item?.is_mine && (
         <Beside picture={<Thumbnail uri={mediaUrl(item.thumbnail_path)} size={64} />}>
           <Text variant="strong">{item.title}</Text>

@@ -2,14 +2,13 @@ import { limits, type Conversation } from '@hand-me-down/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { api, queryKeys, useIsOnline, usePagedList } from '@/core';
+import { api, queryKeys, usePagedList } from '@/core';
 import { Button, EmptyState, Header, OfflineNotice, PagedList, Screen, space, Text } from '@/ui';
 import { handOverState } from './request-state';
 import { RequestCard } from './RequestCard';
 import { useRequestActions } from './use-request-actions';
 
 export function OpenRequestsScreen(): ReactElement {
-  const online = useIsOnline();
   const requests = usePagedList(queryKeys.openRequests, (cursor, signal) =>
     api.listConversations({ query: { filter: 'my_requests', cursor }, signal }),
   );
@@ -17,9 +16,7 @@ export function OpenRequestsScreen(): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      {!online && requests.status === 'ready' && (
-        <OfflineNotice detail="you can withdraw when you’re back" />
-      )}
+      {requests.isOfflineCopy && <OfflineNotice detail="you can withdraw when you’re back" />}
       {count > 0 && (
         <Text colour="muted">
           You’re using {count} of your {limits.liveRequests} requests. Withdraw any that you no

@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '@/core';
 import { EmptyState, Header, OfflineNotice, PagedList, Screen, space } from '@/ui';
 import { NoticeCard } from './NoticeCard';
 import { useMarkRead, useNotices } from './notices';
 
 export function UpdatesScreen(): ReactElement {
-  const online = useIsOnline();
   const notices = useNotices();
   useMarkRead(notices.items);
   return (
@@ -16,9 +14,7 @@ export function UpdatesScreen(): ReactElement {
         list={notices}
         header={
           <View style={styles.header}>
-            {!online && notices.status === 'ready' && (
-              <OfflineNotice detail="showing your saved updates" />
-            )}
+            {notices.isOfflineCopy && <OfflineNotice detail="showing your saved updates" />}
           </View>
         }
         estimatedRowHeight={120}

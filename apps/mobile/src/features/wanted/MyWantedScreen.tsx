@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
-import { api, queryKeys, useIsOnline, usePagedList } from '@/core';
+import { api, queryKeys, usePagedList } from '@/core';
 import { useRefreshOnFocus } from '@/features/items';
 import { Button, EmptyState, Header, OfflineNotice, PagedList, Screen } from '@/ui';
 import { startAsking } from './queries';
 import { WantedCard } from './WantedCard';
 
 export function MyWantedScreen(): ReactElement {
-  const online = useIsOnline();
   useRefreshOnFocus(queryKeys.wantedLists);
   const list = usePagedList([...queryKeys.wantedLists, 'mine'], (cursor, signal) =>
     api.listMyWanted({ query: { cursor }, signal }),
   );
   const footer = (
     <>
-      {!online && list.status === 'ready' && <OfflineNotice detail="these may have changed" />}
+      {list.isOfflineCopy && <OfflineNotice detail="these may have changed" />}
       <Button label="Ask for something" icon="add" onPress={() => startAsking()} />
     </>
   );

@@ -30,7 +30,7 @@ export function WantedList({ search, header, onWiden }: Props): ReactElement {
       {header}
       <View style={styles.top}>
         <Button label="Ask for something" icon="add" variant="soft" onPress={() => startAsking()} />
-        {!online && list.status === 'ready' && <OfflineNotice detail="these may have changed" />}
+        {list.isOfflineCopy && <OfflineNotice detail="these may have changed" />}
         {corrected ? (
           <Text role="status" variant="small">
             Showing results for <Text variant="label">{corrected}</Text>
