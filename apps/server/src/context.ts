@@ -25,8 +25,7 @@ export interface Context {
   db: Db;
   searchDb: Database['searchDb'];
   withoutTimeouts: Database['withoutTimeouts'];
-  /** How many calls are queuing for a database connection. */
-  waitingForDb: () => number;
+  waitingForDb: Database['waiting'];
   inTurn: InTurn;
   bus: EventBus;
   jobs: JobQueue;

@@ -7,6 +7,7 @@ import { freePort } from '../test/postgres';
 import { newStorage, onPostgres } from '../test/storage';
 import { refusal, startWorld } from '../test/world';
 import { readSettings, startServer } from '.';
+import { searchItems } from './features/search';
 
 const lines: Record<string, unknown>[] = [];
 const log = pino(
@@ -119,7 +120,7 @@ describe.runIf(onPostgres)('with two instances', () => {
     const sam = await world.parent();
     const release = await holdUp('sessions');
     const backlog = Array.from({ length: 520 }, () => world.sql('SELECT FROM sessions LIMIT 1'));
-    await eventually(() => world.context.waitingForDb() > 500);
+    await eventually(() => world.context.waitingForDb().main > 500);
     const response = await fetch(`${world.url}/me`);
     await release();
     await Promise.all(backlog);
@@ -128,14 +129,22 @@ describe.runIf(onPostgres)('with two instances', () => {
     expect((await sam.api.getMe()).id).toBe(sam.id);
   });
 
-  test('one whose searches are stuck still answers other calls', async () => {
+  test('one that is swamped by searches refuses more, and answers other calls', async () => {
     const sam = await world.parent();
     const release = await holdUp('likes');
-    const searches = Array.from({ length: 20 }, () => sam.api.searchItems());
-    await eventually(() => world.context.waitingForDb() >= 10);
-    expect((await sam.api.getMe()).id).toBe(sam.id);
+    const stuck = Array.from({ length: 520 }, () =>
+      searchItems(world.context, { id: sam.id, district_code: 'LS6' }, {}),
+    );
+    await eventually(() => world.context.waitingForDb().search > 500);
+    const answers = await Promise.all(
+      ['/me', '/items/search'].map((path) =>
+        fetch(world.url + path, { headers: { authorization: `Bearer ${sam.token}` } }),
+      ),
+    );
     await release();
-    expect((await Promise.all(searches)).some(({ limited }) => limited)).toBe(false);
+
+    expect(answers.map(({ status }) => status)).toEqual([200, 503]);
+    expect((await Promise.all(stuck)).some(({ limited }) => limited)).toBe(false);
   });
 
   test('one that is stopping finishes its calls first', async () => {

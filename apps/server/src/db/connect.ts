@@ -15,8 +15,8 @@ export interface Database {
   /** For the job queue's own polling, so that it neither holds up calls nor waits behind them. */
   jobPool: pg.Pool;
   embedded: boolean;
-  /** How many calls are queuing for a connection. */
-  waiting: () => number;
+  /** How many calls are queuing for a connection of each pool. */
+  waiting: () => { main: number; search: number };
   /** Runs work that may take far longer than any query should, such as a migration. */
   withoutTimeouts: (work: (db: Db) => Promise<void>) => Promise<void>;
   close: () => Promise<void>;
@@ -114,7 +114,7 @@ export async function connect(settings: Settings, log: Logger): Promise<Database
     searchDb: embedded ? db : kyselyOver(searchPool),
     jobPool,
     embedded: embedded !== null,
-    waiting: () => pool.waitingCount + (embedded ? 0 : searchPool.waitingCount),
+    waiting: () => ({ main: pool.waitingCount, search: embedded ? 0 : searchPool.waitingCount }),
     async close() {
       clearInterval(vacuuming);
       for (const each of new Set([pool, searchPool, jobPool])) await each.end();

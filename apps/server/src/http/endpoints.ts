@@ -23,6 +23,11 @@ const MOST_WAITING_FOR_DB = 500;
 /** These come several to a second while a parent types. */
 const WITH_HEAD_START: EndpointName[] = ['searchItems', 'searchWanted'];
 
+function isOverloaded(ctx: Context, name: EndpointName): boolean {
+  const { main, search } = ctx.waitingForDb();
+  return Math.max(main, name === 'searchItems' ? search : 0) > MOST_WAITING_FOR_DB;
+}
+
 function read(schema: Schema<object> | undefined, input: unknown, stripUnknown = false): unknown {
   if (!schema) return undefined;
   const result = validate(schema, input, { stripUnknown });
@@ -83,7 +88,7 @@ export function serveEndpoints(app: FastifyInstance, ctx: Context, checkAnswers:
       // Before the body is read, so that a stranger cannot make the server hold an upload.
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
-        if (ctx.waitingForDb() > MOST_WAITING_FOR_DB) throw busy();
+        if (isOverloaded(ctx, name)) throw busy();
         if (headStart) return;
         const caller = await authorise(ctx, endpoint.access, request.headers.authorization);
         request.setDecorator('caller', caller);

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Context } from '../context';
@@ -48,7 +49,9 @@ export function metricsServer(app: FastifyInstance, ctx: Context): FastifyInstan
       },
     });
   gauge('open_sockets', 'Open WebSockets', () => app.websocketServer.clients.size);
-  gauge('database_waiting_calls', 'Calls waiting for a database connection', ctx.waitingForDb);
+  gauge('database_waiting_calls', 'Calls waiting for a database connection', () =>
+    sum(Object.values(ctx.waitingForDb())),
+  );
   gauge('event_bus_connected', 'Whether events from other instances arrive', () =>
     Number(ctx.bus.isConnected()),
   );

@@ -108,7 +108,7 @@ async function plausibleFor(db: Db, listing: Listing, now: Date): Promise<Matche
 
 /** The alerts, saved by `listedAt`, whose searches now find this item. */
 export async function alertsMatching(
-  ctx: Pick<Context, 'db' | 'clock' | 'log'>,
+  ctx: Pick<Context, 'db' | 'clock'>,
   itemId: string,
   listedAt: string,
 ): Promise<MatchedAlert[]> {

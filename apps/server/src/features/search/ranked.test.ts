@@ -45,7 +45,7 @@ test('a search that starts on a hunch finds what it would have found without', a
   await fc.assert(
     fc.asyncProperty(filters, async (asked) => {
       const plain = await findRanked(seeker, asked, page);
-      expect(await findRanked(seeker, asked, page, db)).toEqual(plain);
+      expect(await findRanked({ ...seeker, spare: db }, asked, page)).toEqual(plain);
 
       const hunch = hunchOf(seeker, asked)?.reading.corrections.map(({ meant }) => meant);
       const meant = plain.reading.corrections.map((correction) => correction.meant);

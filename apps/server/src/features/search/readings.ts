@@ -1,3 +1,4 @@
+import type { Db } from '../../db/tables';
 import {
   asTyped,
   parseSearch,
@@ -22,7 +23,11 @@ import { findBeyond, type Hunt } from './planning/sweep';
 
 // What a parent meant depends on what is listed, and only on listings that they may see.
 
-export type Seeker = Pick<Hunt, 'db' | 'now' | 'viewerId' | 'from'> & { common?: KnownWords };
+export type Seeker = Pick<Hunt, 'db' | 'now' | 'viewerId' | 'from'> & {
+  common?: KnownWords;
+  /** A pool that can answer while `db` is busy. */
+  spare?: Db;
+};
 
 export interface Attempt {
   reading: Reading;
@@ -185,6 +190,16 @@ export async function* readingsOf(seeker: Seeker, filters: PlacedFilters): Async
   );
   if (unfinished || !seemsRight) yield* attempt({ corrections: [], unfinished });
   if (unfinished && typos.includes(last)) yield* attempts(typos, false);
+  if (!unfinished && last !== undefined && endsInsideName(filters.query ?? ''))
+    yield* attempt({ corrections: [], unfinished: true });
+}
+
+/** "Paw pat" is on its way to "paw patrol", even where "pat" is a word of some listing. */
+function endsInsideName(query: string): boolean {
+  const words = splitWords(query);
+  return [2, 3].some(
+    (n) => words.length >= n && completionsOf(words.slice(-n).join('')).length > 0,
+  );
 }
 
 /** The last word, if the parent may still be typing it. Numbers and curated words are whole. */

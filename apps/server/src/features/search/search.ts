@@ -53,6 +53,28 @@ function describeNearest(from: string, match: Match | undefined): SearchResults[
   };
 }
 
+/** The two orders differ, so a limited list stays limited, and one that turns limited starts again. */
+async function findOrFallBack(
+  log: Context['log'],
+  seeker: Seeker,
+  filters: PlacedFilters,
+  page: Paging,
+): Promise<Outcome> {
+  const fallBack = async (after: Paging['after']): Promise<Outcome> => ({
+    reading: null,
+    matches: await findLimited({ ...seeker, db: seeker.spare ?? seeker.db }, filters, {
+      ...page,
+      after,
+    }),
+  });
+  if (page.after?.reading === null) return fallBack(page.after);
+  return findRanked(seeker, filters, page).catch((err: unknown) => {
+    if (err instanceof Refusal) throw err;
+    log.error({ err }, 'The ranked search failed, so results are limited');
+    return fallBack(undefined);
+  });
+}
+
 export async function searchItems(
   ctx: SearchContext & Pick<Context, 'searchDb' | 'log'>,
   viewer: Viewer,
@@ -64,21 +86,10 @@ export async function searchItems(
 
   // The embedded database has only the one connection.
   const spare = ctx.db === ctx.searchDb ? undefined : ctx.db;
-  // On one connection, so that a busy pool is queued for once and not before each query.
-  const rank = (): Promise<Outcome> =>
-    ctx.searchDb.connection().execute((db) => findRanked({ ...seeker, db }, filters, page, spare));
-  const fallBack = async (from: Paging['after']): Promise<Outcome> => ({
-    reading: null,
-    matches: await findLimited(seeker, filters, { ...page, after: from }),
-  });
-  // The two orders differ, so a limited list stays limited, and one that turns limited starts again.
-  const { matches, reading, nearest } = await (after?.reading === null
-    ? fallBack(after)
-    : rank().catch((err: unknown) => {
-        if (err instanceof Refusal) throw err;
-        ctx.log.error({ err }, 'The ranked search failed, so results are limited');
-        return fallBack(undefined);
-      }));
+  // Held throughout, so that a busy pool is queued for once, and few searches can be using the spare.
+  const { matches, reading, nearest } = await ctx.searchDb
+    .connection()
+    .execute((db) => findOrFallBack(ctx.log, { ...seeker, db, spare }, filters, page));
 
   return {
     ...toPage(

@@ -48,9 +48,9 @@ const NOTHING: Term = [phraseOf(['#nothing'])];
 
 interface SplitQuery {
   /** Apart from those that gave the age. */
-  words: string[];
+  words: readonly string[];
   age?: AgeRange;
-  ageWords: string[];
+  ageWords: readonly string[];
 }
 
 /** One search splits its query several times. */
@@ -94,7 +94,7 @@ export function parseSearch(filters: PlacedFilters, reading = asTyped): ParsedSe
     unwanted,
     typed_age: age && {
       ...age,
-      phrase: ageWords,
+      phrase: [...ageWords],
       words: toTsquery([[phraseOf([AGE_IN_WORDS])], [phraseOf(ageWords)]]),
     },
     under,

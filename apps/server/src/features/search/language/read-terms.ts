@@ -33,7 +33,7 @@ export const isInVocabulary = (word: string): boolean =>
   vocabulary.terms.has(word) || vocabulary.filler.has(word);
 
 /** Takes the longest name at each step, so "car seat" is one thing. */
-export function chunksOf(words: string[]): Chunk[] {
+export function chunksOf(words: readonly string[]): Chunk[] {
   if (words.length === 0) return [];
   let length = Math.min(LONGEST_NAME, words.length);
   const isWhole = (chunk: Chunk): boolean =>
@@ -109,7 +109,7 @@ function readHints(hints: (Hint | null | undefined)[]): Hints {
 
 /** What a listing must mention, and the little that filler words rule out. */
 export function readTerms(
-  words: string[],
+  words: readonly string[],
   { corrections, unfinished }: Reading,
   hasAge: boolean,
 ): Hints & { terms: Term[] } {

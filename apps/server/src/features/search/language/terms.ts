@@ -12,7 +12,7 @@ export type Term = Wording[];
 
 export const anyOf = (spellings: Spellings): Wording => ({ words: [spellings], adjacent: false });
 
-export const phraseOf = (words: string[]): Wording => ({
+export const phraseOf = (words: readonly string[]): Wording => ({
   words: words.map((word) => [word]),
   adjacent: true,
 });
