@@ -45,6 +45,8 @@ const ROW = sql`${sql.raw(cardColumns.join())}, ${coverPhoto} AS cover`;
 
 /** SQL about the row named `items`, which every plan shares. They differ in how they come by the rows. */
 interface Parts {
+  /** The rows that pass an index's condition, each with its distance, which the other parts need. */
+  indexed: (condition: RawBuilder<unknown>) => RawBuilder<unknown>;
   liked: RawBuilder<unknown>;
   position: RawBuilder<unknown>;
   inTime: RawBuilder<SqlBool>;
@@ -60,14 +62,14 @@ function partsOf<Query extends SliceQuery>(param: Param<Query>, usual: boolean):
     param('float8', (q) => q.slice.ring.origin.lat),
     param('float8', (q) => q.slice.ring.origin.lng),
   );
-  const distance = sql`CASE WHEN ${param('bool', (q) => q.newestFirst)} THEN 0 ELSE ${fromOrigin} END`;
+  const distance = sql`CASE WHEN ${param('bool', (q) => q.newestFirst)} THEN 0 ELSE items.from_origin END`;
   const inTitle = sql`coalesce(
     items.words @@ ${param('tsquery', (q) => (typeof q.inTitle === 'string' ? q.inTitle : null))},
     ${param('bool', (q) => q.inTitle === true)}
   )`;
   // BETWEEN would work out the distance twice.
   const inRing = sql`(${param('bool', (q) => isEverywhere(q.slice.ring))} OR 1 = width_bucket(
-    ${fromOrigin}, ${param('float8[]', ({ slice: { ring } }) => [ring.inner, ring.outer + 1])}
+    items.from_origin, ${param('float8[]', ({ slice: { ring } }) => [ring.inner, ring.outer + 1])}
   ))`;
   function notYetSent(): RawBuilder<SqlBool> {
     const afterId = param('uuid', (q) => q.after?.id);
@@ -77,10 +79,12 @@ function partsOf<Query extends SliceQuery>(param: Param<Query>, usual: boolean):
   }
 
   return {
+    indexed: (condition) =>
+      sql`SELECT *, ${fromOrigin} AS from_origin FROM items WHERE ${INDEXED} AND ${condition}`,
     liked: sql`${likedBy(viewer)} AS liked`,
     position: sql`${inTitle} AS in_title, ${distance} AS distance`,
-    inTime: sql`${INDEXED}
-      AND items.created_at >= ${param('timestamptz', (q) => timestamp(q.slice.since))}
+    inTime: sql`
+      items.created_at >= ${param('timestamptz', (q) => timestamp(q.slice.since))}
       AND items.created_at < ${param('timestamptz', (q) => timestamp(q.slice.until))}`,
     matches: sql`${inRing} AND ${matchesSearchParam(param, usual)} AND ${notYetSent()}`,
     visible: discoverable(viewer, { rowByRow: true }),
@@ -105,7 +109,8 @@ const byTime = (order: RawBuilder<unknown>): Prepared<SliceQuery, Match> =>
   preparedSelect((param) => {
     const parts = partsOf(param, false);
     return sql`
-      SELECT ${ROW}, ${parts.liked}, ${parts.position} FROM items WHERE ${allTests(parts)}
+      SELECT ${ROW}, ${parts.liked}, ${parts.position}
+      FROM (${parts.indexed(sql`true`)}) AS items WHERE ${allTests(parts)}
       ORDER BY ${order} LIMIT ${parts.wanted}`;
   });
 
@@ -119,7 +124,8 @@ const byDistrict = statement<SliceQuery>((parts, param) => {
   return sql`
     SELECT items.*, ${parts.liked} FROM (
       SELECT ${ROW}, ${parts.position} FROM unnest(${codes}) AS ring (code), LATERAL (
-        SELECT * FROM items WHERE items.district_code = ring.code AND ${allTests(parts)}
+        SELECT * FROM (${parts.indexed(sql`items.district_code = ring.code`)}) AS items
+        WHERE ${allTests(parts)}
         ORDER BY ${NEWEST} LIMIT ${each}
       ) AS items
       ORDER BY ${FULL_ORDER} LIMIT ${parts.wanted}
@@ -131,12 +137,11 @@ const byDistrict = statement<SliceQuery>((parts, param) => {
 // index, and only rows that come early enough for the page are checked for who may see them.
 // A stray's scan can find a listing a second time.
 const byWords = statement<SliceQuery & { probe: Probe }>(
-  ({ liked, position, inTime, matches, visible, wanted }, param) => sql`
+  ({ indexed, liked, position, inTime, matches, visible, wanted }, param) => sql`
     SELECT items.*, ${liked} FROM (
       SELECT DISTINCT ON (in_title, distance, items.created_at, items.id) ${ROW}, ${position}
       FROM unnest(${keysFor(param)}) AS scan (keys), LATERAL (
-        SELECT * FROM items
-        WHERE ${INDEXED} AND search_keys(words, district_code, created_at) @@ scan.keys OFFSET 0
+        ${indexed(sql`search_keys(words, district_code, created_at) @@ scan.keys`)} OFFSET 0
       ) AS items
       WHERE ${inTime} AND ${matches} ORDER BY ${FULL_ORDER} OFFSET 0
     ) AS items
