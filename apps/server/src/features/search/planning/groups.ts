@@ -12,7 +12,7 @@ interface Groups {
   all: () => Group;
   /** Those whose title matches, and those that need their description. Without words, all are the first. */
   title: () => Group;
-  rest?: () => Group;
+  rest?: (title: Group) => Group;
 }
 
 /** Null when the known words show that nothing matches. */
@@ -32,13 +32,12 @@ export function groupsOf(parsed: ParsedSearch, known: KnownWords): Groups | null
   }
 
   const titleWords = toTsquery(listed.terms, 'A');
-  const title = (): Group => group('title', titleWords, true);
   return {
     all: () => group('anywhere', toTsquery(listed.terms), titleWords),
-    title,
-    rest() {
+    title: () => group('title', titleWords, true),
+    rest(title) {
       const rest = group('anywhere', `${toTsquery(listed.terms)}&!(${titleWords})`, false);
-      return { ...rest, share: Math.max(rest.share - title().share, rest.share / 10) };
+      return { ...rest, share: Math.max(rest.share - title.share, rest.share / 10) };
     },
   };
 }

@@ -109,7 +109,7 @@ export async function findMatches(hunt: Hunt, want: Want): Promise<Match[]> {
   const titles = pastTitles ? [] : await sweep(hunt, title, ground, want);
   if (!rest || titles.length === wanted) return titles;
   const more = { ...want, after: pastTitles ? after : undefined, wanted: wanted - titles.length };
-  return [...titles, ...(await sweep(hunt, rest(), ground, more))];
+  return [...titles, ...(await sweep(hunt, rest(title), ground, more))];
 }
 
 /** The closest matches outside the search's area, or anywhere if it has none, title or not. */
