@@ -3,6 +3,7 @@ import { dirname, join } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { checkState, expect, picture, test, type Parent } from './support';
+import { fault } from './support/faults';
 import { addPhotos, button, openTab, pickFiles } from './support/listing';
 
 const red = () => picture({ colour: '#F00' });
@@ -95,15 +96,18 @@ test('a failed upload is retried alone, and the item waits for it', async ({ sig
   const priya = await signUp('Priya');
   const { page } = await priya.open('/give');
   const uploads = watchUploads(page);
-  const error = { code: 'internal', message: 'Something went wrong on our side.' };
-  await page.route('**/photos/2', (route) => route.fulfill({ status: 500, json: { error } }), {
-    times: 1,
-  });
+  await page.route(
+    '**/photos/2',
+    (route) => route.fulfill({ status: 500, json: { error: fault } }),
+    {
+      times: 1,
+    },
+  );
   await addPhotos(page, await red(), await blue());
   await page.getByLabel('Title').fill('Pram');
   await button(page, 'Publish').click();
 
-  await expect(page.getByText(error.message)).toBeVisible();
+  await expect(page.getByText(fault.message)).toBeVisible();
   await expect(page.getByLabel('Photo 1 uploaded')).toBeVisible();
   expect((await priya.api.listMyItems()).items).toEqual([]);
   await checkState(page, 'give-upload-failed');

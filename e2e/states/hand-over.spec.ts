@@ -4,6 +4,7 @@ import { checkState, expect, picture, test, type Parent } from '../support';
 import { ask, chatLog, confirm, say, startChat } from '../support/chat';
 import { button, field, press, shown } from '../support/controls';
 import { checkDialogs } from '../support/dialogs';
+import { breakCalls, fault } from '../support/faults';
 import { longText, longWords } from '../support/long-text';
 import { agree, inHours, TIME_PASSES } from '../support/pickups';
 
@@ -113,16 +114,13 @@ test('Mark given, before it knows who asked', async ({ signUp }) => {
   await priya.api.chooseRequest({ params: { id: request.id } });
   const { page } = await priya.open(path);
   const failing = Promise.withResolvers<void>();
-  const error = { code: 'internal', message: 'Something went wrong on our side.' };
-  await page.route('**/items/*/requests*', (route) =>
-    failing.promise.then(() => route.fulfill({ status: 500, json: { error } })),
-  );
+  await breakCalls(page, '**/items/*/requests*', failing.promise);
   await button(page, 'Arrange a pickup').waitFor();
   await checkState(page, 'chat-reserved');
   await press(page, 'Mark given');
   await checkState(page, 'mark-given-loading');
   failing.resolve();
-  await expect(shown(page, error.message)).toBeVisible();
+  await expect(shown(page, fault.message)).toBeVisible();
   await checkState(page, 'mark-given-error');
 });
 

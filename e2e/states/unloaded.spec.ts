@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { checkState, expect, test } from '../support';
 import { shown } from '../support/controls';
+import { fault } from '../support/faults';
 import { openTab } from '../support/listing';
 
 const id = randomUUID();
-const error = { code: 'internal', message: 'Something went wrong. Please try again.' };
 
 /** A hash names one of Browse's segments. */
 const screens = {
@@ -38,7 +38,7 @@ for (const [screen, place] of Object.entries(screens)) {
       const request = route.request();
       const isCall = request.resourceType() === 'fetch' && !request.url().endsWith('/health');
       if (!isCall) return route.continue();
-      return failing.promise.then(() => route.fulfill({ status: 500, json: { error } }));
+      return failing.promise.then(() => route.fulfill({ status: 500, json: { error: fault } }));
     });
 
     await page.goto(path);
